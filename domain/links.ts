@@ -1,0 +1,16 @@
+/** Paths of the screens that the server links to, under `/app/` on the web and under the app's scheme on phones. */
+export const screenLinks = {
+  results: (searchId: string): string => `searches/${searchId}/results`,
+  shortlist: (searchId: string): string => `searches/${searchId}/shortlist`,
+  shortlistItem: (searchId: string, itemId: string): string => `searches/${searchId}/shortlist/${itemId}`,
+  tribe: (searchId: string): string => `searches/${searchId}/tribe`,
+  viewings: (searchId: string): string => `searches/${searchId}/viewings`,
+  home: (propertyId: string, searchId?: string): string =>
+    `homes/${propertyId}${searchId ? `?searchId=${searchId}` : ''}`,
+  join: (code: string): string => `join/${code}`,
+  conciergeRequest: (requestId: string): string => `concierge/${requestId}`,
+  conciergeThread: (requestId: string): string => `concierge/${requestId}/messages`,
+  deskClient: (requestId: string): string => `desk/clients/${requestId}`,
+  agentQuestions: (): string => 'agent/questions',
+  agentViewings: (): string => 'agent/viewings',
+};

@@ -1,0 +1,7 @@
+/** "1 home", "1,204 homes". */
+export const countOf = (count: number, singular: string, plural = `${singular}s`): string =>
+  `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+
+/** "Ana", "Ana and Ben", "Ana, Ben and Cy". */
+export const listOf = (words: readonly string[]): string =>
+  words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
