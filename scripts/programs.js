@@ -1,0 +1,30 @@
+// Finds the programs that the tests need beside Node: PostgreSQL and Chromium.
+import { existsSync, readdirSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+const searchPath = (process.env.PATH ?? '').split(delimiter);
+
+/** @returns {string | undefined} the folder that holds `initdb` and `pg_ctl` */
+export function findPostgres() {
+  const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).sort().reverse() : [];
+  const folders = [
+    process.env.POSTGRES_BIN ?? '',
+    ...versions.map((name) => join(DEBIAN_POSTGRES, name, 'bin')),
+    ...searchPath,
+  ];
+  return folders.find(
+    (folder) => folder && ['initdb', 'pg_ctl'].every((name) => existsSync(join(folder, name))),
+  );
+}
+
+/** @returns {string | undefined} the browser's path */
+export function findChromium() {
+  const names = ['chromium', 'chromium-browser', 'google-chrome'];
+  const paths = [
+    process.env.CHROMIUM_PATH ?? '',
+    ...names.flatMap((name) => searchPath.map((folder) => join(folder, name))),
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  ];
+  return paths.find((path) => path && existsSync(path));
+}

@@ -1,0 +1,60 @@
+import { webcrypto } from 'node:crypto';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Role } from '#domain/accounts/user';
+import { NOW } from '../platform/database/columns';
+import type { Db } from '../platform/database/types';
+import type { Caller } from '../platform/route';
+import type { Work } from '../platform/work';
+import { sessions, users } from './tables';
+
+const SESSION_DAYS = 180;
+
+export const sessionIsCurrent: SQL = gt(sessions.expiresAt, NOW);
+
+export interface Sessions {
+  /** Starts a session and returns its token. */
+  start(work: Work, user: { id: string; role: Role }): Promise<string>;
+  identify(token: string): Promise<Caller | null>;
+}
+
+export async function createSessions(db: Db, secret: string): Promise<Sessions> {
+  const key = await webcrypto.subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+  const findCaller = db
+    .select({ id: users.id, role: users.role, displayName: users.displayName, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), sessionIsCurrent))
+    .prepare('find_caller');
+  return {
+    async start({ tx }, user) {
+      const [session] = await tx
+        .insert(sessions)
+        .values({ userId: user.id, expiresAt: sql`${NOW} + make_interval(days => ${SESSION_DAYS})` })
+        .returning();
+      return new SignJWT({ role: user.role, sid: session.id })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setSubject(user.id)
+        .setExpirationTime(new Date(session.expiresAt))
+        .sign(key);
+    },
+    async identify(token) {
+      const verified = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => null);
+      if (!verified) return null;
+      const [caller] = await findCaller.execute({ sessionId: verified.payload.sid });
+      return caller ?? null;
+    },
+  };
+}
+
+/** Ends a person's sessions, or those of them that match `only`, with their sockets and push tokens. */
+export async function endSessions(work: Work, userId: string, only?: SQL): Promise<void> {
+  await work.tx.delete(sessions).where(and(eq(sessions.userId, userId), only));
+  work.dropEndedSockets(userId);
+}

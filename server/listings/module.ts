@@ -1,0 +1,3 @@
+import type { Topic } from '../context';
+
+export const listingsTopic: Topic = () => undefined;

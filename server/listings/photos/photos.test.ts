@@ -1,0 +1,56 @@
+import sharp from 'sharp';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer, type TestServer } from '../../testing/server';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const canvas = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
+test('a photo is turned upright, resized, and loses where it was taken', async () => {
+  const agent = await server.signUp('agent');
+  const original = await canvas(3200, 2400)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 32/1 23/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  expect((await sharp(original).metadata()).exif).toBeDefined();
+  const { body: photo } = await agent.upload('/photos', original);
+  const full = await sharp((await agent.send('GET', photo.url)).bytes).metadata();
+  const thumb = await sharp((await agent.send('GET', photo.thumbUrl)).bytes).metadata();
+  expect([full.width, full.height, full.exif]).toEqual([1200, 1600, undefined]);
+  expect([thumb.width, thumb.height, thumb.exif]).toEqual([540, 720, undefined]);
+});
+
+test('until it is attached, only its uploader can open it', async () => {
+  const [owner, other] = [await server.signUp(), await server.signUp()];
+  const { url } = await server.uploadPhoto(owner);
+  const statuses = await Promise.all(
+    [owner, other, server.anonymous].map(async (who) => (await who.send('GET', url)).status),
+  );
+  expect(statuses).toEqual([200, 403, 401]);
+});
+
+test('what is not a photo is refused, with the cause', async () => {
+  const person = await server.signUp();
+  const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  for (const bytes of ['', 'hello', svg]) {
+    const { status, body } = await person.upload('/photos', Buffer.from(bytes));
+    expect([status, body.error.fields.file]).toEqual([
+      400,
+      expect.stringContaining("can't read that as a photo"),
+    ]);
+  }
+  expect((await person.send('POST', '/photos', {})).body.error.fields.file).toContain('multipart field');
+});
+
+test('a photo with too many pixels is refused from its header', async () => {
+  const jpeg = await canvas(16, 16).jpeg().toBuffer();
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+  jpeg.writeUInt16BE(12_000, frame + 5);
+  jpeg.writeUInt16BE(12_000, frame + 7);
+  const { status, body } = await (await server.signUp()).upload('/photos', jpeg);
+  expect([status, body.error.message]).toEqual([413, 'A photo can have up to 110 million pixels']);
+});

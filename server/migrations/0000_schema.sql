@@ -1,0 +1,223 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text,
+	"email" text,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"role" text NOT NULL,
+	"notifications_on" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_auth_subject" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"city" text NOT NULL,
+	"package" text NOT NULL,
+	"status" text NOT NULL,
+	"concierge_id" uuid,
+	"payment_ref" text,
+	"amount_pence" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_shares" (
+	"request_id" uuid NOT NULL,
+	"search_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "concierge_shares_request_id_search_id_pk" PRIMARY KEY("request_id","search_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"owner_type" text,
+	"owner_id" uuid,
+	"search_id" uuid,
+	"position" integer DEFAULT 0 NOT NULL,
+	"link" text,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings_revision" (
+	"value" bigint PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "properties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"reference" text,
+	"private_search_id" uuid,
+	"address" text NOT NULL,
+	"postcode" text NOT NULL,
+	"district" text NOT NULL,
+	"area" text NOT NULL,
+	"nation" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"rent_pcm" integer NOT NULL,
+	"deposit" integer NOT NULL,
+	"bedrooms" integer NOT NULL,
+	"bathrooms" integer NOT NULL,
+	"type" text NOT NULL,
+	"furnished" boolean NOT NULL,
+	"available_from" date NOT NULL,
+	"description" text NOT NULL,
+	"features" text[] NOT NULL,
+	"surroundings" jsonb NOT NULL,
+	"places_version" text NOT NULL,
+	"status" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "commuters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"search_id" uuid NOT NULL,
+	"user_id" uuid,
+	"entered_by" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"label" text NOT NULL,
+	"dest_address" text NOT NULL,
+	"dest_lat" double precision NOT NULL,
+	"dest_lon" double precision NOT NULL,
+	"approximate" boolean DEFAULT false NOT NULL,
+	"mode" text NOT NULL,
+	"max_minutes" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"city" text NOT NULL,
+	"place_id" text NOT NULL,
+	"metro" text NOT NULL,
+	"center_lat" double precision NOT NULL,
+	"center_lon" double precision NOT NULL,
+	"bbox" jsonb NOT NULL,
+	"widen_km" integer DEFAULT 0 NOT NULL,
+	"rent_min" integer NOT NULL,
+	"rent_max" integer NOT NULL,
+	"bedrooms_min" integer NOT NULL,
+	"property_type" text NOT NULL,
+	"move_in" date,
+	"facility_prefs" jsonb NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "activity" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"search_id" uuid,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"link" text NOT NULL,
+	"merge_key" text,
+	"count" integer DEFAULT 1 NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"push_due_at" timestamp (3) with time zone DEFAULT clock_timestamp(),
+	"push_attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"check_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"search_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "memberships_search_id_user_id_pk" PRIMARY KEY("search_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "shortlist_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"search_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"added_by" uuid NOT NULL,
+	"added_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"source" text NOT NULL,
+	"reason" text,
+	"ruled_out_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_concierge_id_users_id_fk" FOREIGN KEY ("concierge_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_private_search_id_searches_id_fk" FOREIGN KEY ("private_search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commuters" ADD CONSTRAINT "commuters_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commuters" ADD CONSTRAINT "commuters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commuters" ADD CONSTRAINT "commuters_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "searches" ADD CONSTRAINT "searches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "concierge_requests_user_id_index" ON "concierge_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "concierge_requests_concierge_id_index" ON "concierge_requests" USING btree ("concierge_id");--> statement-breakpoint
+CREATE INDEX "concierge_shares_search_id_index" ON "concierge_shares" USING btree ("search_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_position_index" ON "photos" USING btree ("owner_id","position");--> statement-breakpoint
+CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
+CREATE INDEX "properties_revision_id_index" ON "properties" USING btree ("revision","id");--> statement-breakpoint
+CREATE INDEX "properties_agent_id_created_at_id_index" ON "properties" USING btree ("agent_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "properties_agent_reference" ON "properties" USING btree ("agent_id","reference");--> statement-breakpoint
+CREATE UNIQUE INDEX "commuters_one_per_member" ON "commuters" USING btree ("search_id","user_id");--> statement-breakpoint
+CREATE INDEX "commuters_entered_by_index" ON "commuters" USING btree ("entered_by");--> statement-breakpoint
+CREATE INDEX "activity_user_id_created_at_id_index" ON "activity" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "activity_actor_id_index" ON "activity" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "activity_push_due" ON "activity" USING btree ("push_due_at") WHERE "activity"."push_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "activity_merge" ON "activity" USING btree ("user_id","merge_key") WHERE not "activity"."read";--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shortlist_one_per_home" ON "shortlist_items" USING btree ("search_id","property_id");--> statement-breakpoint
+CREATE INDEX "shortlist_items_property_id_index" ON "shortlist_items" USING btree ("property_id");--> statement-breakpoint
+CREATE VIEW "public"."search_readers" AS (
+  select search_id, user_id, role as access from memberships
+  union all
+  select s.search_id, r.concierge_id, 'concierge'
+  from concierge_shares s join concierge_requests r on r.id = s.request_id
+  where s.status = 'shared' and r.status in ('assigned', 'active'));

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { sql } from 'drizzle-orm';
+import type { LiveEvent } from '#domain/live';
+import type { Database, Db } from './database/types';
+
+/** Everyone who may read a search when the event is sent, and named people. */
+export interface Recipients {
+  searchId?: string;
+  userIds?: string[];
+}
+
+export type Notice =
+  | { kind: 'live'; to: Recipients; event: LiveEvent }
+  | { kind: 'sessions-ended'; userId: string }
+  /** This server may have missed other servers' notices. */
+  | { kind: 'gap' };
+
+/** Carries notices to this server's listeners and, on PostgreSQL, to every other server's. */
+export interface Bus {
+  subscribe(listener: (notice: Notice) => void): void;
+  /** Other servers get these when `tx` commits. */
+  sendOnCommit(tx: Db, notices: Notice[]): Promise<void>;
+  deliverHere(notice: Notice): void;
+}
+
+const CHANNEL = 'rental_search';
+
+export async function openBus({ listen }: Database): Promise<Bus> {
+  const emitter = new EventEmitter<{ notice: [Notice] }>();
+  const origin = randomUUID();
+  const deliverHere = (notice: Notice): void => void emitter.emit('notice', notice);
+  await listen?.(CHANNEL, {
+    onNotice(payload) {
+      const sent = JSON.parse(payload) as { origin: string; notice: Notice };
+      if (sent.origin !== origin) deliverHere(sent.notice);
+    },
+    onReconnect: () => deliverHere({ kind: 'gap' }),
+  });
+  return {
+    subscribe: (listener) => void emitter.on('notice', listener),
+    deliverHere,
+    async sendOnCommit(tx, notices) {
+      if (!listen || notices.length === 0) return;
+      const payloads = JSON.stringify(notices.map((notice) => ({ origin, notice })));
+      await tx.execute(
+        sql`select pg_notify(${CHANNEL}, value::text) from json_array_elements(${payloads}::json)`,
+      );
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../refusal';
+import { MIGRATIONS, type Database, type Db, type Listener } from './types';
+
+const MIGRATION_LOCK = 7_301;
+const RECONNECT_MS = 500;
+
+/** A dropped connection fails the query that uses it; without a listener it would also end the process. */
+const ignore = (): void => undefined;
+
+async function migrateOnce(config: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(config).on('error', ignore);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `Can't connect to the PostgreSQL in DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), MIGRATIONS);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Listens until the returned function is called, connecting again whenever the connection drops. */
+async function keepListening(
+  config: pg.ClientConfig,
+  channel: string,
+  listener: Listener,
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let timer: NodeJS.Timeout | undefined;
+  let stopped = false;
+  const retry = (): void => {
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(() => connect().then(listener.onReconnect, retry), RECONNECT_MS);
+  };
+  const connect = async (): Promise<void> => {
+    client = new pg.Client(config).on('error', ignore).on('end', retry);
+    client.on('notification', ({ payload }) => payload && listener.onNotice(payload));
+    await client.connect();
+    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+  };
+  await connect();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    return client.end();
+  };
+}
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const config = {
+    connectionString,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    options: '-c timezone=UTC -c jit=off',
+  };
+  await migrateOnce(config);
+  const pool = new pg.Pool({ ...config, max: 12 });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const stops: (() => Promise<void>)[] = [() => pool.end()];
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }) as unknown as Db,
+    listen: async (channel, listener) => void stops.push(await keepListening(config, channel, listener)),
+    close: async () => void (await Promise.all(stops.map((stop) => stop()))),
+  };
+}

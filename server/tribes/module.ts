@@ -1,0 +1,3 @@
+import type { Topic } from '../context';
+
+export const tribesTopic: Topic = () => undefined;
