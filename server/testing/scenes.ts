@@ -37,9 +37,9 @@ export interface Scenes {
 
 export const CAMDEN = { lat: 51.53974, lon: -0.14304 };
 
-/** One blue pixel. */
+/** A few blue pixels. */
 export const TINY_PNG = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mPQSJ/3HwAEHAItE8YVDgAAAABJRU5ErkJggg==',
+  'iVBORw0KGgoAAAANSUhEUgAAAAQAAAADCAIAAAA7ljmRAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEElEQVQImWPQSJ8HRww4OQAN0A4dFXbArAAAAABJRU5ErkJggg==',
   'base64',
 );
 
