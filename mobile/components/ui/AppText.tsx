@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { palette } from '@/constants/palette';
+import { type TextVariant, typeScale } from '@/constants/typeScale';
+
+const variants = StyleSheet.create(typeScale);
+const colours = StyleSheet.create({
+  ink: { color: palette.ink },
+  quiet: { color: palette.quiet },
+  gold: { color: palette.goldInk },
+  link: { color: palette.link },
+  good: { color: palette.good },
+  warning: { color: palette.warning },
+  error: { color: palette.errorInk },
+  onNavy: { color: palette.onNavy },
+  onNavyQuiet: { color: palette.onNavyQuiet },
+  onNavyGold: { color: palette.gold },
+});
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
+
+export type TextTone = keyof typeof colours;
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  centred?: boolean;
+  /** Takes the free width of a row, and wraps within it. */
+  grow?: boolean;
+  /** Announces it as a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  centred,
+  grow,
+  level,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[variants[variant], colours[tone], centred && styles.centred, grow && styles.grow, style]}
+    />
+  );
+}

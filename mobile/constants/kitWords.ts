@@ -1,0 +1,23 @@
+export const kitWords = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  loading: 'Loading',
+  offline: 'Offline',
+  offlineDetail: 'You can look, but not make changes',
+  loadFailed: "That didn't load",
+  offlineTitle: "You're offline",
+  offlineAdvice: 'Connect to the internet, then try again.',
+  unknownFailure: 'Something went wrong. Please try again.',
+  moreFailed: "We couldn't load more.",
+  chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
+  done: 'Done',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered here hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+} as const;
