@@ -9,7 +9,6 @@ export const kitWords = {
   loadFailed: "That didn't load",
   offlineTitle: "You're offline",
   offlineAdvice: 'Connect to the internet, then try again.',
-  unknownFailure: 'Something went wrong. Please try again.',
   moreFailed: "We couldn't load more.",
   chooseDate: 'Choose a date',
   chooseTime: 'Choose a time',

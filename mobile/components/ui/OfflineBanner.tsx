@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { kitWords } from '@/constants/kitWords';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
-import { useOnline } from '@/services/connection';
+import { useOnline } from '@/services/offline/connection';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';

@@ -4,7 +4,8 @@ import { corners } from '@/constants/corners';
 import { kitWords } from '@/constants/kitWords';
 import { palette, type Tone } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
-import { useOnline } from '@/services/connection';
+import { messageOf } from '@/services/api/ApiError';
+import { useOnline } from '@/services/offline/connection';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -12,9 +13,6 @@ import { IconDisc } from './IconDisc';
 import type { LabelledAction } from './Notice';
 import { Panel } from './Panel';
 import { Column } from './Stack';
-
-export const failureText = (error: unknown): string =>
-  (error instanceof Error && error.message) || kitWords.unknownFailure;
 
 interface EmptyProps {
   icon: IconName;
@@ -48,7 +46,7 @@ export function EmptyState({ icon, title, message, action, tone, children }: Emp
 
 export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const words = useOnline()
-    ? ({ icon: 'alert-circle', title: kitWords.loadFailed, message: failureText(error) } as const)
+    ? ({ icon: 'alert-circle', title: kitWords.loadFailed, message: messageOf(error) } as const)
     : ({ icon: 'wifi-off', title: kitWords.offlineTitle, message: kitWords.offlineAdvice } as const);
   return (
     <EmptyState {...words} tone="neutral">

@@ -1,5 +1,5 @@
+import { messageOf } from '@/services/api/ApiError';
 import type { LabelledAction } from './Notice';
-import { failureText } from './States';
 import { toast } from './toaster';
 
 interface Options {
@@ -25,5 +25,5 @@ export function announce(message: string, { action, id }: Options = {}): void {
 
 /** For a failure that has no field or notice to sit beside. Takes an error or a sentence. */
 export function announceFailure(error: unknown): void {
-  toast.error(typeof error === 'string' ? error : failureText(error), { duration: 5000 });
+  toast.error(typeof error === 'string' ? error : messageOf(error), { duration: 5000 });
 }
