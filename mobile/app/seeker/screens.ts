@@ -1,0 +1,3 @@
+import type { Topic } from '@/app/navigation/topic';
+
+export const seekerTopic: Topic = { tabs: [], screens: [] };

@@ -1,0 +1,16 @@
+export const shellWording = {
+  appName: 'Rental Search',
+  offlineRead: "You're offline, and this isn't saved on your device. It will load when you reconnect.",
+  offlineWrite: "You're offline. Nothing was sent, so try again when you reconnect.",
+  connectionLost: "You're offline: the server didn't answer. Try again when you reconnect.",
+  badAnswer: "The app can't read the server's answer. Update the app, or reload the page.",
+  unexpected: 'Something went wrong. Try again.',
+  accessLost: 'You no longer have access to this search.',
+  wrongRole: "That link doesn't open anything for this account.",
+  crashTitle: 'This screen stopped working',
+  crashBody: 'Everything you saved is safe. Try again, or go back.',
+  notLoadedTitle: "This screen didn't load",
+  notLoadedBody: 'Check your connection, then try again.',
+  tryAgain: 'Try again',
+  tabWithBadge: (title: string, count: number): string => `${title}, ${count} waiting`,
+};

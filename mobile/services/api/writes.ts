@@ -1,0 +1,41 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { AnswerOf, CallInput, Endpoint } from '#domain/endpoint';
+import { announceFailure } from '@/components/ui/toasts';
+import { shellWording } from '@/constants/shellWording';
+import { isOnline } from '@/services/offline/connection';
+import type { ApiError } from './ApiError';
+import { refresh } from './cache';
+import { exchange, type AnyInput } from './call';
+
+export interface WriteOptions<E extends Endpoint> {
+  /** The reads that this write makes out of date. */
+  refreshes?: readonly Endpoint[];
+  onSuccess?: (answer: AnswerOf<E>, input: CallInput<E>) => unknown;
+  /** The screen shows a failure itself, as a form does. Otherwise it appears as a toast. */
+  inlineErrors?: boolean;
+}
+
+export type Write<E extends Endpoint> = UseMutationResult<AnswerOf<E>, ApiError, CallInput<E>>;
+
+/** A write to an endpoint. `mutate` takes `{ params, query, body }`. */
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+  { refreshes = [], onSuccess, inlineErrors }: WriteOptions<E> = {},
+): Write<E> {
+  return useMutation({
+    mutationFn: (input: CallInput<E>) => exchange(endpoint, input as AnyInput),
+    onSuccess: async (answer, input) => {
+      for (const read of refreshes) void refresh(read);
+      await onSuccess?.(answer, input);
+    },
+    onError: (error) => {
+      if (!inlineErrors && error.status !== 401) announceFailure(error);
+    },
+  });
+}
+
+/** For a control that leads to a write, such as one that opens a form: says so and gives false when offline. */
+export function requireOnline(): boolean {
+  if (!isOnline()) announceFailure(shellWording.offlineWrite);
+  return isOnline();
+}

@@ -1,0 +1,52 @@
+import { sessionSchema } from '#domain/accounts/api';
+import { parseJson } from '@/utils/json';
+import type { SessionVault } from './vault';
+
+/**
+ * Each tab keeps its own session in sessionStorage, so two tabs can be two people.
+ * localStorage holds the last sign-in, from which a new tab starts.
+ */
+const KEY = 'session';
+const SIGNED_OUT = '';
+
+const tokenIn = (stored: string | null): string | undefined => parseJson(sessionSchema, stored)?.token;
+
+// Every tab holds a shared lock named after its session, which the browser releases when the tab closes.
+let held: { name: string; release: () => void } | undefined;
+
+function hold(token: string | undefined): void {
+  const name = token && `session ${token.slice(-16)}`;
+  if (held?.name === name) return;
+  held?.release();
+  held = undefined;
+  if (!name || !('locks' in navigator)) return;
+  const released = new Promise<void>((release) => (held = { name, release }));
+  void navigator.locks.request(name, { mode: 'shared' }, () => released);
+}
+
+export const vault: SessionVault = {
+  async read() {
+    const stored = sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY);
+    if (stored) sessionStorage.setItem(KEY, stored);
+    hold(tokenIn(stored));
+    return stored;
+  },
+  async write(session) {
+    const token = tokenIn(session);
+    const isNewSignIn = token !== tokenIn(sessionStorage.getItem(KEY));
+    if (isNewSignIn || token === tokenIn(localStorage.getItem(KEY))) localStorage.setItem(KEY, session);
+    sessionStorage.setItem(KEY, session);
+    hold(token);
+  },
+  async clear() {
+    if (tokenIn(localStorage.getItem(KEY)) === tokenIn(sessionStorage.getItem(KEY)))
+      localStorage.removeItem(KEY);
+    sessionStorage.setItem(KEY, SIGNED_OUT);
+    hold(undefined);
+  },
+  async isShared() {
+    if (!held) return false;
+    const locks = await navigator.locks.query();
+    return (locks.held ?? []).filter(({ name }) => name === held?.name).length > 1;
+  },
+};

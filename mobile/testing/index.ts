@@ -1,0 +1,3 @@
+export { fill, followLink, goOffline, goOnline, openApp, openTab, restartApp, tap } from './app';
+export { device } from './mocks/device';
+export { serverForThisFile } from './server';

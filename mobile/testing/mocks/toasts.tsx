@@ -1,0 +1,35 @@
+import { Pressable, Text, View } from 'react-native';
+import { create } from 'zustand';
+
+interface Options {
+  description?: string;
+  action?: { label: string; onClick: () => void };
+}
+
+/** Toasts as plain text that stays until the test ends, so that a slow machine cannot miss one. */
+const useToasts = create<{ shown: (Options & { message: string })[] }>(() => ({ shown: [] }));
+
+function show(message: string, options?: Options): string {
+  useToasts.setState(({ shown }) => ({
+    shown: [...shown.filter((other) => other.message !== message), { ...options, message }],
+  }));
+  return message;
+}
+
+const dismiss = () => useToasts.setState({ shown: [] });
+
+export const toast = Object.assign(show, { success: show, error: show, info: show, warning: show, dismiss });
+
+export function Toaster() {
+  return useToasts((state) => state.shown).map(({ message, description, action }) => (
+    <View key={message}>
+      <Text>{message}</Text>
+      {description && <Text>{description}</Text>}
+      {action && (
+        <Pressable role="button" onPress={action.onClick}>
+          <Text>{action.label}</Text>
+        </Pressable>
+      )}
+    </View>
+  ));
+}
