@@ -173,6 +173,48 @@ CREATE TABLE "shortlist_items" (
 	"ruled_out_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"search_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"asking_rent_pcm" integer NOT NULL,
+	"steps" jsonb NOT NULL,
+	"shared_at" timestamp (3) with time zone,
+	"settled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "viewing_reports" (
+	"viewing_id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"posted_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "viewing_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "viewings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"search_id" uuid NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"slot" timestamp (3) with time zone NOT NULL,
+	"slots" jsonb NOT NULL,
+	"note" text,
+	"reason" text,
+	"attendee_ids" uuid[] NOT NULL,
+	"travel_mode" text,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_concierge_id_users_id_fk" FOREIGN KEY ("concierge_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -196,6 +238,15 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewing_reports" ADD CONSTRAINT "viewing_reports_viewing_id_viewings_id_fk" FOREIGN KEY ("viewing_id") REFERENCES "public"."viewings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewing_reports" ADD CONSTRAINT "viewing_reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewing_slots" ADD CONSTRAINT "viewing_slots_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewings" ADD CONSTRAINT "viewings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewings" ADD CONSTRAINT "viewings_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "viewings" ADD CONSTRAINT "viewings_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_user_id_index" ON "concierge_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_concierge_id_index" ON "concierge_requests" USING btree ("concierge_id");--> statement-breakpoint
@@ -215,6 +266,19 @@ CREATE UNIQUE INDEX "activity_merge" ON "activity" USING btree ("user_id","merge
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shortlist_one_per_home" ON "shortlist_items" USING btree ("search_id","property_id");--> statement-breakpoint
 CREATE INDEX "shortlist_items_property_id_index" ON "shortlist_items" USING btree ("property_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_open" ON "offers" USING btree ("search_id","property_id") WHERE "offers"."status" in ('draft', 'returned', 'sent', 'countered', 'accepted') and not "offers"."settled";--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_accepted" ON "offers" USING btree ("property_id") WHERE "offers"."status" = 'accepted' and not "offers"."settled";--> statement-breakpoint
+CREATE INDEX "offers_property_id_index" ON "offers" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "offers_search_id_property_id_index" ON "offers" USING btree ("search_id","property_id");--> statement-breakpoint
+CREATE INDEX "offers_request_id_created_at_index" ON "offers" USING btree ("request_id","created_at");--> statement-breakpoint
+CREATE INDEX "viewing_reports_author_id_index" ON "viewing_reports" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "viewing_slots_once" ON "viewing_slots" USING btree ("property_id","starts_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "viewings_one_pending" ON "viewings" USING btree ("search_id","property_id") WHERE "viewings"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "viewings_one_per_slot" ON "viewings" USING btree ("property_id","slot") WHERE "viewings"."status" in ('confirmed', 'done');--> statement-breakpoint
+CREATE INDEX "viewings_search_id_property_id_index" ON "viewings" USING btree ("search_id","property_id");--> statement-breakpoint
+CREATE INDEX "viewings_property_id_index" ON "viewings" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "viewings_requester_id_index" ON "viewings" USING btree ("requester_id");--> statement-breakpoint
+CREATE INDEX "viewings_open" ON "viewings" USING btree ("slot") WHERE "viewings"."status" in ('pending', 'confirmed');--> statement-breakpoint
 CREATE VIEW "public"."search_readers" AS (
   select search_id, user_id, role as access from memberships
   union all
