@@ -76,11 +76,16 @@ export const searchFieldsSchema = z.object({
     .max(SEARCH_LIMITS.facilityPrefs, `A search takes up to ${SEARCH_LIMITS.facilityPrefs} facilities`),
 });
 
+export const RENTS_OUT_OF_ORDER = "The lowest rent can't be more than the highest";
+
 export const searchInputSchema = searchFieldsSchema.refine(({ rentMin, rentMax }) => rentMin <= rentMax, {
   path: ['rentMin'],
-  message: "The lowest rent can't be more than the highest",
+  message: RENTS_OUT_OF_ORDER,
 });
 export type SearchInput = z.output<typeof searchInputSchema>;
+
+export const searchPatchSchema = searchFieldsSchema.partial();
+export type SearchPatch = z.output<typeof searchPatchSchema>;
 
 /** How someone comes to read a search. */
 export const ACCESS_KINDS = ['owner', 'member', 'concierge'] as const;
@@ -91,6 +96,8 @@ export const searchSchema = z.object({
   ownerId: idSchema,
   city: z.string(),
   placeId: z.string(),
+  /** The city that it counts as, such as "London" for Croydon. */
+  metro: z.string(),
   centerLat: z.number(),
   centerLon: z.number(),
   bbox: bboxSchema,
