@@ -54,3 +54,13 @@ export const tones = {
   error: { ink: palette.errorInk, wash: palette.errorWash },
 } as const;
 export type Tone = keyof typeof tones;
+
+export const mapColours = {
+  water: '#CFE0EE',
+  land: '#F5F3EC',
+  border: '#D9D5C7',
+  rail: '#C5CAD3',
+  label: '#5A6575',
+  shade: 'rgba(212, 175, 55, 0.32)',
+  shadeEdge: '#85690F',
+} as const;

@@ -1,0 +1,88 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { type LatLng, Marker, Polygon, type Region } from 'react-native-maps';
+import type { Bbox, Point } from '#domain/places/geo';
+import { mapColours } from '@/constants/palette';
+import { centreOf } from './framing';
+import type { MapCanvasProps } from './mapTypes';
+import { PinFace, pinLayer } from './PinFace';
+
+const CENTRED = { x: 0.5, y: 0.5 };
+
+const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
+
+const toBbox = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bbox => [
+  longitude - longitudeDelta / 2,
+  latitude - latitudeDelta / 2,
+  longitude + longitudeDelta / 2,
+  latitude + latitudeDelta / 2,
+];
+
+/** The phone's own map. It fills its parent. */
+export function MapCanvas({
+  label,
+  frame,
+  pins,
+  shade,
+  still,
+  onPressMap,
+  onViewChange,
+}: MapCanvasProps): ReactElement {
+  const map = useRef<MapView>(null);
+  const [west, south, east, north] = frame;
+  const region = useMemo(
+    () => ({
+      ...toLatLng(centreOf([west, south, east, north])),
+      latitudeDelta: north - south,
+      longitudeDelta: east - west,
+    }),
+    [west, south, east, north],
+  );
+  const shown = useRef(region);
+  useEffect(() => {
+    if (shown.current !== region) map.current?.animateToRegion(region, 300);
+    shown.current = region;
+  }, [region]);
+
+  return (
+    <MapView
+      ref={map}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      initialRegion={region}
+      userInterfaceStyle="light"
+      scrollEnabled={!still}
+      zoomEnabled={!still}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={(view) => onViewChange?.(toBbox(view))}
+      onPress={({ nativeEvent: { action, coordinate } }) => {
+        if (action !== 'marker-press') onPressMap?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+      }}
+    >
+      {!!shade?.length && (
+        <Polygon
+          coordinates={shade.map(toLatLng)}
+          fillColor={mapColours.shade}
+          strokeColor={mapColours.shadeEdge}
+          strokeWidth={1.5}
+        />
+      )}
+      {pins.map((pin) => (
+        <Marker
+          key={pin.id}
+          coordinate={toLatLng(pin)}
+          anchor={CENTRED}
+          zIndex={pinLayer(pin)}
+          accessibilityLabel={pin.label}
+          stopPropagation
+          onPress={pin.onPress}
+        >
+          <PinFace pin={pin} />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

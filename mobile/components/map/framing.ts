@@ -1,0 +1,16 @@
+import { type Bbox, type Point, widenBbox } from '#domain/places/geo';
+
+/** A box around some points, with a margin of at least `marginKm`. */
+export function frameAround(points: readonly Point[], marginKm = 1): Bbox {
+  const lats = points.map(({ lat }) => lat);
+  const lons = points.map(({ lon }) => lon);
+  const box: Bbox = [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+  const kmPerDegree = 111;
+  const spanKm = Math.max(box[3] - box[1], (box[2] - box[0]) * 0.6) * kmPerDegree;
+  return widenBbox(box, Math.max(marginKm, spanKm * 0.2));
+}
+
+export const centreOf = ([west, south, east, north]: Bbox): Point => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});

@@ -1,0 +1,8 @@
+export const mapWords = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  picker: 'Map for placing a pin',
+  pickerHint: 'Tap the map to place the pin.',
+  pinAtCentre: 'Pin the centre',
+  pin: 'Your pin',
+} as const;
