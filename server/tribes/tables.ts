@@ -1,4 +1,6 @@
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { RATING_STAGES } from '#domain/tribes/rating';
+import { MEMBER_ROLES } from '#domain/tribes/tribe';
 import { users } from '../accounts/tables';
 import { properties } from '../listings/tables';
 import { searches } from '../matching/tables';
@@ -14,7 +16,7 @@ export const memberships = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    role: text({ enum: ['owner', 'member'] }).notNull(),
+    role: text({ enum: MEMBER_ROLES }).notNull(),
     joinedAt: stampedNow(),
   },
   (table) => [primaryKey({ columns: [table.searchId, table.userId] }), index().on(table.userId)],
@@ -38,9 +40,85 @@ export const shortlistItems = pgTable(
     /** Why the concierge proposed it. */
     reason: text(),
     ruledOutAt: instant(),
+    ruledOutBy: uuid().references(() => users.id),
   },
   (table) => [
     uniqueIndex('shortlist_one_per_home').on(table.searchId, table.propertyId),
     index().on(table.propertyId),
   ],
+);
+
+/** Each member who shortlisted a home themselves, which is what teaches their own ranking. */
+export const shortlistPicks = pgTable(
+  'shortlist_picks',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    shortlistItemId: uuid()
+      .notNull()
+      .references(() => shortlistItems.id),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.shortlistItemId] })],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: primaryId(),
+    code: text().notNull().unique(),
+    searchId: uuid()
+      .notNull()
+      .references(() => searches.id),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: stampedNow(),
+    expiresAt: instant().notNull(),
+    usedBy: uuid().references(() => users.id),
+    cancelled: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.searchId, table.createdAt)],
+);
+
+/** A rating outlives its author's membership, unseen and uncounted, and shows again if they are invited back. */
+export const ratings = pgTable(
+  'ratings',
+  {
+    id: primaryId(),
+    shortlistItemId: uuid()
+      .notNull()
+      .references(() => shortlistItems.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    stage: text({ enum: RATING_STAGES }).notNull(),
+    stars: integer().notNull(),
+    comment: text().notNull(),
+    createdAt: stampedNow(),
+    editedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('ratings_one_per_stage').on(table.shortlistItemId, table.userId, table.stage),
+    index().on(table.userId),
+  ],
+);
+
+/** Free remarks. A member's show while they are a member; a concierge's stay after the work ends. */
+export const comments = pgTable(
+  'comments',
+  {
+    id: primaryId(),
+    shortlistItemId: uuid()
+      .notNull()
+      .references(() => shortlistItems.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    byConcierge: boolean().notNull(),
+    text: text().notNull(),
+    createdAt: stampedNow(),
+    editedAt: instant(),
+  },
+  (table) => [index().on(table.shortlistItemId, table.createdAt, table.id), index().on(table.userId)],
 );
