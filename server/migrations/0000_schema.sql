@@ -154,12 +154,45 @@ CREATE TABLE "attempts" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shortlist_item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"by_concierge" boolean NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"search_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_by" uuid,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"search_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"joined_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	CONSTRAINT "memberships_search_id_user_id_pk" PRIMARY KEY("search_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shortlist_item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "shortlist_items" (
@@ -170,7 +203,14 @@ CREATE TABLE "shortlist_items" (
 	"added_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"source" text NOT NULL,
 	"reason" text,
-	"ruled_out_at" timestamp (3) with time zone
+	"ruled_out_at" timestamp (3) with time zone,
+	"ruled_out_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "shortlist_picks" (
+	"user_id" uuid NOT NULL,
+	"shortlist_item_id" uuid NOT NULL,
+	CONSTRAINT "shortlist_picks_user_id_shortlist_item_id_pk" PRIMARY KEY("user_id","shortlist_item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "offers" (
@@ -233,11 +273,21 @@ ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_users_id_fk" FOREIGN KE
 ALTER TABLE "activity" ADD CONSTRAINT "activity_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_shortlist_item_id_shortlist_items_id_fk" FOREIGN KEY ("shortlist_item_id") REFERENCES "public"."shortlist_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_shortlist_item_id_shortlist_items_id_fk" FOREIGN KEY ("shortlist_item_id") REFERENCES "public"."shortlist_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_ruled_out_by_users_id_fk" FOREIGN KEY ("ruled_out_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_picks" ADD CONSTRAINT "shortlist_picks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_picks" ADD CONSTRAINT "shortlist_picks_shortlist_item_id_shortlist_items_id_fk" FOREIGN KEY ("shortlist_item_id") REFERENCES "public"."shortlist_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -263,7 +313,12 @@ CREATE INDEX "activity_user_id_created_at_id_index" ON "activity" USING btree ("
 CREATE INDEX "activity_actor_id_index" ON "activity" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "activity_push_due" ON "activity" USING btree ("push_due_at") WHERE "activity"."push_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_merge" ON "activity" USING btree ("user_id","merge_key") WHERE not "activity"."read";--> statement-breakpoint
+CREATE INDEX "comments_shortlist_item_id_created_at_id_index" ON "comments" USING btree ("shortlist_item_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invites_search_id_created_at_index" ON "invites" USING btree ("search_id","created_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ratings_one_per_stage" ON "ratings" USING btree ("shortlist_item_id","user_id","stage");--> statement-breakpoint
+CREATE INDEX "ratings_user_id_index" ON "ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shortlist_one_per_home" ON "shortlist_items" USING btree ("search_id","property_id");--> statement-breakpoint
 CREATE INDEX "shortlist_items_property_id_index" ON "shortlist_items" USING btree ("property_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "offers_one_open" ON "offers" USING btree ("search_id","property_id") WHERE "offers"."status" in ('draft', 'returned', 'sent', 'countered', 'accepted') and not "offers"."settled";--> statement-breakpoint
