@@ -69,7 +69,11 @@ export async function createHttp(settings: Settings, logSink?: LogSink): Promise
     app.addHook('onRequest', app.rateLimit());
   }
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 4096 } });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // A client's bad frame is no fault of ours, and `ws` has already closed the socket with the reason.
+    errorHandler: (_error, socket) => socket.close(1011),
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -25,10 +25,12 @@ async function template(): Promise<Blob> {
   return new Blob([readFileSync(path)]);
 }
 
-/** The real schema in memory. Each statement's text is added to `statements`. */
-export async function openMemoryDatabase(statements: string[] = []): Promise<Database> {
+/** The real schema in memory. */
+export async function openMemoryDatabase(
+  logQuery: (query: string) => unknown = () => undefined,
+): Promise<Database> {
   const client = await PGlite.create({ loadDataDir: await template() });
   await client.exec("set timezone = 'UTC'");
-  const db = await migratePglite(client, { logQuery: (query) => void statements.push(query) });
+  const db = await migratePglite(client, { logQuery });
   return { db, close: () => client.close() };
 }

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,7 +15,7 @@ export interface TestServer extends Service, Scenes {
   databaseUrl?: string;
   /** Every line logged. */
   logs: string[];
-  /** Every SQL statement run on the in-memory database. */
+  /** Every SQL statement that requests ran on the in-memory database. */
   statements: string[];
   close(): Promise<void>;
 }
@@ -26,6 +27,9 @@ export interface TestServerOptions {
   /** Settings. By default rate limits are off and the test-card gateway is on. */
   env?: Environment;
 }
+
+/** Set while a server is built, and so in the timers of its chores. */
+const background = new AsyncLocalStorage<true>();
 
 const ERROR_LINE = /^\{"level":[56]0/;
 
@@ -40,27 +44,31 @@ export async function startTestServer({
   const databaseUrl = env.DATABASE_URL ?? (await cluster?.createDatabase());
   const logs: string[] = [];
   const statements: string[] = [];
-  const service = await buildService({
-    demo,
-    env: {
-      RATE_LIMITS: 'off',
-      PAYMENTS: 'test',
-      LOG_LEVEL: 'info',
-      DATA_DIR: dataDir,
-      DATABASE_URL: databaseUrl,
-      ...env,
-    },
-    database: databaseUrl ? undefined : await openMemoryDatabase(statements),
-    logSink: {
-      write(line) {
-        logs.push(line);
-        if (ERROR_LINE.test(line)) process.stderr.write(line);
+  const service = await background
+    .run(true, buildService, {
+      demo,
+      env: {
+        RATE_LIMITS: 'off',
+        PAYMENTS: 'test',
+        LOG_LEVEL: 'info',
+        DATA_DIR: dataDir,
+        DATABASE_URL: databaseUrl,
+        ...env,
       },
-    },
-  }).catch(async (error: unknown) => {
-    await cluster?.stop();
-    throw error;
-  });
+      database: databaseUrl
+        ? undefined
+        : await openMemoryDatabase((query) => background.getStore() ?? statements.push(query)),
+      logSink: {
+        write(line) {
+          logs.push(line);
+          if (ERROR_LINE.test(line)) process.stderr.write(line);
+        },
+      },
+    })
+    .catch(async (error: unknown) => {
+      await cluster?.stop();
+      throw error;
+    });
   const url = await service.app.listen({ host: '127.0.0.1', port: 0 });
   return {
     ...service,
