@@ -12,3 +12,11 @@ export const homeColumns = {
   ...{ furnished, availableFrom, description, features, status, sample, createdAt, publishedAt },
   photos: photosOf(id),
 };
+
+const { address, postcode, reference, councilTaxBand, energyRating, privateSearchId, takenDown } = properties;
+
+/** Selects a home as whoever listed it sees it. */
+export const listingColumns = {
+  ...homeColumns,
+  ...{ address, postcode, reference, councilTaxBand, energyRating, privateSearchId, takenDown },
+};

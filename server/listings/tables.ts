@@ -12,6 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { HOME_STATUSES, HOME_TYPES } from '#domain/listings/home';
+import { COUNCIL_TAX_BANDS, ENERGY_RATINGS } from '#domain/listings/listing';
+import { REPORT_REASONS } from '#domain/listings/reports';
 import type { Surroundings } from '#domain/places/facilities';
 import { NATIONS } from '#domain/places/geo';
 import { users } from '../accounts/tables';
@@ -46,10 +48,16 @@ export const properties = pgTable(
     availableFrom: date().notNull(),
     description: text().notNull(),
     features: text().array().notNull(),
+    councilTaxBand: text({ enum: COUNCIL_TAX_BANDS }),
+    energyRating: text({ enum: ENERGY_RATINGS }),
     surroundings: jsonb().$type<Surroundings>().notNull(),
     /** The place data that `area` and `surroundings` were worked out from. */
     placesVersion: text().notNull(),
     status: text({ enum: HOME_STATUSES }).notNull(),
+    /** The operator removed it, so it stays `removed`. */
+    takenDown: boolean().notNull().default(false),
+    /** Of the imported row that last wrote it, so that an unchanged row costs no write. Any other edit clears it. */
+    importDigest: text(),
     sample: boolean().notNull().default(false),
     createdAt: stampedNow(),
     publishedAt: instant(),
@@ -59,11 +67,62 @@ export const properties = pgTable(
   (table) => [
     index().on(table.revision, table.id),
     index().on(table.agentId, table.createdAt, table.id),
+    index().on(table.placesVersion),
     uniqueIndex('properties_agent_reference').on(table.agentId, table.reference),
   ],
 );
+
+export type HomeRow = typeof properties.$inferSelect;
 
 /** One row. A trigger raises it before each statement that writes homes, and its lock makes revisions commit in order. */
 export const listingsRevision = pgTable('listings_revision', {
   value: bigint({ mode: 'number' }).primaryKey(),
 });
+
+export const questions = pgTable(
+  'questions',
+  {
+    id: primaryId(),
+    propertyId: uuid()
+      .notNull()
+      .references(() => properties.id),
+    /** Copied from the home, so that an inbox is one range of an index. */
+    agentId: uuid()
+      .notNull()
+      .references(() => users.id),
+    askerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    answer: text(),
+    answeredAt: instant(),
+    createdAt: stampedNow(),
+  },
+  (table) => [
+    index().on(table.propertyId, table.createdAt, table.id),
+    index().on(table.agentId, table.createdAt, table.id),
+    index().on(table.askerId),
+  ],
+);
+
+/** Open reports only: dealing with one deletes it. */
+export const listingReports = pgTable(
+  'listing_reports',
+  {
+    id: primaryId(),
+    propertyId: uuid()
+      .notNull()
+      .references(() => properties.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    note: text().notNull(),
+    createdAt: stampedNow(),
+  },
+  (table) => [
+    uniqueIndex('listing_reports_one_each').on(table.propertyId, table.reporterId),
+    index().on(table.createdAt, table.id),
+    index().on(table.reporterId),
+  ],
+);

@@ -1,0 +1,36 @@
+import { and, eq } from 'drizzle-orm';
+import { MAX_PAGE_SIZE } from '#domain/fields';
+import type { HomeDetail } from '#domain/listings/api';
+import { users } from '../accounts/tables';
+import type { AppContext } from '../context';
+import { notFound } from '../platform/refusal';
+import type { Caller } from '../platform/route';
+import { requireAccess } from '../tribes/access';
+import { listingColumns } from './homeShape';
+import { questionsOf } from './questions';
+import { properties } from './tables';
+import { visibleTo } from './visibility';
+
+export async function homeDetail(
+  { db }: AppContext,
+  caller: Caller,
+  id: string,
+  searchId?: string,
+): Promise<HomeDetail> {
+  if (searchId) await requireAccess(db, searchId, caller.id);
+  const [found] = await db
+    .select({ ...listingColumns, surroundings: properties.surroundings, agentName: users.displayName })
+    .from(properties)
+    .innerJoin(users, eq(users.id, properties.agentId))
+    .where(and(eq(properties.id, id), visibleTo(caller.id)));
+  if (!found) throw notFound('that home');
+  const { address, postcode, reference, takenDown, surroundings, ...home } = found;
+  const isOwner = home.agentId === caller.id;
+  return {
+    ...home,
+    ...surroundings,
+    ...(isOwner && { address, postcode, reference, takenDown }),
+    questions: (await questionsOf(db, id, caller.id, { limit: MAX_PAGE_SIZE })).items,
+    yours: false,
+  };
+}
