@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { idSchema, pageOf, pageQuery } from '../fields';
+import { homeMatchSchema } from '../matching/match';
 import { facilityCategorySchema, nearbyFacilitySchema } from '../places/facilities';
 import { listingInputSchema, listingSchema, statusSchema } from './listing';
 import { questionSchema } from './questions';
@@ -18,6 +19,9 @@ export const homeDetailSchema = listingSchema
     questions: z.array(questionSchema),
     /** The tribe's offer on it was accepted. */
     yours: z.boolean(),
+    /** With `searchId`: how it suits that search. The fields that a result has are repeated at the top level. */
+    match: homeMatchSchema.optional(),
+    ...homeMatchSchema.pick({ score: true, fit: true, reasons: true, commuteMinutes: true }).partial().shape,
   });
 export type HomeDetail = z.output<typeof homeDetailSchema>;
 

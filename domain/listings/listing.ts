@@ -15,24 +15,6 @@ export const LISTING_LIMITS = {
 export const COUNCIL_TAX_BANDS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I'] as const;
 export const ENERGY_RATINGS = ['A', 'B', 'C', 'D', 'E', 'F', 'G'] as const;
 
-/** Offered in the editor. Agents may add their own, so compare features without case. */
-export const COMMON_FEATURES = [
-  'Garden',
-  'Balcony',
-  'Parking',
-  'Pets allowed',
-  'Bills included',
-  'Bike storage',
-  'Dishwasher',
-  'Washing machine',
-  'Lift',
-  'Step-free access',
-  'En suite',
-  'Home office',
-  'Period features',
-  'New build',
-] as const;
-
 /** A year's rent over twelve, to the nearest pound: £450 a week is £1,950 a month. */
 export const monthlyFromWeekly = (poundsAWeek: number): number => Math.round((poundsAWeek * 52) / 12);
 

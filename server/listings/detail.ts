@@ -6,6 +6,7 @@ import type { AppContext } from '../context';
 import { notFound } from '../platform/refusal';
 import type { Caller } from '../platform/route';
 import { requireAccess } from '../tribes/access';
+import { knowsAddressColumn, yoursColumn, yoursForPersonColumn } from '../viewings/progress';
 import { listingColumns } from './homeShape';
 import { questionsOf } from './questions';
 import { properties } from './tables';
@@ -19,18 +20,24 @@ export async function homeDetail(
 ): Promise<HomeDetail> {
   if (searchId) await requireAccess(db, searchId, caller.id);
   const [found] = await db
-    .select({ ...listingColumns, surroundings: properties.surroundings, agentName: users.displayName })
+    .select({
+      ...listingColumns,
+      surroundings: properties.surroundings,
+      agentName: users.displayName,
+      knowsAddress: knowsAddressColumn(caller.id, properties.id),
+      yours: searchId ? yoursColumn(searchId, properties.id) : yoursForPersonColumn(caller.id, properties.id),
+    })
     .from(properties)
     .innerJoin(users, eq(users.id, properties.agentId))
     .where(and(eq(properties.id, id), visibleTo(caller.id)));
   if (!found) throw notFound('that home');
-  const { address, postcode, reference, takenDown, surroundings, ...home } = found;
+  const { address, postcode, reference, takenDown, surroundings, knowsAddress, ...home } = found;
   const isOwner = home.agentId === caller.id;
   return {
     ...home,
     ...surroundings,
-    ...(isOwner && { address, postcode, reference, takenDown }),
+    ...((isOwner || knowsAddress) && { address, postcode }),
+    ...(isOwner && { reference, takenDown }),
     questions: (await questionsOf(db, id, caller.id, { limit: MAX_PAGE_SIZE })).items,
-    yours: false,
   };
 }

@@ -2,6 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/database/types';
 import { conflict, notFound } from '../platform/refusal';
 import { accessColumn } from '../tribes/access';
+import { shortlistItems } from '../tribes/tables';
 import { properties, type HomeRow } from './tables';
 
 /**
@@ -12,7 +13,9 @@ export const visibleTo = (userId: string): SQL => sql`case
   when ${properties.privateSearchId} is not null then ${accessColumn(properties.privateSearchId, userId)} is not null
   when ${properties.agentId} = ${userId} then true
   when ${properties.publishedAt} is null then false
-  else ${properties.status} in ('live', 'let') end`;
+  when ${properties.status} in ('live', 'let') then true
+  else exists (select from ${shortlistItems} where ${shortlistItems.propertyId} = ${properties.id}
+    and ${accessColumn(shortlistItems.searchId, userId)} is not null) end`;
 
 export interface HomeNeed {
   /** The search that the home is wanted for. A private home exists only in its own. */
