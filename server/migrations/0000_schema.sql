@@ -50,6 +50,15 @@ CREATE TABLE "photos" (
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "listing_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listings_revision" (
 	"value" bigint PRIMARY KEY NOT NULL
 );
@@ -75,13 +84,28 @@ CREATE TABLE "properties" (
 	"available_from" date NOT NULL,
 	"description" text NOT NULL,
 	"features" text[] NOT NULL,
+	"council_tax_band" text,
+	"energy_rating" text,
 	"surroundings" jsonb NOT NULL,
 	"places_version" text NOT NULL,
 	"status" text NOT NULL,
+	"taken_down" boolean DEFAULT false NOT NULL,
+	"import_digest" text,
 	"sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"asker_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"answer" text,
+	"answered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "commuters" (
@@ -262,8 +286,13 @@ ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_request_id_conci
 ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_reports" ADD CONSTRAINT "listing_reports_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_reports" ADD CONSTRAINT "listing_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_private_search_id_searches_id_fk" FOREIGN KEY ("private_search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_asker_id_users_id_fk" FOREIGN KEY ("asker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -304,9 +333,16 @@ CREATE INDEX "concierge_shares_search_id_index" ON "concierge_shares" USING btre
 CREATE INDEX "photos_owner_id_position_index" ON "photos" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "listing_reports_one_each" ON "listing_reports" USING btree ("property_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "listing_reports_created_at_id_index" ON "listing_reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "listing_reports_reporter_id_index" ON "listing_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "properties_revision_id_index" ON "properties" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "properties_agent_id_created_at_id_index" ON "properties" USING btree ("agent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "properties_places_version_index" ON "properties" USING btree ("places_version");--> statement-breakpoint
 CREATE UNIQUE INDEX "properties_agent_reference" ON "properties" USING btree ("agent_id","reference");--> statement-breakpoint
+CREATE INDEX "questions_property_id_created_at_id_index" ON "questions" USING btree ("property_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_agent_id_created_at_id_index" ON "questions" USING btree ("agent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_asker_id_index" ON "questions" USING btree ("asker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commuters_one_per_member" ON "commuters" USING btree ("search_id","user_id");--> statement-breakpoint
 CREATE INDEX "commuters_entered_by_index" ON "commuters" USING btree ("entered_by");--> statement-breakpoint
 CREATE INDEX "activity_user_id_created_at_id_index" ON "activity" USING btree ("user_id","created_at","id");--> statement-breakpoint
