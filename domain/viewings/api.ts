@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/user';
 import { endpoint } from '../endpoint';
-import { daySchema, idSchema, instantSchema, pageOf, pageQuery } from '../fields';
+import { idSchema, instantSchema, pageOf, pageQuery } from '../fields';
 import {
   agentViewingSchema,
   attendeeIdsSchema,
   declineSchema,
   offeredSlotSchema,
   offeredSlotsInputSchema,
+  viewingDaySchema,
   viewingReportInputSchema,
   viewingRequestSchema,
   viewingSchema,
@@ -105,7 +106,7 @@ export const viewingsApi = {
     path: '/searches/:id/viewings.ics',
     summary: 'Open viewings as a calendar file, or those of one UK day',
     audience: TRIBE_SIDE,
-    query: z.object({ day: daySchema.optional() }),
+    query: z.object({ day: viewingDaySchema.optional() }),
     produces: 'text/calendar; charset=utf-8',
   }),
   inbox: endpoint({

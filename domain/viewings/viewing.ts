@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/user';
-import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
+import { daySchema, idSchema, instantSchema, optionalText, requiredText } from '../fields';
 import { homeSchema } from '../listings/home';
 import { photoSchema } from '../listings/photos';
 import { TRAVEL_MODES } from '../searches/search';
@@ -39,6 +39,11 @@ export const futureTimeSchema = instantSchema
     (slot) => !(Date.parse(slot) > Date.now() + VIEWING_LIMITS.daysAhead * 24 * 60 * MINUTE_MS),
     'Choose a time within the next year',
   );
+
+export const viewingDaySchema = daySchema.refine(
+  (day) => day.startsWith('20'),
+  'Choose a day in this century',
+);
 
 export const attendeeIdsSchema = z.array(idSchema.toLowerCase()).min(1, 'Choose who is going').max(11);
 export const viewingNoteSchema = optionalText('the note', 500);

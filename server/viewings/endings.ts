@@ -1,0 +1,73 @@
+import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
+import { VIEWING_MINUTES, MINUTE_MS } from '#domain/viewings/viewing';
+import { properties } from '../listings/tables';
+import { NOW } from '../platform/database/columns';
+import type { Work } from '../platform/work';
+import { searchReaders } from '../tribes/access';
+import { announceViewing, type ViewingRow } from './announce';
+import { homeFacts } from './homes';
+import { isOpen } from './shape';
+import { viewings, viewingSlots } from './tables';
+
+/** The update claims its rows, so with several servers each viewing is announced once. */
+async function endViewings(
+  work: Work,
+  which: SQL | undefined,
+  ending: Pick<ViewingRow, 'status'> & { reason?: string },
+): Promise<void> {
+  const ended = await work.tx
+    .update(viewings)
+    .set({ ...ending, updatedAt: NOW })
+    .where(and(isOpen, which))
+    .returning();
+  if (ended.length === 0) return;
+  const ids = [...new Set(ended.map(({ propertyId }) => propertyId))];
+  const homes = await work.tx.select(homeFacts).from(properties).where(inArray(properties.id, ids));
+  for (const home of homes)
+    for (const viewing of ended.filter(({ propertyId }) => propertyId === home.id))
+      await announceViewing(work, { viewing, home });
+}
+
+export const cancelViewings = (work: Work, which: SQL | undefined, reason: string): Promise<void> =>
+  endViewings(work, which, { status: 'cancelled', reason });
+
+/** Cancels requests whose times have all passed. */
+export function lapseRequests(work: Work, which?: SQL): Promise<void> {
+  const now = new Date().toISOString();
+  const passed = sql`${viewings.slot} <= ${now} and (${viewings.slots} ->> -1)::timestamptz <= ${now}`;
+  return cancelViewings(
+    work,
+    and(which, eq(viewings.status, 'pending'), passed),
+    'The times passed with no answer from the agent',
+  );
+}
+
+/** What the passing of time does: viewings end, requests lapse, and old slots go. */
+export async function catchUpWithClock(work: Work): Promise<void> {
+  const begunBy = new Date(Date.now() - VIEWING_MINUTES * MINUTE_MS).toISOString();
+  await endViewings(work, and(eq(viewings.status, 'confirmed'), lte(viewings.slot, begunBy)), {
+    status: 'done',
+  });
+  await lapseRequests(work);
+  await work.tx.delete(viewingSlots).where(lte(viewingSlots.startsAt, begunBy));
+}
+
+/** Someone has lost access. The agent is spared any of their viewings that nobody else is going to. */
+export async function dropAttendee(work: Work, userId: string): Promise<void> {
+  const reads = (who: SQL): SQL => sql`exists (select from ${searchReaders}
+    where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.userId} = ${who})`;
+  const theirs = and(isOpen, sql`${userId} = any(${viewings.attendeeIds}) and not ${reads(sql`${userId}`)}`);
+  const alone = sql`not ${reads(sql`any(${viewings.attendeeIds})`)}`;
+  await cancelViewings(work, and(theirs, alone), 'Nobody was left to go');
+  await work.tx
+    .update(viewings)
+    .set({ attendeeIds: sql`array_remove(${viewings.attendeeIds}, ${userId}::uuid)` })
+    .where(theirs);
+}
+
+export async function forgetNotesOf(work: Work, userId: string): Promise<void> {
+  await work.tx
+    .update(viewings)
+    .set({ note: null })
+    .where(and(eq(viewings.requesterId, userId), isNotNull(viewings.note)));
+}
