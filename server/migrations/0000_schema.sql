@@ -19,6 +19,83 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "test_gateway_entries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"reference" text NOT NULL,
+	"refunds" text,
+	CONSTRAINT "test_gateway_entries_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "test_gateway_entries_refunds_unique" UNIQUE("refunds")
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_transfers" (
+	"key" text PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
+	"refund_of" text,
+	"amount_pence" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reference" text,
+	"url" text,
+	"test" boolean NOT NULL,
+	"busy_until" timestamp (3) with time zone,
+	"check_at" timestamp (3) with time zone DEFAULT clock_timestamp(),
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"settled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "city_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"city" text NOT NULL,
+	"place_id" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_assignments" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "concierge_assignments_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_id" uuid NOT NULL,
+	"concierge_id" uuid NOT NULL,
+	"cause" text NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_guests" (
+	"request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"search_id" uuid NOT NULL,
+	CONSTRAINT "concierge_guests_request_id_user_id_pk" PRIMARY KEY("request_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "concierge_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sender_id" uuid,
+	"text" text NOT NULL,
+	"card_kind" text,
+	"card" jsonb,
+	"next" text,
+	"property_id" uuid,
+	"sent_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concierge_reads" (
+	"request_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	CONSTRAINT "concierge_reads_user_id_request_id_pk" PRIMARY KEY("user_id","request_id")
+);
+--> statement-breakpoint
 CREATE TABLE "concierge_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -28,15 +105,33 @@ CREATE TABLE "concierge_requests" (
 	"concierge_id" uuid,
 	"payment_ref" text,
 	"amount_pence" integer NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+	"brief" jsonb,
+	"tenancy_start" date,
+	"waiting_since" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "concierge_shares" (
 	"request_id" uuid NOT NULL,
 	"search_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"ending" text,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	CONSTRAINT "concierge_shares_request_id_search_id_pk" PRIMARY KEY("request_id","search_id")
+);
+--> statement-breakpoint
+CREATE TABLE "move_in_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "move_in_tasks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
+	"doer" text NOT NULL,
+	"offset_days" integer,
+	"due_on" date,
+	"done_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -280,10 +375,25 @@ CREATE TABLE "viewings" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_transfers" ADD CONSTRAINT "concierge_transfers_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "city_requests" ADD CONSTRAINT "city_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_assignments" ADD CONSTRAINT "concierge_assignments_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_assignments" ADD CONSTRAINT "concierge_assignments_concierge_id_users_id_fk" FOREIGN KEY ("concierge_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_guests" ADD CONSTRAINT "concierge_guests_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_guests" ADD CONSTRAINT "concierge_guest_is_member" FOREIGN KEY ("search_id","user_id") REFERENCES "public"."memberships"("search_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_guests" ADD CONSTRAINT "concierge_client_is_member" FOREIGN KEY ("search_id","client_id") REFERENCES "public"."memberships"("search_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_messages" ADD CONSTRAINT "concierge_messages_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_messages" ADD CONSTRAINT "concierge_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_messages" ADD CONSTRAINT "concierge_messages_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_notes" ADD CONSTRAINT "concierge_notes_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_notes" ADD CONSTRAINT "concierge_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_reads" ADD CONSTRAINT "concierge_reads_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_reads" ADD CONSTRAINT "concierge_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_requests" ADD CONSTRAINT "concierge_requests_concierge_id_users_id_fk" FOREIGN KEY ("concierge_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_shares" ADD CONSTRAINT "concierge_shares_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "move_in_tasks" ADD CONSTRAINT "move_in_tasks_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_reports" ADD CONSTRAINT "listing_reports_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,9 +437,26 @@ ALTER TABLE "viewings" ADD CONSTRAINT "viewings_property_id_properties_id_fk" FO
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "concierge_transfers_request_id_index" ON "concierge_transfers" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "concierge_transfers_due" ON "concierge_transfers" USING btree ("check_at") WHERE "concierge_transfers"."status" = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "concierge_one_open_charge" ON "concierge_transfers" USING btree ("request_id") WHERE "concierge_transfers"."status" = 'open' and "concierge_transfers"."refund_of" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "concierge_one_refund" ON "concierge_transfers" USING btree ("refund_of") WHERE "concierge_transfers"."status" <> 'declined';--> statement-breakpoint
+CREATE UNIQUE INDEX "city_requests_one_each" ON "city_requests" USING btree ("user_id","place_id");--> statement-breakpoint
+CREATE INDEX "city_requests_place_id_index" ON "city_requests" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "concierge_assignments_request_id_index" ON "concierge_assignments" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "concierge_guests_user_id_index" ON "concierge_guests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "concierge_guests_search_id_index" ON "concierge_guests" USING btree ("search_id");--> statement-breakpoint
+CREATE INDEX "concierge_messages_request_id_position_index" ON "concierge_messages" USING btree ("request_id","position");--> statement-breakpoint
+CREATE INDEX "concierge_messages_sender_id_index" ON "concierge_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "concierge_notes_request_id_created_at_index" ON "concierge_notes" USING btree ("request_id","created_at");--> statement-breakpoint
+CREATE INDEX "concierge_notes_author_id_index" ON "concierge_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_user_id_index" ON "concierge_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_concierge_id_index" ON "concierge_requests" USING btree ("concierge_id");--> statement-breakpoint
+CREATE INDEX "concierge_requests_status_paid_at_index" ON "concierge_requests" USING btree ("status","paid_at");--> statement-breakpoint
+CREATE INDEX "concierge_requests_created_at_id_index" ON "concierge_requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "concierge_one_open_request" ON "concierge_requests" USING btree ("user_id") WHERE "concierge_requests"."status" in ('awaiting_payment', 'paid', 'assigned', 'active');--> statement-breakpoint
 CREATE INDEX "concierge_shares_search_id_index" ON "concierge_shares" USING btree ("search_id");--> statement-breakpoint
+CREATE INDEX "move_in_tasks_request_id_index" ON "move_in_tasks" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_position_index" ON "photos" USING btree ("owner_id","position");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_unattached" ON "photos" USING btree ("created_at") WHERE "photos"."owner_id" is null;--> statement-breakpoint
