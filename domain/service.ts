@@ -37,4 +37,11 @@ export const serviceApi = {
       sampleAccounts: z.array(sampleAccountSchema),
     }),
   }),
+  backup: endpoint({
+    method: 'GET',
+    path: '/admin/backup',
+    summary: 'The database, uploads, places and secrets as one archive',
+    audience: 'admin',
+    produces: 'application/gzip',
+  }),
 };

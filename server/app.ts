@@ -9,6 +9,7 @@ import { photosTopic } from './listings/photos/module';
 import { matchingTopic } from './matching/module';
 import { notificationsTopic } from './notifications/module';
 import { operationsTopic } from './operations/module';
+import { claimDatabase } from './operations/purpose';
 import { placesTopic } from './places/module';
 import { openPlaces } from './places/places';
 import { openBus } from './platform/bus';
@@ -71,6 +72,7 @@ export async function buildService(options: AppOptions): Promise<Service> {
   app.addHook('onClose', () => chores.stop().then(() => database.close()));
   try {
     const { db } = database;
+    await database.alone(() => claimDatabase(db, demo));
     const bus = await openBus(database);
     const context: AppContext = {
       ...createWriter(db, bus, report),
@@ -97,7 +99,7 @@ export async function buildService(options: AppOptions): Promise<Service> {
     await serveWebApp(app);
     await app.ready();
     const service = { app, context, endpoints, adminToken };
-    await samples?.seedDemo(service);
+    if (samples) await database.alone(() => samples.seedDemo(service));
     chores.start();
     return service;
   } catch (error) {

@@ -24,6 +24,8 @@ export const notificationsApi = {
     path: '/me/push-token',
     summary: "Send this session's push messages to an Expo push token",
     audience: 'user',
-    body: z.object({ token: z.string().max(200) }),
+    body: z.object({
+      token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/, 'That is not an Expo push token'),
+    }),
   }),
 };

@@ -1,8 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { ActivityKind } from '#domain/notifications/activity';
+import { sessions } from '../accounts/tables';
+import { NOW } from '../platform/database/columns';
 import type { Work } from '../platform/work';
 import { readersOf } from '../tribes/access';
-import { activity } from './tables';
+import { activity, pushTokens } from './tables';
 
 export interface News {
   kind: ActivityKind;
@@ -26,6 +28,10 @@ export interface News {
 /** A merged entry is pushed again only after this long, so that a large import is one message. */
 const QUIET = sql`interval '2 minutes'`;
 
+/** An entry enters the outbox only for someone with a device to push to. */
+const dueIfReachable = (userId: string): SQL => sql`(select ${NOW} from ${pushTokens}
+  join ${sessions} on ${sessions.id} = ${pushTokens.sessionId} where ${sessions.userId} = ${userId} limit 1)`;
+
 /** Adds an entry to people's activity lists, from which it is also pushed. */
 export async function recordActivity(work: Work, { userIds, mergedText, ...news }: News): Promise<void> {
   const audience = userIds ?? (news.searchId ? await readersOf(work.tx, news.searchId) : []);
@@ -34,7 +40,7 @@ export async function recordActivity(work: Work, { userIds, mergedText, ...news 
   const count = sql`${activity.count} + excluded.count`;
   await work.tx
     .insert(activity)
-    .values(told.map((userId) => ({ ...news, userId })))
+    .values(told.map((userId) => ({ ...news, userId, pushDueAt: dueIfReachable(userId) })))
     .onConflictDoUpdate({
       target: [activity.userId, activity.mergeKey],
       targetWhere: sql`not ${activity.read}`,
@@ -44,6 +50,7 @@ export async function recordActivity(work: Work, { userIds, mergedText, ...news 
           ? sql`replace(${mergedText}, '{count}', to_char(${count}, 'FM9,999,999'))`
           : news.text,
         link: news.link,
+        pushAttempts: 0,
         actorId: news.actorId ?? null,
         createdAt: sql`excluded.created_at`,
         pushDueAt: sql`case when ${activity.createdAt} < excluded.created_at - ${QUIET}

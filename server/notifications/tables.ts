@@ -25,8 +25,8 @@ export const activity = pgTable(
     count: integer().notNull().default(1),
     read: boolean().notNull().default(false),
     createdAt: stampedNow(),
-    /** Null once it has been pushed or given up. */
-    pushDueAt: instant().default(sql`clock_timestamp()`),
+    /** When it is next to be pushed. Null when there is nothing more to send. */
+    pushDueAt: instant(),
     pushAttempts: integer().notNull().default(0),
   },
   (table) => [

@@ -1,5 +1,5 @@
-import { mkdirSync } from 'node:fs';
-import { open, readFile, rm, writeFile } from 'node:fs/promises';
+import { closeSync, fsyncSync, mkdirSync, openSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Uploaded files, by names that the server makes. */
@@ -10,6 +10,17 @@ export interface FileStore {
   remove(name: string): Promise<void>;
 }
 
+/** Makes a folder's new and renamed entries survive a power cut. Windows has no such call. */
+export function syncFolder(path: string): void {
+  if (process.platform === 'win32') return;
+  const fd = openSync(path, 'r');
+  try {
+    fsyncSync(fd);
+  } finally {
+    closeSync(fd);
+  }
+}
+
 export const uploadsPath = (dataDir: string): string => join(dataDir, 'uploads');
 
 export function openFileStore(dataDir: string): FileStore {
@@ -18,9 +29,7 @@ export function openFileStore(dataDir: string): FileStore {
   return {
     async save(name, bytes) {
       await writeFile(join(root, name), bytes, { flush: true });
-      if (process.platform === 'win32') return;
-      const folder = await open(root, 'r');
-      await folder.sync().finally(() => folder.close());
+      syncFolder(root);
     },
     read: (name) => readFile(join(root, name)),
     remove: (name) => rm(join(root, name), { force: true }),

@@ -13,8 +13,14 @@ export function localOrigin(host: string, port: number): string {
   return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
 }
 
-/** The running server, as the operator. Commands go through it because the embedded database takes one process. */
-export function operatorClient(env: Environment = process.env): ApiClient {
+interface OperatorAccess {
+  origin: string;
+  token: string;
+  unreachable(): never;
+}
+
+/** Where the running server is, by the same settings that started it. */
+export function operatorAccess(env: Environment): OperatorAccess {
   const { HOST, PORT, DATA_DIR, ADMIN_TOKEN } = loadSettings(env, false);
   const folders = env.DATA_DIR ? [DATA_DIR] : [DATA_DIR, defaultDataDir(true)];
   const file = folders.map((folder) => secretPath(folder, ADMIN_TOKEN_FILE)).find(existsSync);
@@ -24,14 +30,16 @@ export function operatorClient(env: Environment = process.env): ApiClient {
       "No admin token was found. Set ADMIN_TOKEN, or DATA_DIR to the running server's folder.",
     );
   const origin = localOrigin(HOST, PORT);
-  const transport = httpTransport(origin);
-  return createApiClient(
-    (request) =>
-      transport(request).catch(() => {
-        throw new OperatorError(
-          `No server answers at ${origin}. Start it, or set HOST and PORT to where it listens.`,
-        );
-      }),
-    token,
-  );
+  const unreachable = (): never => {
+    throw new OperatorError(
+      `No server answers at ${origin}. Start it, or set HOST and PORT to where it listens.`,
+    );
+  };
+  return { origin, token, unreachable };
+}
+
+/** The running server, as the operator. Commands go through it because the embedded database takes one process. */
+export function operatorClient(env: Environment = process.env): ApiClient {
+  const { origin, token, unreachable } = operatorAccess(env);
+  return createApiClient((request) => httpTransport(origin)(request).catch(unreachable), token);
 }

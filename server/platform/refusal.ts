@@ -23,3 +23,6 @@ export const conflict = (code: string, message: string): Refusal => new Refusal(
 
 /** A fault that the operator can mend, printed without a stack. */
 export class OperatorError extends Error {}
+
+/** The embedded database is held by another process. */
+export class FolderInUse extends OperatorError {}

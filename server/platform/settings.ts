@@ -18,6 +18,11 @@ const whole = (min: number, max: number): z.ZodType<number> => {
   const message = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 };
+export const onOrOff = z
+  .string()
+  .toLowerCase()
+  .pipe(z.enum(['on', 'off'], 'must be on or off'))
+  .default('on');
 const folder = z.string().transform((path) => resolve(path));
 
 const schema = z.object({
@@ -35,11 +40,7 @@ const schema = z.object({
     .transform((url) => new URL(url).origin)
     .optional(),
   TRUST_PROXY: whole(0, 10).default(0),
-  RATE_LIMITS: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['on', 'off'], 'must be on or off'))
-    .default('on'),
+  RATE_LIMITS: onOrOff,
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('warn'),

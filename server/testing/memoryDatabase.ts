@@ -15,7 +15,7 @@ async function template(): Promise<Blob> {
   );
   if (!existsSync(path)) {
     const client = await PGlite.create();
-    await migratePglite(client);
+    await migratePglite(client, MIGRATIONS);
     const draft = `${path}.${randomUUID()}`;
     mkdirSync(packagePath('.cache'), { recursive: true });
     writeFileSync(draft, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
@@ -31,6 +31,6 @@ export async function openMemoryDatabase(
 ): Promise<Database> {
   const client = await PGlite.create({ loadDataDir: await template() });
   await client.exec("set timezone = 'UTC'");
-  const db = await migratePglite(client, { logQuery });
-  return { db, close: () => client.close() };
+  const db = await migratePglite(client, MIGRATIONS, { logQuery });
+  return { db, alone: (work) => work(), close: () => client.close() };
 }

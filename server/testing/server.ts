@@ -24,7 +24,7 @@ export interface TestServerOptions {
   /** Start a real PostgreSQL for it, as tests of races must. */
   postgres?: boolean;
   demo?: boolean;
-  /** Settings. By default rate limits are off and the test-card gateway is on. */
+  /** Settings. By default rate limits and push are off, and the test-card gateway is on. */
   env?: Environment;
 }
 
@@ -49,6 +49,7 @@ export async function startTestServer({
       demo,
       env: {
         RATE_LIMITS: 'off',
+        PUSH: 'off',
         PAYMENTS: 'test',
         LOG_LEVEL: 'info',
         DATA_DIR: dataDir,

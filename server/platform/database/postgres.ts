@@ -1,16 +1,18 @@
+import type { MigrationConfig } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../refusal';
-import { MIGRATIONS, type Database, type Db, type Listener } from './types';
+import type { Database, Db, Listener } from './types';
 
-const MIGRATION_LOCK = 7_301;
+const START_UP_LOCK = 7_301;
 const RECONNECT_MS = 500;
 
 /** A dropped connection fails the query that uses it; without a listener it would also end the process. */
 const ignore = (): void => undefined;
 
-async function migrateOnce(config: pg.ClientConfig): Promise<void> {
+/** The lock lasts as long as its connection, so a killed server releases it. */
+async function holdingLock<T>(config: pg.ClientConfig, work: (client: pg.Client) => Promise<T>): Promise<T> {
   const client = new pg.Client(config).on('error', ignore);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
@@ -18,8 +20,8 @@ async function migrateOnce(config: pg.ClientConfig): Promise<void> {
     );
   });
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), MIGRATIONS);
+    await client.query('select pg_advisory_lock($1)', [START_UP_LOCK]);
+    return await work(client);
   } finally {
     await client.end();
   }
@@ -52,20 +54,21 @@ async function keepListening(
   };
 }
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+export async function openPostgres(connectionString: string, migrations: MigrationConfig): Promise<Database> {
   const config = {
     connectionString,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
     options: '-c timezone=UTC -c jit=off',
   };
-  await migrateOnce(config);
+  await holdingLock(config, (client) => migrate(drizzle(client), migrations));
   const pool = new pg.Pool({ ...config, max: 12 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const stops: (() => Promise<void>)[] = [() => pool.end()];
   return {
     db: drizzle(pool, { casing: 'snake_case' }) as unknown as Db,
     listen: async (channel, listener) => void stops.push(await keepListening(config, channel, listener)),
+    alone: (work) => holdingLock(config, work),
     close: async () => void (await Promise.all(stops.map((stop) => stop()))),
   };
 }

@@ -18,6 +18,8 @@ export interface Database {
   db: Db;
   /** Present when other servers may share the database. */
   listen?: (channel: string, listener: Listener) => Promise<void>;
+  /** Runs start-up work while no other server does. */
+  alone<T>(work: () => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 

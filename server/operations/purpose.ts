@@ -1,0 +1,39 @@
+import { getTableName } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { listingsRevision } from '../listings/tables';
+import { MIGRATIONS, type Db } from '../platform/database/types';
+import { OperatorError } from '../platform/refusal';
+import { emptyTables, formatVersion, tableNames } from './catalogue';
+import { installation } from './tables';
+
+/** Keeps sample accounts and test cards away from real data, and an older release away from a newer one's. */
+export async function claimDatabase(db: Db, demo: boolean): Promise<void> {
+  if ((await formatVersion(db)) > readMigrationFiles(MIGRATIONS).length) {
+    throw new OperatorError(
+      'This data was written by a newer release. Run that release, or restore a backup.',
+    );
+  }
+  const [found] = await db.select().from(installation);
+  if (!found) return void (await db.insert(installation).values({ demo }));
+  if (found.demo !== demo) {
+    const holds = found.demo
+      ? "the demo's sample accounts, whose passwords are public"
+      : "a real service's data";
+    throw new OperatorError(
+      `This database holds ${holds}. Give ${demo ? 'the demo' : 'the service'} a DATA_DIR or DATABASE_URL of its own.`,
+    );
+  }
+  if (found.samples !== 'begun') return;
+  // The first start was stopped while making samples, before anyone could connect.
+  const kept: string[] = [installation, listingsRevision].map(getTableName);
+  await emptyTables(
+    db,
+    (await tableNames(db)).filter((name) => !kept.includes(name)),
+  );
+}
+
+export const isSeeded = async (db: Db): Promise<boolean> =>
+  (await db.select().from(installation))[0].samples === 'done';
+
+export const markSeeded = async (db: Db, samples: 'begun' | 'done'): Promise<void> =>
+  void (await db.update(installation).set({ samples }));
