@@ -250,7 +250,7 @@ CREATE TABLE "activity" (
 	"count" integer DEFAULT 1 NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
-	"push_due_at" timestamp (3) with time zone DEFAULT clock_timestamp(),
+	"push_due_at" timestamp (3) with time zone,
 	"push_attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
@@ -265,6 +265,11 @@ CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
 	CONSTRAINT "push_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"demo" boolean PRIMARY KEY NOT NULL,
+	"samples" text
 );
 --> statement-breakpoint
 CREATE TABLE "attempts" (
