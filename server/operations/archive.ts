@@ -1,4 +1,4 @@
-import { link, mkdir, mkdtemp, readdir } from 'node:fs/promises';
+import { constants, copyFile, link, mkdir, mkdtemp, readdir } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 import { z } from 'zod';
 
@@ -44,7 +44,10 @@ export async function linkKeptFiles(from: string, to: string): Promise<void> {
       const source = join(entry.parentPath, entry.name);
       const target = join(to, relative(from, source));
       await mkdir(dirname(target), { recursive: true, mode: 0o700 });
-      await link(source, target).catch(passOver('EEXIST', 'ENOENT'));
+      await link(source, target)
+        // A folder may be a disk of its own, or one without hard links.
+        .catch(() => copyFile(source, target, constants.COPYFILE_EXCL))
+        .catch(passOver('EEXIST', 'ENOENT'));
     }
   }
 }
