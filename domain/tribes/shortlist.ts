@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, optionalText, pageOf, pageQuery } from '../fields';
 import { homeSchema } from '../listings/home';
-import { facilityCategorySchema, nearbyFacilitySchema } from '../places/facilities';
+import { matchSchema } from '../matching/match';
+import { VIEWING_STATUSES } from '../viewings/viewing';
 import { ratingSchema } from './rating';
 
 export const COMPARED = { min: 2, max: 4 } as const;
@@ -33,7 +34,8 @@ export const shortlistItemSchema = z.object({
   commentCount: z.number(),
   /** Current members' only. */
   ratings: z.array(ratingSchema),
-  viewingStatus: z.enum(['pending', 'confirmed', 'declined', 'cancelled', 'done']).nullable(),
+  viewingStatus: z.enum(VIEWING_STATUSES).nullable(),
+  viewingSlot: instantSchema.nullable(),
   /** This tribe's offer was accepted. */
   yours: z.boolean(),
 });
@@ -63,12 +65,7 @@ export const comparisonQuerySchema = z.object({
     .max(COMPARED.max, CHOOSE_HOMES),
 });
 
-export const comparedHomeSchema = shortlistItemSchema.extend({
-  /** By commuter id. */
-  commuteMinutes: z.record(z.string(), z.number()),
-  /** The nearest known facility of each kind. */
-  facilities: z.array(nearbyFacilitySchema),
-  /** Kinds with no data around this home. */
-  uncovered: z.array(facilityCategorySchema),
-});
+export const comparedHomeSchema = shortlistItemSchema.extend(
+  matchSchema.pick({ commuteMinutes: true, facilities: true, preferences: true }).shape,
+);
 export type ComparedHome = z.output<typeof comparedHomeSchema>;

@@ -48,20 +48,6 @@ export const shortlistItems = pgTable(
   ],
 );
 
-/** Each member who shortlisted a home themselves, which is what teaches their own ranking. */
-export const shortlistPicks = pgTable(
-  'shortlist_picks',
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    shortlistItemId: uuid()
-      .notNull()
-      .references(() => shortlistItems.id),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.shortlistItemId] })],
-);
-
 export const invites = pgTable(
   'invites',
   {

@@ -1,0 +1,124 @@
+import { and, count, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { idSchema, instantSchema } from '#domain/fields';
+import { homeLabel } from '#domain/listings/home';
+import type { SearchAccess } from '#domain/searches/search';
+import type { ComparedHome, ShortlistItem, ShortlistPage, ShortlistQuery } from '#domain/tribes/shortlist';
+import type { AppContext } from '../context';
+import { properties } from '../listings/tables';
+import { explainHomes } from '../matching/explain';
+import type { Db } from '../platform/database/types';
+import { decodeCursor, encodeCursor } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { accessColumn, lockSearch, requireAccess, type Need } from './access';
+import { averageStars, itemColumns } from './itemShape';
+import { shortlistItems } from './tables';
+
+const { id, searchId, propertyId, addedAt, ruledOutAt } = shortlistItems;
+
+const NO_SUCH_ITEM = 'that shortlisted home';
+
+/** Access is asked again in the query itself, so that someone removed a moment ago reads nothing newer. */
+const selectItems = (db: Db, readerId: string, where: SQL | undefined) =>
+  db
+    .select(itemColumns)
+    .from(shortlistItems)
+    .innerJoin(properties, eq(properties.id, propertyId))
+    .where(and(where, isNotNull(accessColumn(searchId, readerId))));
+
+export async function itemById(db: Db, itemId: string, readerId: string): Promise<ShortlistItem> {
+  const [item] = await selectItems(db, readerId, eq(id, itemId));
+  if (!item) throw notFound(NO_SUCH_ITEM);
+  return item;
+}
+
+/** Where an item is, and the caller's standing there. */
+export interface ItemPlace {
+  shortlistItemId: string;
+  searchId: string;
+  propertyId: string;
+  /** "2-bed flat in Camden Town". */
+  label: string;
+  access: SearchAccess;
+}
+
+async function locate(db: Db, itemId: string): Promise<Omit<ItemPlace, 'access'>> {
+  const { type, bedrooms, area } = properties;
+  const [found] = await db
+    .select({ shortlistItemId: id, searchId, propertyId, home: { type, bedrooms, area } })
+    .from(shortlistItems)
+    .innerJoin(properties, eq(properties.id, propertyId))
+    .where(eq(id, itemId));
+  if (!found) throw notFound(NO_SUCH_ITEM);
+  const { home, ...place } = found;
+  return { ...place, label: homeLabel(home) };
+}
+
+export async function requireItem(db: Db, itemId: string, userId: string): Promise<ItemPlace> {
+  const place = await locate(db, itemId);
+  return { ...place, access: (await requireAccess(db, place.searchId, userId)).access };
+}
+
+/** For a write: holds the lock of the item's search until the commit. */
+export async function lockItem(tx: Db, itemId: string, userId: string, need?: Need): Promise<ItemPlace> {
+  const place = await locate(tx, itemId);
+  return { ...place, access: (await lockSearch(tx, place.searchId, userId, need)).access };
+}
+
+const SHOWN = { shortlisted: isNull(ruledOutAt), ruled_out: isNotNull(ruledOutAt), all: undefined };
+
+const position = z.tuple([z.number(), instantSchema, idSchema]);
+
+export async function shortlistOf(
+  db: Db,
+  search: string,
+  readerId: string,
+  query: ShortlistQuery,
+): Promise<ShortlistPage> {
+  await requireAccess(db, search, readerId);
+  const byRating = query.sort === 'rating';
+  const rank = byRating ? sql`coalesce(${averageStars}, 0)` : sql`0::float8`;
+  const after = query.cursor ? decodeCursor(position, query.cursor) : undefined;
+  const rows = await selectItems(
+    db,
+    readerId,
+    and(
+      eq(searchId, search),
+      SHOWN[query.show],
+      query.propertyId ? eq(propertyId, query.propertyId) : undefined,
+      after &&
+        sql`(${rank}, ${addedAt}, ${id}) < (${after[0]}::float8, ${after[1]}::timestamptz, ${after[2]}::uuid)`,
+    ),
+  )
+    .orderBy(desc(rank), desc(addedAt), desc(id))
+    .limit(query.limit + 1);
+  const [{ all, ruledOut }] = await db
+    .select({ all: count(), ruledOut: count(ruledOutAt) })
+    .from(shortlistItems)
+    .where(eq(searchId, search));
+  const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
+  return {
+    items: rows.slice(0, query.limit),
+    nextCursor: last && encodeCursor([byRating ? (last.averageStars ?? 0) : 0, last.addedAt, last.id]),
+    counts: { shortlisted: all - ruledOut, ruledOut },
+  };
+}
+
+/** In the order asked for. */
+export async function compareItems(
+  context: AppContext,
+  search: string,
+  readerId: string,
+  itemIds: string[],
+): Promise<ComparedHome[]> {
+  await requireAccess(context.db, search, readerId);
+  const items = await selectItems(context.db, readerId, and(eq(searchId, search), inArray(id, itemIds)));
+  const homeIds = items.map((item) => item.propertyId);
+  const matches = await explainHomes(context, search, readerId, homeIds, { shared: true });
+  return [...new Set(itemIds)].map((itemId) => {
+    const item = items.find((candidate) => candidate.id === itemId);
+    const match = item && matches.get(item.propertyId);
+    if (!match) throw notFound(NO_SUCH_ITEM);
+    return { ...match, ...item };
+  });
+}
