@@ -53,7 +53,7 @@ export async function addToShortlist(
     .select()
     .from(shortlistItems)
     .where(and(eq(shortlistItems.searchId, searchId), eq(shortlistItems.propertyId, propertyId)));
-  if (!existing) await requireHome(tx, propertyId, caller.id, { searchId, live: true });
+  if (!existing) await requireHome(tx, propertyId, caller.id, { searchId, available: true });
   if (!proposing) await recordShortlisting(work, { userId: caller.id, searchId, propertyId });
 
   if (existing && !existing.ruledOutAt) return itemById(tx, existing.id, caller.id);
