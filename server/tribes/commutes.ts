@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { SEARCH_LIMITS } from '#domain/searches/search';
 import { tribesApi } from '#domain/tribes/api';
 import type { Topic } from '../context';
-import { placeCommuter } from '../matching/commuters';
+import { placeCommuter } from './matchingPort';
 import { commuters } from '../matching/tables';
 import { conflict, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';

@@ -3,7 +3,7 @@ import type { Person } from '#domain/accounts/user';
 import type { Rating, RatingInput } from '#domain/tribes/rating';
 import { deletePhotos, setPhotos } from '../listings/photos/attach';
 import { photos } from '../listings/photos/tables';
-import { recordRating } from '../matching/interactions';
+import { recordRating } from './matchingPort';
 import { NOW } from '../platform/database/columns';
 import type { FileStore } from '../platform/files';
 import { forbidden, notFound } from '../platform/refusal';

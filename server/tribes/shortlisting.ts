@@ -4,7 +4,7 @@ import { homeLabel } from '#domain/listings/home';
 import type { ShortlistInput, ShortlistItem } from '#domain/tribes/shortlist';
 import { conciergeRequests, conciergeShares } from '../concierge/tables';
 import { requireHome } from '../listings/visibility';
-import { recordShortlisting, undoShortlisting } from '../matching/interactions';
+import { recordShortlisting, undoShortlisting } from './matchingPort';
 import { NOW } from '../platform/database/columns';
 import { conflict } from '../platform/refusal';
 import type { Work } from '../platform/work';
