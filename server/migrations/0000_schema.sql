@@ -331,12 +331,6 @@ CREATE TABLE "shortlist_items" (
 	"ruled_out_by" uuid
 );
 --> statement-breakpoint
-CREATE TABLE "shortlist_picks" (
-	"user_id" uuid NOT NULL,
-	"shortlist_item_id" uuid NOT NULL,
-	CONSTRAINT "shortlist_picks_user_id_shortlist_item_id_pk" PRIMARY KEY("user_id","shortlist_item_id")
-);
---> statement-breakpoint
 CREATE TABLE "offers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"request_id" uuid NOT NULL,
@@ -430,8 +424,6 @@ ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_search_id_searches
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shortlist_items" ADD CONSTRAINT "shortlist_items_ruled_out_by_users_id_fk" FOREIGN KEY ("ruled_out_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shortlist_picks" ADD CONSTRAINT "shortlist_picks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "shortlist_picks" ADD CONSTRAINT "shortlist_picks_shortlist_item_id_shortlist_items_id_fk" FOREIGN KEY ("shortlist_item_id") REFERENCES "public"."shortlist_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
