@@ -11,6 +11,8 @@ export const userSchema = z.object({
   displayName: z.string(),
   role: z.enum(ROLES),
   notificationsOn: z.boolean(),
+  /** False for an account that signs in with Apple. */
+  hasPassword: z.boolean(),
   createdAt: instantSchema,
 });
 export type Account = z.output<typeof userSchema>;

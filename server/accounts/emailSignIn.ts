@@ -1,16 +1,17 @@
-import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
 import type { accountsApi, SignedIn } from '#domain/accounts/api';
 import type { BodyOf } from '#domain/endpoint';
 import type { AppContext } from '../context';
 import { Refusal } from '../platform/refusal';
+import { hashSecret, secretMatches } from './hashing';
 import { users } from './tables';
+import { accountOf, emailSubject, findBySubject, lockUser } from './users';
 
 type Credentials = BodyOf<typeof accountsApi.signInWithEmail>;
 
 const EMAIL_TAKEN = 'That email address already has an account. Sign in instead';
 
-export const emailSubject = (email: string): string => `email:${email}`;
+const wrongCredentials = (): Refusal =>
+  new Refusal(401, 'wrong_credentials', "That email address and password don't match");
 
 async function signUp(
   context: AppContext,
@@ -18,7 +19,7 @@ async function signUp(
   address: string,
 ): Promise<SignedIn> {
   await context.throttle.spend({ key: `sign-up:${address}`, max: 200, minutes: 60 });
-  const passwordHash = await hash(password);
+  const passwordHash = await hashSecret(password);
   return context.write(async (work) => {
     const [user] = await work.tx
       .insert(users)
@@ -26,7 +27,7 @@ async function signUp(
       .onConflictDoNothing()
       .returning();
     if (!user) throw new Refusal(409, 'email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
-    return { user, token: await context.sessions.start(work, user) };
+    return { user: accountOf(user), token: await context.sessions.start(work, user) };
   });
 }
 
@@ -40,17 +41,14 @@ async function signIn(
     { key: `sign-in:${email}`, max: 10, minutes: 15 },
   ];
   for (const allowance of allowances) await context.throttle.spend(allowance);
-  const [user] = await context.db
-    .select()
-    .from(users)
-    .where(eq(users.authSubject, emailSubject(email)));
-  // Hashing for an unknown address too keeps the two refusals equally slow.
-  const matches = user?.passwordHash
-    ? await verify(user.passwordHash, password)
-    : await hash(password).then(() => false);
-  if (!matches) throw new Refusal(401, 'wrong_credentials', "That email address and password don't match");
+  const found = await findBySubject(context.db, emailSubject(email));
+  if (!(await secretMatches(found?.passwordHash, password)) || !found) throw wrongCredentials();
   for (const allowance of allowances) await context.throttle.refund(allowance);
-  return { user, token: await context.write((work) => context.sessions.start(work, user)) };
+  return context.write(async (work) => {
+    const user = await lockUser(work.tx, found.id);
+    if (user.passwordHash !== found.passwordHash) throw wrongCredentials();
+    return { user: accountOf(user), token: await context.sessions.start(work, user) };
+  });
 }
 
 export const signInWithEmail = (

@@ -1,12 +1,13 @@
 import { webcrypto } from 'node:crypto';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import type { Role } from '#domain/accounts/user';
 import { NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
+import { forbidden } from '../platform/refusal';
 import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { sessions, users } from './tables';
+import { lockUser } from './users';
 
 const SESSION_DAYS = 180;
 
@@ -14,7 +15,7 @@ export const sessionIsCurrent: SQL = gt(sessions.expiresAt, NOW);
 
 export interface Sessions {
   /** Starts a session and returns its token. */
-  start(work: Work, user: { id: string; role: Role }): Promise<string>;
+  start(work: Work, user: { id: string }): Promise<string>;
   identify(token: string): Promise<Caller | null>;
 }
 
@@ -33,7 +34,11 @@ export async function createSessions(db: Db, secret: string): Promise<Sessions> 
     .where(and(eq(sessions.id, sql.placeholder('sessionId')), sessionIsCurrent))
     .prepare('find_caller');
   return {
-    async start({ tx }, user) {
+    async start({ tx }, { id }) {
+      // Under the lock, so that no session slips past a suspension or a deletion.
+      const user = await lockUser(tx, id);
+      if (user.suspendedAt)
+        throw forbidden("This account is suspended. Contact this service's operator", 'suspended');
       const [session] = await tx
         .insert(sessions)
         .values({ userId: user.id, expiresAt: sql`${NOW} + make_interval(days => ${SESSION_DAYS})` })
