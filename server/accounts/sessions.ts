@@ -1,6 +1,7 @@
 import { webcrypto } from 'node:crypto';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
+import type { Role } from '#domain/accounts/user';
 import { NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { forbidden } from '../platform/refusal';
@@ -15,7 +16,7 @@ export const sessionIsCurrent: SQL = gt(sessions.expiresAt, NOW);
 
 export interface Sessions {
   /** Starts a session and returns its token. */
-  start(work: Work, user: { id: string }): Promise<string>;
+  start(work: Work, user: { id: string; role: Role }): Promise<string>;
   identify(token: string): Promise<Caller | null>;
 }
 

@@ -14,7 +14,7 @@ export interface ChannelOptions {
   token: string;
   onEvent(event: LiveEvent): void;
   /** Events flow from now on. Any that were sent while there was no socket are lost. */
-  onReady(reconnected: boolean): void;
+  onReady(afterGap: boolean): void;
   onSessionOver(): void;
 }
 
@@ -56,10 +56,11 @@ export function openChannel({ url, token, onEvent, onReady, onSessionOver }: Cha
     const message = parseJson(messageSchema, text);
     if (!message) return;
     if (message.type !== 'ready') return onEvent(message);
-    const reconnected = failures > 0;
+    // The server repeats `ready` when it may itself have missed events.
+    const afterGap = ready || failures > 0;
     ready = true;
     failures = 0;
-    onReady(reconnected);
+    onReady(afterGap);
   }
 
   function ping(): void {

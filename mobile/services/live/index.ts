@@ -26,15 +26,17 @@ export function startLive(token: string): () => void {
     url: serverUrl().replace(/^http/, 'ws') + LIVE_PATH,
     token,
     onEvent(event) {
-      if (event.type === 'access.lost' && event.searchId) {
-        forgetSearch(event.searchId);
+      // The server gives `searchId` only to those who may read the search.
+      const lost = event.type === 'access.lost' && (event.searchId ?? event.id);
+      if (lost) {
+        forgetSearch(lost);
         void refreshEverything();
       }
       listeners.forEach((listener) => listener(event));
     },
-    onReady(reconnected) {
+    onReady(afterGap) {
       // At the first connection only answers that came before it can have missed an event.
-      if (reconnected) void refreshEverything();
+      if (afterGap) void refreshEverything();
       else void queryClient.invalidateQueries({ fetchStatus: 'idle' });
     },
     onSessionOver: () => closeSession('expired'),
