@@ -9,7 +9,9 @@ import { adviceSchema, areaSchema, clusterSchema, shadingSchema, tasteSummarySch
 import { resultSchema } from './match';
 
 const resultsQuery = resultFiltersSchema.extend({
-  ...pageQuery.shape,
+  limit: pageQuery.shape.limit,
+  /** Longer than other cursors, since it carries the taste that ranked the first page. */
+  cursor: z.string().max(4000).optional(),
   sort: z.enum(RESULT_SORTS, 'Sort by score, rent or newest').default('score'),
 });
 export type ResultsQuery = z.output<typeof resultsQuery>;

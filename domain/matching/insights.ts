@@ -42,7 +42,7 @@ export const suggestionSchema = z.object({
   extraWithinLimits: z.number(),
   /** A body for `PATCH /searches/:id`. */
   patch: searchPatchSchema,
-  /** Another member's commute, which only they can change. `patch` is for them to apply. */
+  /** Set when it changes a commute that a member other than the owner has claimed. Only they can apply it. */
   forUserId: idSchema.nullable(),
 });
 export type Suggestion = z.output<typeof suggestionSchema>;
@@ -59,6 +59,8 @@ export type FunnelStep = z.output<typeof funnelStepSchema>;
 
 export const adviceSchema = z.object({
   items: z.array(suggestionSchema),
+  /** Changes to other members' own commutes, which the caller can only ask for. */
+  askOthers: z.array(suggestionSchema),
   /** Live homes in the search's box, before any requirement. */
   homesInBox: z.number(),
   funnel: z.array(funnelStepSchema),

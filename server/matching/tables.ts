@@ -6,6 +6,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -66,4 +67,19 @@ export const commuters = pgTable(
     uniqueIndex('commuters_one_per_member').on(table.searchId, table.userId),
     index().on(table.enteredBy),
   ],
+);
+
+/** When each person last opened a search's results. */
+export const searchVisits = pgTable(
+  'search_visits',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    searchId: uuid()
+      .notNull()
+      .references(() => searches.id),
+    at: stampedNow(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.searchId] })],
 );
