@@ -238,6 +238,13 @@ CREATE TABLE "commuters" (
 	"max_minutes" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_visits" (
+	"user_id" uuid NOT NULL,
+	"search_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "search_visits_user_id_search_id_pk" PRIMARY KEY("user_id","search_id")
+);
+--> statement-breakpoint
 CREATE TABLE "searches" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -393,6 +400,33 @@ CREATE TABLE "viewings" (
 	"updated_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "hidden_homes" (
+	"search_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"hidden_by" uuid NOT NULL,
+	"hidden_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "hidden_homes_search_id_property_id_pk" PRIMARY KEY("search_id","property_id")
+);
+--> statement-breakpoint
+CREATE TABLE "interactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"search_id" uuid,
+	"value" integer,
+	"lesson" jsonb,
+	"at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "interactions_one_each" UNIQUE NULLS NOT DISTINCT("user_id","property_id","kind","search_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tastes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"changes" integer DEFAULT 1 NOT NULL,
+	"folded" integer DEFAULT 0 NOT NULL,
+	"weights" jsonb
+);
+--> statement-breakpoint
 ALTER TABLE "apple_grants" ADD CONSTRAINT "apple_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -427,6 +461,8 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_asker_id_users_id_fk" FOREIGN 
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commuters" ADD CONSTRAINT "commuters_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_visits" ADD CONSTRAINT "search_visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_visits" ADD CONSTRAINT "search_visits_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "searches" ADD CONSTRAINT "searches_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -455,6 +491,13 @@ ALTER TABLE "viewing_slots" ADD CONSTRAINT "viewing_slots_property_id_properties
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "viewings" ADD CONSTRAINT "viewings_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_homes" ADD CONSTRAINT "hidden_homes_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_homes" ADD CONSTRAINT "hidden_homes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_homes" ADD CONSTRAINT "hidden_homes_hidden_by_users_id_fk" FOREIGN KEY ("hidden_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interactions" ADD CONSTRAINT "interactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interactions" ADD CONSTRAINT "interactions_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interactions" ADD CONSTRAINT "interactions_search_id_searches_id_fk" FOREIGN KEY ("search_id") REFERENCES "public"."searches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tastes" ADD CONSTRAINT "tastes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "apple_grants_revoke_due_at_index" ON "apple_grants" USING btree ("revoke_due_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -519,6 +562,7 @@ CREATE INDEX "viewings_search_id_property_id_index" ON "viewings" USING btree ("
 CREATE INDEX "viewings_property_id_index" ON "viewings" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "viewings_requester_id_index" ON "viewings" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "viewings_open" ON "viewings" USING btree ("slot") WHERE "viewings"."status" in ('pending', 'confirmed');--> statement-breakpoint
+CREATE INDEX "hidden_homes_hidden_by_index" ON "hidden_homes" USING btree ("hidden_by");--> statement-breakpoint
 CREATE VIEW "public"."search_readers" AS (
   select search_id, user_id, role as access from memberships
   union all
