@@ -150,7 +150,7 @@ export const shortlistApi = {
   }),
   item: endpoint({
     method: 'GET',
-    path: '/shortlist/:id',
+    path: '/searches/:id/shortlist/:itemId',
     summary: 'One shortlisted home',
     audience: readers,
     response: shortlistItemSchema,
@@ -193,7 +193,7 @@ export const commentsApi = {
   }),
   list: endpoint({
     method: 'GET',
-    path: '/shortlist/:id/comments',
+    path: '/searches/:id/shortlist/:itemId/comments',
     summary: "A shortlisted home's free remarks, newest first",
     audience: readers,
     query: pageQuery,

@@ -8,18 +8,12 @@ import type { Db } from '../platform/database/types';
 import { keyset } from '../platform/paging';
 import { conflict, forbidden, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { lockItem, requireItem, type ItemPlace } from './items';
+import { lockItem, type ItemPlace } from './items';
 import { shownComment } from './itemShape';
 import { recordDeed, tellAbout } from './news';
 import { comments, shortlistItems } from './tables';
 
-export async function commentsOn(
-  db: Db,
-  itemId: string,
-  readerId: string,
-  query: PageQuery,
-): Promise<Page<TribeComment>> {
-  await requireItem(db, itemId, readerId);
+export async function commentsOn(db: Db, itemId: string, query: PageQuery): Promise<Page<TribeComment>> {
   const paging = keyset(query, comments.createdAt, comments.id);
   const rows = await db
     .select({ ...getTableColumns(comments), displayName: users.displayName })

@@ -54,9 +54,10 @@ async function locate(db: Db, itemId: string): Promise<Omit<ItemPlace, 'access'>
   return { ...place, label: homeLabel(home) };
 }
 
-export async function requireItem(db: Db, itemId: string, userId: string): Promise<ItemPlace> {
-  const place = await locate(db, itemId);
-  return { ...place, access: (await requireAccess(db, place.searchId, userId)).access };
+/** Refuses unless the person may read the search and the item is in it. */
+export async function requireItem(db: Db, search: string, itemId: string, userId: string): Promise<void> {
+  await requireAccess(db, search, userId);
+  if ((await locate(db, itemId)).searchId !== search) throw notFound(NO_SUCH_ITEM);
 }
 
 /** For a write: holds the lock of the item's search until the commit. */

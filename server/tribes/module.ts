@@ -39,8 +39,8 @@ export const tribesTopic: Topic = async (context, route, app) => {
   route(shortlistApi.ruleOut, ({ params, caller }) => write((work) => ruleOut(work, caller, params.id)));
   route(shortlistApi.list, ({ params, query, caller }) => shortlistOf(db, params.id, caller.id, query));
   route(shortlistApi.item, async ({ params, caller }) => {
-    await requireItem(db, params.id, caller.id);
-    return itemById(db, params.id, caller.id);
+    await requireItem(db, params.id, params.itemId, caller.id);
+    return itemById(db, params.itemId, caller.id);
   });
   route(shortlistApi.compare, async ({ params, query, caller }) => ({
     items: await compareItems(context, params.id, caller.id, query.itemIds),
@@ -51,7 +51,10 @@ export const tribesTopic: Topic = async (context, route, app) => {
     write((work) => deleteRating(work, files, caller, params.id)),
   );
 
-  route(commentsApi.list, ({ params, query, caller }) => commentsOn(db, params.id, caller.id, query));
+  route(commentsApi.list, async ({ params, query, caller }) => {
+    await requireItem(db, params.id, params.itemId, caller.id);
+    return commentsOn(db, params.itemId, query);
+  });
   route(commentsApi.add, ({ body, caller }) => write((work) => addComment(work, caller, body)));
   route(commentsApi.edit, ({ params, body, caller }) =>
     write((work) => editComment(work, caller, params.id, body.text)),
