@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/user';
 import { endpoint } from '../endpoint';
-import { daySchema, idSchema, instantSchema, pageOf, pageQuery, requiredText } from '../fields';
+import { daySchema, idSchema, instantSchema, optionalText, pageOf, pageQuery, requiredText } from '../fields';
+import { listingSchema, privateHomeInputSchema } from '../listings/listing';
 import { packageSchema, requestSchema, requestSummarySchema } from './request';
 
 /** All that a concierge learns of a client before claiming them. */
@@ -26,8 +27,10 @@ const noteSchema = z.object({
 });
 export type DeskNote = z.output<typeof noteSchema>;
 
+const MAX_REASON_LENGTH = 500;
+
 export const noteInputSchema = z.object({ text: requiredText('a note', 4000) });
-export const proposalReasonSchema = z.object({ reason: requiredText('your reason', 500) });
+export const proposalReasonSchema = z.object({ reason: requiredText('your reason', MAX_REASON_LENGTH) });
 
 export const deskApi = {
   queue: endpoint({
@@ -53,13 +56,15 @@ export const deskApi = {
     query: pageQuery,
     response: pageOf(deskClientSchema).extend({ total: z.number(), waiting: z.number() }),
   }),
-  propose: endpoint({
+  addFoundHome: endpoint({
     method: 'POST',
-    path: '/concierge/proposals',
-    summary: "Put a home on a client's shortlist, with your reason",
+    path: '/searches/:id/found-homes',
+    summary: "Add a home found elsewhere to a client's shortlist. Nobody outside that search sees it",
     audience: ['concierge'],
-    body: proposalReasonSchema.extend({ searchId: idSchema, propertyId: idSchema }),
-    response: z.object({ shortlistItemId: idSchema, requestId: idSchema }),
+    body: privateHomeInputSchema.extend({
+      reason: optionalText('your reason', MAX_REASON_LENGTH).optional(),
+    }),
+    response: listingSchema,
   }),
   notes: endpoint({
     method: 'GET',
