@@ -2,8 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 const setting = (name: string): string | undefined => process.env[name] || undefined;
 
-const NAVY = '#0E2538';
+const [NAVY, GOLD] = ['#0E2538', '#D4AF37'];
 const appId = setting('APP_ID') ?? 'uk.rentalsearch.app';
+const buildNumber = Number(setting('APP_BUILD') ?? 1);
+const serverUrl = setting('SERVER_URL');
+const projectId = setting('EAS_PROJECT_ID');
+
+const CALENDAR_USE = 'Rental Search adds the viewings that you choose to your calendar.';
+const PHOTOS_USE = 'Rental Search uploads the photos that you choose for a rating, a report or a listing.';
 
 const config: ExpoConfig = {
   name: 'Rental Search',
@@ -12,11 +18,44 @@ const config: ExpoConfig = {
   scheme: setting('APP_SCHEME') ?? 'rentalsearch',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: appId },
-  android: { package: appId },
-  web: { bundler: 'metro', output: 'single', lang: 'en-GB', themeColor: NAVY },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    versionCode: buildNumber,
+    adaptiveIcon: { foregroundImage: './assets/launcher.png', backgroundColor: NAVY },
+    googleServicesFile: setting('GOOGLE_SERVICES_FILE'),
+    // The offline copies hold a tribe's ratings, which must not travel in a device backup.
+    allowBackup: false,
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    lang: 'en-GB',
+    themeColor: NAVY,
+    favicon: './assets/favicon.png',
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    ['expo-calendar', { calendarPermission: CALENDAR_USE, writeOnlyCalendarPermission: CALENDAR_USE }],
+    [
+      'expo-image-picker',
+      { photosPermission: PHOTOS_USE, cameraPermission: false, microphonePermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: GOLD }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/launcher.png', imageWidth: 240, backgroundColor: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: setting('ANDROID_MAPS_KEY') }],
+  ],
   experiments: { baseUrl: setting('WEB_BASE_URL') },
-  extra: { serverUrl: setting('SERVER_URL') },
+  extra: { serverUrl, ...(projectId && { eas: { projectId } }) },
 };
 
 export default config;

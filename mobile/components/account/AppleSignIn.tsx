@@ -1,0 +1,2 @@
+/** Sign in with Apple is offered on iOS, by this file's `.ios.tsx` twin. */
+export const AppleSignIn = (): null => null;
