@@ -9,6 +9,8 @@ const serverUrl = setting('SERVER_URL');
 const projectId = setting('EAS_PROJECT_ID');
 
 const CALENDAR_USE = 'Rental Search adds the viewings that you choose to your calendar.';
+// The calendar module links to the reminders API, so Apple wants a text for it.
+const NO_REMINDERS = 'Rental Search does not read or change your reminders.';
 const PHOTOS_USE = 'Rental Search uploads the photos that you choose for a rating, a report or a listing.';
 
 const config: ExpoConfig = {
@@ -32,6 +34,7 @@ const config: ExpoConfig = {
     googleServicesFile: setting('GOOGLE_SERVICES_FILE'),
     // The offline copies hold a tribe's ratings, which must not travel in a device backup.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: {
     bundler: 'metro',
@@ -44,7 +47,7 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
-    ['expo-calendar', { calendarPermission: CALENDAR_USE, writeOnlyCalendarPermission: CALENDAR_USE }],
+    ['expo-calendar', { calendarPermission: CALENDAR_USE, remindersPermission: NO_REMINDERS }],
     [
       'expo-image-picker',
       { photosPermission: PHOTOS_USE, cameraPermission: false, microphonePermission: false },

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
 import { signUpSchema } from '#domain/accounts/api';
 import { entryWords } from '@/constants/accountWording';
 import { useAppleSignIn } from '@/services/accounts';
@@ -22,7 +23,7 @@ export function useAppleEntry(): AppleEntry {
   const signIn = useAppleSignIn();
   const [failure, setFailure] = useState<string>();
   const [newcomer, setNewcomer] = useState<AppleAnswer['credential']>();
-  const form = useForm({
+  const form = useForm<z.input<typeof signUpSchema>>({
     resolver: zodResolver(signUpSchema),
     defaultValues: { role: 'seeker', displayName: '' },
   });

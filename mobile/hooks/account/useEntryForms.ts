@@ -31,7 +31,7 @@ const newAccountSchema = signUpSchema.extend({ email: emailSchema, password: new
 
 export function useNewAccount(): FormFor<typeof newAccountSchema> {
   const signIn = useEmailSignIn();
-  const form = useForm({
+  const form = useForm<z.input<typeof newAccountSchema>>({
     resolver: zodResolver(newAccountSchema),
     defaultValues: { role: 'seeker', displayName: '', email: '', password: '' },
   });
