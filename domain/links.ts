@@ -10,7 +10,10 @@ export const screenLinks = {
   join: (code: string): string => `join/${code}`,
   conciergeRequest: (requestId: string): string => `concierge/${requestId}`,
   conciergeThread: (requestId: string): string => `concierge/${requestId}/messages`,
+  offers: (requestId: string): string => `concierge/${requestId}/offers`,
+  leaseReview: (requestId: string): string => `concierge/${requestId}/lease`,
   deskClient: (requestId: string): string => `desk/clients/${requestId}`,
   agentQuestions: (): string => 'agent/questions',
   agentViewings: (): string => 'agent/viewings',
+  agentOffers: (): string => 'agent/offers',
 };

@@ -3,6 +3,8 @@ import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
 import { homeLabel } from '#domain/listings/home';
 import { exactUkTime } from '#domain/time';
+import { postCard, type Card } from '../concierge/cards';
+import { workingRequestsOn } from '../concierge/standing';
 import { recordActivity } from '../notifications/record';
 import type { Work } from '../platform/work';
 import { memberships, shortlistItems } from '../tribes/tables';
@@ -61,6 +63,29 @@ async function promptToRate(work: Work, change: ViewingChange): Promise<void> {
     searchId,
     userIds: members.map(({ userId }) => userId),
     link: itemId ? screenLinks.shortlistItem(searchId, itemId) : screenLinks.viewings(searchId),
+  });
+}
+
+/** Adds a card to the thread of each concierge who works on this search. */
+export async function postToThreads(work: Work, searchId: string, card: Card): Promise<void> {
+  for (const request of await workingRequestsOn(work.tx, searchId)) await postCard(work, request.id, card);
+}
+
+export async function postViewingCard(work: Work, { viewing, home, actor }: ViewingChange): Promise<void> {
+  const { id, searchId, status, slot, slots, reason } = viewing;
+  if (status === 'done') return;
+  const times = status === 'pending' ? slots : [slot];
+  await postToThreads(work, searchId, {
+    kind: 'viewing',
+    refId: id,
+    link: screenLinks.viewings(searchId),
+    title: `Viewing ${status === 'pending' ? 'requested' : status}`,
+    detail: reason ?? `${times.map(exactUkTime).join(' or ')} UK time`,
+    propertyId: home.id,
+    actorId: actor?.id,
+    next: ({ pending: 'agent', confirmed: 'client', declined: 'concierge', cancelled: 'concierge' } as const)[
+      status
+    ],
   });
 }
 

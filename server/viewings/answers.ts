@@ -9,7 +9,13 @@ import { conflict, forbidden, invalid, notFound } from '../platform/refusal';
 import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { accessColumn } from '../tribes/access';
-import { announceViewing, signalViewing, type ViewingChange, type ViewingRow } from './announce';
+import {
+  announceViewing,
+  postViewingCard,
+  signalViewing,
+  type ViewingChange,
+  type ViewingRow,
+} from './announce';
 import { checkAttendees } from './booking';
 import { agentsOf, homeFacts } from './homes';
 import type { Side } from './shape';
@@ -54,6 +60,7 @@ async function changeStatus(work: Work, held: Held, changes: Partial<ViewingRow>
     .where(eq(viewings.id, held.viewing.id))
     .returning();
   await announceViewing(work, { ...held, viewing });
+  await postViewingCard(work, { ...held, viewing });
 }
 
 export async function confirmViewing(work: Work, held: Held, time: string): Promise<void> {

@@ -5,10 +5,11 @@ import { conflict, invalid } from '../platform/refusal';
 import type { Caller } from '../platform/route';
 import type { Db } from '../platform/database/types';
 import type { Work } from '../platform/work';
+import { requireHome } from '../listings/visibility';
 import { lockSearch, readersOf } from '../tribes/access';
-import { announceViewing, type ViewingRow } from './announce';
+import { announceViewing, type ViewingChange, type ViewingRow } from './announce';
 import { lapseRequests } from './endings';
-import { holdLiveHomes, type HomeFacts } from './homes';
+import type { HomeFacts } from './homes';
 import { isOfferedAndTaken } from './slots';
 import { viewings } from './tables';
 
@@ -48,21 +49,18 @@ async function insertRequest(
 }
 
 /** Requests a viewing of each stop: all of them, or none. */
-export async function bookViewings(work: Work, caller: Caller, booking: Booking): Promise<ViewingRow[]> {
+export async function bookViewings(work: Work, caller: Caller, booking: Booking): Promise<ViewingChange[]> {
   const { searchId, stops, travelMode } = booking;
   await lockSearch(work.tx, searchId, caller.id);
   const attendeeIds = await checkAttendees(work.tx, searchId, booking.attendeeIds ?? [caller.id]);
-  const homes = await holdLiveHomes(
-    work.tx,
-    searchId,
-    stops.map(({ propertyId }) => propertyId),
-  );
   const shared = { searchId, attendeeIds, travelMode, requesterId: caller.id, note: booking.note || null };
-  const booked: ViewingRow[] = [];
-  for (const [index, home] of homes.entries()) {
-    const viewing = await insertRequest(work, home, { ...shared, slots: distinctTimes(stops[index].slots) });
-    await announceViewing(work, { viewing, home, actor: caller });
-    booked.push(viewing);
+  const booked: ViewingChange[] = [];
+  for (const { propertyId, slots } of stops) {
+    const home = await requireHome(work.tx, propertyId, caller.id, { searchId, available: true });
+    const viewing = await insertRequest(work, home, { ...shared, slots: distinctTimes(slots) });
+    const change = { viewing, home, actor: caller };
+    await announceViewing(work, change);
+    booked.push(change);
   }
   return booked;
 }

@@ -4,7 +4,7 @@ import { properties } from '../listings/tables';
 import { NOW } from '../platform/database/columns';
 import type { Work } from '../platform/work';
 import { searchReaders } from '../tribes/access';
-import { announceViewing, type ViewingRow } from './announce';
+import { announceViewing, postViewingCard, type ViewingRow } from './announce';
 import { homeFacts } from './homes';
 import { isOpen } from './shape';
 import { viewings, viewingSlots } from './tables';
@@ -24,8 +24,10 @@ async function endViewings(
   const ids = [...new Set(ended.map(({ propertyId }) => propertyId))];
   const homes = await work.tx.select(homeFacts).from(properties).where(inArray(properties.id, ids));
   for (const home of homes)
-    for (const viewing of ended.filter(({ propertyId }) => propertyId === home.id))
+    for (const viewing of ended.filter(({ propertyId }) => propertyId === home.id)) {
       await announceViewing(work, { viewing, home });
+      await postViewingCard(work, { viewing, home });
+    }
 }
 
 export const cancelViewings = (work: Work, which: SQL | undefined, reason: string): Promise<void> =>

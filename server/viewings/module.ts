@@ -1,26 +1,29 @@
 import { eq, inArray } from 'drizzle-orm';
 import { MINUTE_MS } from '#domain/viewings/viewing';
+import { leaseTopic } from '../concierge/lease/module';
 import { conciergeRequests } from '../concierge/tables';
 import type { Topic } from '../context';
+import { diaryRoutes } from './diary';
 import { cancelViewings, catchUpWithClock, dropAttendee, forgetNotesOf } from './endings';
+import { NO_LONGER_LOOKING, withdrawalReason } from './homes';
+import { offersTopic } from './offers/module';
 import { viewingRoutes } from './routes';
 import { viewingReports, viewings } from './tables';
 
 export const viewingsTopic: Topic = async (context, route, app) => {
   const { on, chores, write } = context;
-  for (const part of [viewingRoutes]) await part(context, route, app);
+  for (const part of [viewingRoutes, diaryRoutes, offersTopic, leaseTopic]) await part(context, route, app);
 
   chores.every(MINUTE_MS, () => write(catchUpWithClock));
 
   // An unpublished home may be back in a minute, so its viewings stand.
   on('homes.withdrawn', async (work, { propertyIds, status }) => {
     if (status === 'draft') return;
-    const reason = status === 'let' ? 'The home has been let' : 'The home is no longer available';
-    await cancelViewings(work, inArray(viewings.propertyId, propertyIds), reason);
+    await cancelViewings(work, inArray(viewings.propertyId, propertyIds), withdrawalReason(status));
   });
 
   on('search.archived', (work, { searchId }) =>
-    cancelViewings(work, eq(viewings.searchId, searchId), 'The search was archived'),
+    cancelViewings(work, eq(viewings.searchId, searchId), NO_LONGER_LOOKING),
   );
 
   on('member.left', (work, { userId }) => dropAttendee(work, userId));

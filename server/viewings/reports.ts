@@ -6,7 +6,7 @@ import { setPhotos } from '../listings/photos/attach';
 import { recordActivity } from '../notifications/record';
 import type { FileStore } from '../platform/files';
 import type { Work } from '../platform/work';
-import { signalViewing } from './announce';
+import { postToThreads, signalViewing } from './announce';
 import { finishViewing, type Held } from './answers';
 import { viewingReports } from './tables';
 
@@ -29,10 +29,19 @@ export async function postReport(
   await setPhotos(work, files, { ownerType: 'report', ownerId: id, searchId }, actor.id, photoIds);
   signalViewing(work, held);
   if (isEdit) return;
+  const link = screenLinks.viewings(searchId);
+  await postToThreads(work, searchId, {
+    kind: 'viewing',
+    refId: id,
+    link,
+    title: 'Viewing report',
+    propertyId: home.id,
+    actorId: actor.id,
+  });
   await recordActivity(work, {
     kind: 'viewing',
     text: `${actor.displayName} posted a viewing report: ${homeLabel(home)}`,
-    link: screenLinks.viewings(searchId),
+    link,
     actorId: actor.id,
     searchId,
   });

@@ -9,6 +9,7 @@ import { properties } from '../listings/tables';
 import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { requireAccess, searchReaders } from '../tribes/access';
+import { postViewingCard } from './announce';
 import * as answers from './answers';
 import { bookViewings } from './booking';
 import { calendarFile } from './calendarFile';
@@ -31,8 +32,9 @@ export const viewingRoutes: Topic = ({ db, write, files, throttle }, route) => {
   route(viewingsApi.request, async ({ body: { propertyId, slots, ...booking }, caller }) => {
     await throttle.spend({ key: `viewing:${caller.id}`, max: 120, minutes: 60 });
     return write(async (work) => {
-      const [{ id }] = await bookViewings(work, caller, { ...booking, stops: [{ propertyId, slots }] });
-      return viewingFor(work.tx, 'tribe', id);
+      const [booked] = await bookViewings(work, caller, { ...booking, stops: [{ propertyId, slots }] });
+      await postViewingCard(work, booked);
+      return viewingFor(work.tx, 'tribe', booked.viewing.id);
     });
   });
 

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { leaseApi } from '#domain/lease/api';
+import { MAX_LEASE_BYTES } from '#domain/lease/review';
+import type { Topic } from '../../context';
+import { NOW } from '../../platform/database/columns';
+import type { FileStore } from '../../platform/files';
+import { invalid, notFound } from '../../platform/refusal';
+import { readUpload } from '../../platform/upload';
+import type { Work } from '../../platform/work';
+import { requireStanding } from '../standing';
+import { leaseDocuments, leaseReviews } from './tables';
+
+const HOUR_MS = 3_600_000;
+/** PDF readers look this far for the signature. */
+const HEADER_BYTES = 1024;
+
+const fileOf = (id: string): string => `${id}-lease.pdf`;
+
+const usedByReview = (which?: SQL): SQL =>
+  sql`exists (select from ${leaseReviews} where ${and(eq(leaseReviews.documentId, leaseDocuments.id), which)})`;
+
+export async function deleteDocuments(work: Work, files: FileStore, which: SQL | undefined): Promise<void> {
+  const gone = await work.tx.delete(leaseDocuments).where(which).returning({ id: leaseDocuments.id });
+  work.afterCommit(() => Promise.all(gone.map(({ id }) => files.remove(fileOf(id)))));
+}
+
+export const documentRoutes: Topic = ({ db, write, files, chores, throttle }, route) => {
+  route(leaseApi.upload, async ({ params, query, caller, request }) => {
+    await requireStanding(db, params.id, caller.id, { as: ['concierge'], full: true });
+    await throttle.spend({ key: `lease:${caller.id}`, max: 60, minutes: 60 });
+    const pdf = await readUpload(request, MAX_LEASE_BYTES);
+    if (!pdf.subarray(0, HEADER_BYTES).includes('%PDF-')) throw invalid('file', "That file isn't a PDF");
+    const document = { id: randomUUID(), name: query.name, bytes: pdf.length };
+    await files.save(fileOf(document.id), pdf);
+    await write(({ tx }) =>
+      tx.insert(leaseDocuments).values({ ...document, requestId: params.id, uploaderId: caller.id }),
+    );
+    return document;
+  });
+
+  route(leaseApi.download, async ({ params, caller, reply }) => {
+    const { standing } = await requireStanding(db, params.id, caller.id, { full: true });
+    const readable = and(
+      eq(leaseDocuments.id, params.documentId),
+      eq(leaseDocuments.requestId, params.id),
+      standing === 'concierge' ? undefined : usedByReview(isNotNull(leaseReviews.version)),
+    );
+    if ((await db.$count(leaseDocuments, readable)) === 0) throw notFound('that lease');
+    const pdf = await files.read(fileOf(params.documentId)).catch((error: NodeJS.ErrnoException) => {
+      throw error.code === 'ENOENT' ? notFound('that lease') : error;
+    });
+    // A PDF can hold scripts, so it is never shown as a page of this site.
+    reply.header('content-disposition', 'attachment; filename="lease.pdf"');
+    return pdf;
+  });
+
+  const abandoned = sql`${leaseDocuments.createdAt} < ${NOW} - interval '7 days' and not ${usedByReview()}`;
+  chores.every(HOUR_MS, () => write((work) => deleteDocuments(work, files, abandoned)));
+};
