@@ -36,7 +36,7 @@ const GRID_MS = 5 * MINUTE_MS;
 export const travelMinutes = (from: Point, to: Point, mode: TravelMode): number =>
   from.lat === to.lat && from.lon === to.lon
     ? 0
-    : commuteMinutes(from, { destLat: to.lat, destLon: to.lon, mode });
+    : commuteMinutes(from, { destLat: to.lat, destLon: to.lon, mode, maxMinutes: Infinity });
 
 /** From the start of one viewing to the earliest start of the next. */
 const turnaround = (from: Point, to: Point, mode: TravelMode): number =>

@@ -24,7 +24,6 @@ export const isPast = notInArray(viewings.status, [...OPEN_VIEWING_STATUSES]);
 /** The home's address if this side may know it, else null. */
 export const addressFor = (side: Side, searchId: PgColumn | string): SQL<string | null> =>
   subquery(sql`case when ${side === 'agent' ? sql`true` : searchKnowsAddressColumn(searchId, properties.id)}
-    or ${properties.privateSearchId} is not null
     then concat_ws(', ', nullif(${properties.address}, ''), nullif(${properties.postcode}, '')) end`);
 
 /** Someone who can no longer read the search is no longer going. */
