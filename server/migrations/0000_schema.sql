@@ -39,6 +39,31 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_subject" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "lease_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lease_reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"home_label" text NOT NULL,
+	"nation" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"version" integer,
+	"published_at" timestamp (3) with time zone,
+	"document_id" uuid,
+	"terms" jsonb NOT NULL,
+	"summary" text NOT NULL,
+	"notes" jsonb NOT NULL,
+	"findings" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "test_gateway_entries" (
 	"key" text PRIMARY KEY NOT NULL,
 	"status" text NOT NULL,
@@ -430,6 +455,12 @@ CREATE TABLE "tastes" (
 ALTER TABLE "apple_grants" ADD CONSTRAINT "apple_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_documents" ADD CONSTRAINT "lease_documents_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_documents" ADD CONSTRAINT "lease_documents_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_reviews" ADD CONSTRAINT "lease_reviews_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_reviews" ADD CONSTRAINT "lease_reviews_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_reviews" ADD CONSTRAINT "lease_reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lease_reviews" ADD CONSTRAINT "lease_reviews_document_id_lease_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."lease_documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_transfers" ADD CONSTRAINT "concierge_transfers_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "city_requests" ADD CONSTRAINT "city_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concierge_assignments" ADD CONSTRAINT "concierge_assignments_request_id_concierge_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."concierge_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -502,6 +533,11 @@ CREATE INDEX "apple_grants_revoke_due_at_index" ON "apple_grants" USING btree ("
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "lease_documents_request_id_index" ON "lease_documents" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "lease_documents_uploader_id_index" ON "lease_documents" USING btree ("uploader_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "lease_reviews_version" ON "lease_reviews" USING btree ("request_id","property_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "lease_reviews_one_draft" ON "lease_reviews" USING btree ("request_id") WHERE "lease_reviews"."version" is null;--> statement-breakpoint
+CREATE INDEX "lease_reviews_document_id_index" ON "lease_reviews" USING btree ("document_id");--> statement-breakpoint
 CREATE INDEX "concierge_transfers_request_id_index" ON "concierge_transfers" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "concierge_transfers_due" ON "concierge_transfers" USING btree ("check_at") WHERE "concierge_transfers"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "concierge_one_open_charge" ON "concierge_transfers" USING btree ("request_id") WHERE "concierge_transfers"."status" = 'open' and "concierge_transfers"."refund_of" is null;--> statement-breakpoint
