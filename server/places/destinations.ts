@@ -1,0 +1,124 @@
+import type { Place } from '#domain/places/api';
+import { inBbox, type Bbox, type Point } from '#domain/places/geo';
+import { invalid } from '../platform/refusal';
+import { askWhich } from './cities';
+import { metresBetween } from './geometry/spatialIndex';
+import { lazy } from './lazy';
+import { dominant, openGazetteer } from './names/gazetteer';
+import { tabulateNames } from './names/nameTable';
+import { districtIn, isOffshorePostcode, postcodeIn, writePostcode, type Postcodes } from './postcodes';
+import type { Facility, PlaceRecord } from './records';
+import type { Settlements } from './settlements';
+
+export interface Located extends Point {
+  /** Known only to district level. */
+  approximate: boolean;
+}
+
+export interface Destinations {
+  resolve(text: string, city: Bbox, field: string): Located;
+  suggest(text: string, limit: number, city?: Bbox): Place[];
+  /** Why the text can't be placed, and what to do instead. */
+  explain(text: string): string;
+}
+
+export interface DestinationParts {
+  records(): PlaceRecord[];
+  settlements: Settlements;
+  postcodes: Postcodes;
+  isElsewhere(text: string): boolean;
+}
+
+const WAY_OUT = 'Choose a nearby station or area, or drop a pin on the map';
+const OUTSIDE =
+  'That is outside England, Wales and Scotland. Choose a place in them, or drop a pin on the map';
+/** Namesakes this close, such as an area and its station, are one destination. */
+const SAME_DESTINATION_M = 1500;
+
+const STATION_SUFFIX = /\s+((underground|rail|railway|dlr|metro|spt subway|subway|tram)\s+)?(station|stop)$/i;
+
+/** A station answers to its bare name too, and "London Euston" to "Euston". */
+function stationNames(name: string): Pick<PlaceRecord, 'name' | 'aliases'> {
+  const bare = name.replace(STATION_SUFFIX, '');
+  const short = bare.replace(/\s*\(.*\)$/, '').replace(/^London (?!Bridge|Fields|Road|City)/, '');
+  return { name: `${bare} station`, aliases: short === bare ? [bare] : [bare, short, `${short} station`] };
+}
+
+/** Named facilities that people travel to. Shops and gyms are left out: too many share a name. */
+export function asDestination({ category, name, lat, lon }: Facility): PlaceRecord[] {
+  if (!name || category === 'gym' || category === 'supermarket') return [];
+  const id = `${category}:${lat.toFixed(5)},${lon.toFixed(5)}:${name.slice(0, 40)}`;
+  return [{ id, type: category, lat, lon, ...(category === 'station' ? stationNames(name) : { name }) }];
+}
+
+export function openDestinations({
+  records,
+  settlements,
+  postcodes,
+  isElsewhere,
+}: DestinationParts): Destinations {
+  const { detailOf, present } = settlements;
+  const gazetteer = lazy(() => openGazetteer({ table: tabulateNames(records()), detailOf, isElsewhere }));
+
+  /** The postcode in the text, else the middle of its district. */
+  function byPostcode(text: string): PlaceRecord | null {
+    const postcode = postcodeIn(text);
+    const exact = postcode && postcodes.exact(postcode);
+    if (exact) return exact;
+    const outcode = postcode?.outcode ?? districtIn(text);
+    const district = outcode && postcodes.district(outcode);
+    if (!district) return null;
+    const name = postcode ? writePostcode(postcode) : outcode;
+    return { ...district, id: `district:${name}`, name };
+  }
+
+  function explain(text: string): string {
+    const postcode = postcodeIn(text);
+    const outcode = postcode?.outcode ?? districtIn(text);
+    if (outcode ? isOffshorePostcode(outcode) : isElsewhere(text)) return OUTSIDE;
+    if (outcode) {
+      const shown = postcode ? writePostcode(postcode) : outcode;
+      return postcodes.complete
+        ? `We can't find the postcode ${shown}. Check it, choose a nearby station or area, or drop a pin on the map`
+        : `We don't have the postcodes around ${shown}. ${WAY_OUT}`;
+    }
+    return /\d|\b(street|st|road|rd|lane|avenue|close|square|way)\b/i.test(text)
+      ? "We can't place a street address without its postcode. Add it, choose a nearby station or area, or drop a pin on the map"
+      : `We can't find that place. ${WAY_OUT}`;
+  }
+
+  function byName(text: string, city: Bbox, field: string): PlaceRecord {
+    const everywhere = gazetteer().exactly(text, city);
+    const local = everywhere.filter((place) => inBbox(city, place));
+    // A hamlet called Paris is not what someone means who is searching far from it.
+    const fitting = local.length > 0 ? local : everywhere.filter(({ minor }) => !minor || !isElsewhere(text));
+    if (fitting.length === 0) throw invalid(field, explain(text), 'unknown_place');
+    const distinct = fitting.filter((place, position) =>
+      fitting.slice(0, position).every((likelier) => metresBetween(likelier, place) > SAME_DESTINATION_M),
+    );
+    const place = dominant(distinct);
+    if (!place) throw askWhich(field, distinct, settlements);
+    return place;
+  }
+
+  function candidates(text: string, limit: number, city?: Bbox): PlaceRecord[] {
+    const begun = postcodes.starting(text, limit);
+    if (begun.length > 0) return begun;
+    const coded = byPostcode(text) ?? byPostcode(text.replace(/\s+\d[a-z]?$/i, ''));
+    if (coded?.type === 'postcode') return [coded];
+    const named = gazetteer().suggest(text, limit, city);
+    // For an address that can't be placed as a whole, offer the places that its parts name.
+    const parts = named.length > 0 ? [] : text.split(',').slice(0, 6);
+    const mentioned = parts.flatMap((part) => gazetteer().exactly(part, city).slice(0, 2));
+    return [...new Set([...(coded ? [coded] : []), ...named, ...mentioned])].slice(0, limit);
+  }
+
+  return {
+    explain,
+    resolve(text, city, field) {
+      const { lat, lon, approximate } = present(byPostcode(text) ?? byName(text, city, field));
+      return { lat, lon, approximate };
+    },
+    suggest: (text, limit, city) => candidates(text, limit, city).map(present),
+  };
+}

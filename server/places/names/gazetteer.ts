@@ -1,0 +1,94 @@
+import type { PlaceType } from '#domain/places/api';
+import { inBbox, type Bbox } from '#domain/places/geo';
+import { lazy } from '../lazy';
+import type { PlaceRecord } from '../records';
+import type { NameTable } from './nameTable';
+import { indexWords } from './wordIndex';
+import { keyOfWords, nameKey, plainWords } from './words';
+
+export interface Gazetteer {
+  /** Places that the text names in full, perhaps followed by where they are. The likeliest comes first. */
+  exactly(text: string, favoured?: Bbox): PlaceRecord[];
+  /** Those, then names that the text begins, or failing both, names that it misspells. */
+  suggest(text: string, limit: number, favoured?: Bbox): PlaceRecord[];
+}
+
+export interface GazetteerParts {
+  table: NameTable;
+  /** Where a place is, in words that may follow its name. */
+  detailOf(place: PlaceRecord): string;
+  /** Whether the text names somewhere outside Great Britain, and so is no misspelling. */
+  isElsewhere(text: string): boolean;
+}
+
+/** The population that a place counts as when it has none, for ordering and for telling namesakes apart. */
+const USUAL_SIZE: Partial<Record<PlaceType, number>> = {
+  university: 30_000,
+  neighbourhood: 10_000,
+  station: 8000,
+  hospital: 4000,
+  landmark: 4000,
+  park: 2000,
+  school: 500,
+};
+const MINOR_SIZE = 200;
+
+export const sizeOf = (place: PlaceRecord): number =>
+  place.population ?? (place.minor ? MINOR_SIZE : (USUAL_SIZE[place.type] ?? MINOR_SIZE));
+
+/** In powers of ten of size: enough for any place in the search's city to beat a namesake elsewhere. */
+const FAVOURED_BONUS = 5;
+
+const meritIn =
+  (favoured?: Bbox) =>
+  (place: PlaceRecord): number =>
+    Math.log10(sizeOf(place)) + (favoured && inBbox(favoured, place) ? FAVOURED_BONUS : 0);
+
+const COUNTRY_WORDS = 'in uk u k gb united kingdom great britain greater city centre';
+const STATION_WORDS = 'station tube underground rail railway train dlr overground metro';
+
+export function openGazetteer({ table, detailOf, isElsewhere }: GazetteerParts): Gazetteer {
+  const search = lazy(() => indexWords(table.places));
+
+  function describes(qualifiers: string[], place: PlaceRecord): boolean {
+    if (qualifiers.length === 0) return true;
+    const allowed = plainWords(
+      `${detailOf(place)} ${COUNTRY_WORDS} ${place.type === 'station' ? STATION_WORDS : ''}`,
+    );
+    return qualifiers.every((word) => allowed.includes(word));
+  }
+
+  const exactly: Gazetteer['exactly'] = (text, favoured) => {
+    const words = plainWords(text);
+    const merit = meritIn(favoured);
+    for (let length = words.length; length > 0; length--) {
+      const key = keyOfWords(words.slice(0, length));
+      const found = table.named(key).filter((place) => describes(words.slice(length), place));
+      if (found.length === 0) continue;
+      const scored = found.map((place) => ({
+        place,
+        score: merit(place) + (nameKey(place.name) === key ? 0.5 : 0),
+      }));
+      return scored.sort((a, b) => b.score - a.score).map(({ place }) => place);
+    }
+    return [];
+  };
+
+  return {
+    exactly,
+    suggest(text, limit, favoured) {
+      const query = { words: plainWords(text), limit, merit: meritIn(favoured) };
+      const found = new Set([...exactly(text, favoured), ...search()({ ...query, forgiving: false })]);
+      if (found.size > 0 || isElsewhere(text)) return [...found].slice(0, limit);
+      return search()({ ...query, forgiving: true });
+    },
+  };
+}
+
+const DOMINANCE = 10;
+
+/** The place that bare text may be taken for: the only one, or one ten times the size of each namesake. */
+export const dominant = (namesakes: PlaceRecord[]): PlaceRecord | undefined =>
+  namesakes.find((place) =>
+    namesakes.every((other) => other === place || sizeOf(place) >= DOMINANCE * sizeOf(other)),
+  );
