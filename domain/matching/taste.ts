@@ -11,6 +11,10 @@ export const NEUTRAL_FIT = FULL_FIT / 2;
 /** personalFit stays neutral until a person has this many interactions. */
 export const MIN_INTERACTIONS = 5;
 export const INTERACTION_KINDS = ['view', 'shortlist', 'hide', 'rate'] as const;
+/** A latest rating of this or more is a like. */
+export const LIKED_STARS = 4;
+/** A latest rating of this or less cancels a like. */
+export const UNLIKED_STARS = 2;
 
 /** Where each rent band starts. Bands let a taste for the middle be learned. */
 const RENT_BANDS = [
@@ -29,7 +33,12 @@ export const SCALE_SIZES = {
 export type Scale = keyof typeof SCALE_SIZES;
 export const SCALES = Object.keys(SCALE_SIZES) as Scale[];
 
-export const rentBand = (rent: number): number => RENT_BANDS.filter((start) => start <= rent).length - 1;
+export function rentBand(rent: number): number {
+  let band = RENT_BANDS.length - 1;
+  while (RENT_BANDS[band] > rent) band--;
+  return band;
+}
+
 export const bedroomBand = (bedrooms: number): number => Math.min(bedrooms, MOST_BEDROOMS);
 
 export type Traits = Record<Scale, number> & { features: string[] };

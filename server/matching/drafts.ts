@@ -93,3 +93,9 @@ export function criteriaOf(places: Places, search: Omit<Criteria, 'ignoredKinds'
     ignoredKinds,
   };
 }
+
+/** A claimed commute is its member's to change. The others are the owner's. */
+export const editableBy =
+  ({ ownerId }: Pick<Search, 'ownerId'>, userId: string) =>
+  (commuter: Commuter): boolean =>
+    (commuter.userId ?? ownerId) === userId;

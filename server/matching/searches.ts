@@ -7,7 +7,7 @@ import { accessColumn, checkAccess, lockSearch } from '../tribes/access';
 import { memberships } from '../tribes/tables';
 import { hiddenHomes } from './choiceTables';
 import { commutersColumn, commutersOf, saveCommuters } from './commuters';
-import { draftSearch, redraftSearch } from './drafts';
+import { draftSearch, editableBy, redraftSearch } from './drafts';
 import { searches } from './tables';
 
 /** Selects a search with its commuters. */
@@ -65,7 +65,7 @@ export function editSearch(
       context.places,
       { ...search, commuters: before },
       patch,
-      (commuter) => (commuter.userId ?? search.ownerId) === userId,
+      editableBy(search, userId),
     );
     const { commuters, ...fields } = draft;
     await tx.update(searches).set(fields).where(eq(searches.id, searchId));

@@ -1,0 +1,89 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../context';
+import { NOW } from '../platform/database/columns';
+import type { Caller } from '../platform/route';
+import type { Work } from '../platform/work';
+import { interactions, tastes } from './choiceTables';
+import { currentTaste } from './tastes';
+
+/** Something that a seeker did themselves, to a home in one of their searches. */
+export interface Act {
+  userId: string;
+  searchId: string;
+  propertyId: string;
+  kind: 'shortlist' | 'hide' | 'rate';
+}
+
+/** Folds the taste again before the caller is answered. If that fails, the next reader folds it. */
+async function relearn(context: AppContext, work: Work, userId: string): Promise<void> {
+  await work.tx
+    .insert(tastes)
+    .values({ userId })
+    .onConflictDoUpdate({ target: tastes.userId, set: { changes: sql`${tastes.changes} + 1` } });
+  work.afterCommit(() => currentTaste(context, userId));
+}
+
+/** `stars` goes with a rating: the person's latest for that home. */
+export async function recordInteraction(
+  context: AppContext,
+  work: Work,
+  act: Act,
+  stars?: number,
+): Promise<void> {
+  const { userId, searchId, propertyId, kind } = act;
+  const changed = await work.tx
+    .insert(interactions)
+    .values({ userId, searchId, propertyId, kind, value: stars })
+    .onConflictDoUpdate({
+      target: [interactions.userId, interactions.propertyId, interactions.kind, interactions.searchId],
+      set: { value: stars, at: NOW },
+      setWhere: sql`${interactions.kind} = 'rate'`,
+    })
+    .returning({ id: interactions.id });
+  if (changed.length > 0) await relearn(context, work, userId);
+}
+
+/** Removes a person's interactions, or those of them that match `only`, with their effect. */
+export async function forgetInteractions(
+  context: AppContext,
+  work: Work,
+  userId: string,
+  only?: SQL,
+): Promise<void> {
+  const gone = await work.tx
+    .delete(interactions)
+    .where(and(eq(interactions.userId, userId), only))
+    .returning({ id: interactions.id });
+  if (gone.length > 0) await relearn(context, work, userId);
+}
+
+export const undoInteraction = (context: AppContext, work: Work, act: Act): Promise<void> =>
+  forgetInteractions(
+    context,
+    work,
+    act.userId,
+    and(
+      eq(interactions.propertyId, act.propertyId),
+      eq(interactions.kind, act.kind),
+      eq(interactions.searchId, act.searchId),
+    ),
+  );
+
+/** Opening a home counts once towards the interactions that learning needs, and teaches nothing else. */
+export async function recordView(
+  context: AppContext,
+  caller: Caller | null,
+  propertyId: string,
+): Promise<void> {
+  if (caller?.role !== 'seeker') return;
+  await context.write(async (work) => {
+    const [first] = await work.tx
+      .insert(interactions)
+      .values({ userId: caller.id, propertyId, kind: 'view' })
+      .onConflictDoNothing()
+      .returning({
+        waiting: sql<boolean>`exists (select from tastes where user_id = ${caller.id} and weights is null)`,
+      });
+    if (first?.waiting) await relearn(context, work, caller.id);
+  });
+}
