@@ -193,6 +193,7 @@ export function sift(
   hiddenIds: readonly string[] = [],
   filters: ResultFilters = {},
 ): Selection {
+  store.settle();
   const { columns, blocks, size } = store;
   const { slots, over, ends, fewestOver } = store.scratch;
   const reaches = criteria.commuters.map(reachOf);

@@ -49,7 +49,7 @@ const allocateScratch = (
 
 /**
  * The live homes, as columns. A change vacates the home's slot and appends a new one, so it costs the same
- * however many homes there are. Call `settle` after changes and before a query.
+ * however many homes there are.
  */
 export class HomeStore {
   columns = allocateColumns(0);
@@ -122,6 +122,7 @@ export class HomeStore {
     this.putFeatures(slot, home.features);
   }
 
+  /** Brings the blocks up to date with the changes. Every query starts with it. */
   settle(): void {
     const allowance = Math.max(MIN_LOOSE, Math.ceil(this.size / LOOSE_SHARE));
     if (this.loose > allowance) {
