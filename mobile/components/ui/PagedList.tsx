@@ -12,9 +12,8 @@ import { usePullToRefresh } from './usePullToRefresh';
 /** The result of `useInfiniteQuery` over pages of `{items}`, or of `useQuery` for a single page. */
 interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T[] }> {
   hasNextPage?: boolean;
-  isFetching?: boolean;
   isFetchNextPageError?: boolean;
-  fetchNextPage?: () => unknown;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
 
 interface Props<T> extends Pick<FlashListProps<T>, 'getItemType' | 'extraData' | 'testID' | 'drawDistance'> {
@@ -59,7 +58,7 @@ export function PagedList<T>({
     ),
     [renderItem],
   );
-  const loadMore = (): unknown => fetchNextPage?.();
+  const loadMore = (): unknown => fetchNextPage?.({ cancelRefetch: false });
 
   let end = footer;
   if (query.isFetchNextPageError) {
