@@ -32,7 +32,9 @@ export const typeWords: Record<Search['propertyType'], string> = {
   room: 'Room',
 };
 
-export const importanceWords = ['Nice to have', 'Important', 'Essential'];
+export const firstName = (name: string): string => name.trim().split(/\s+/)[0];
+
+export const importanceWords = ['A little', 'A lot', 'Most'];
 
 type Wanted = Pick<Search, 'rentMin' | 'rentMax' | 'bedroomsMin' | 'propertyType'>;
 
@@ -93,7 +95,6 @@ export const setupWords = {
   toReview: 'Review',
   showHomes: 'Show homes',
   save: 'Save changes',
-  counting: 'Counting homes…',
   matching: (count: number): string => `${countOf(count, 'home matches', 'homes match')}`,
   noneYet: 'Save it anyway, and we will show what to change',
 
@@ -121,18 +122,16 @@ export const setupWords = {
   keepCommute: 'Save commute',
   editCommuteOf: (name: string): string => `Edit ${name}'s commute`,
   removeCommuteOf: (name: string): string => `Remove ${name}'s commute`,
-  theirs: (name: string): string => `Only ${name} can change this`,
+  theirs: (name: string): string => `Only ${name} can change this.`,
   commutesFull: `A search takes up to ${SEARCH_LIMITS.commuters} commuters.`,
-  noCommutes: 'No commutes',
   commutesOptional: 'Nobody commutes? Skip this step. People you invite can add their own.',
 
-  addFacility: 'Add something',
-  add: (label: string): string => `Add ${label.toLowerCase()}`,
+  repeat: (label: string): string => `Add a second ${label.toLowerCase()} distance`,
   remove: (label: string): string => `Remove ${label.toLowerCase()}`,
-  importanceOf: (label: string): string => `${label}: how much it matters`,
+  importanceOf: (label: string): string => `${label} matters`,
   distanceOf: (label: string): string => `${label} within`,
   facilitiesFull: `A search takes up to ${SEARCH_LIMITS.facilityPrefs} facilities.`,
-  noFacilities: 'Nothing in particular',
+  nothing: 'None',
   coverage: {
     full: () => undefined,
     thin: (kind: string): string =>
@@ -141,7 +140,6 @@ export const setupWords = {
   },
 
   sections: { city: 'City', home: 'Budget and home', commutes: 'Commutes', nearby: 'Nearby' },
-  change: (section: string): string => `Change ${section.toLowerCase()}`,
 
   ownerOnly: 'Only the owner can edit this search',
   ownerOnlyAdvice: 'You can change your own commute on the Tribe screen.',
@@ -150,9 +148,10 @@ export const setupWords = {
 };
 
 export const startWords = {
-  greeting: (name: string): string => `Hello, ${name.trim().split(/\s+/)[0]}`,
+  greeting: (name: string): string => `Hello, ${firstName(name)}`,
   tagline: 'Find the home that suits everyone',
   firstTitle: 'Create your first search',
+  againTitle: 'Start a new search',
   firstMessage:
     'Tell us who commutes where and what you want nearby. We rank every home in the city, and say why.',
   newSearch: 'New search',
@@ -163,7 +162,8 @@ export const startWords = {
   current: 'Current',
   joined: 'Joined',
   open: (city: string, summary: string): string => `Open ${city} search, ${summary}`,
-  newMatches: (count: number): string => countOf(count, 'new match', 'new matches'),
+  newMatches: (count: number): string =>
+    `${countOf(count, 'new match', 'new matches')} since your last visit`,
   areas: 'Areas',
   shortlist: 'Shortlist',
   tribe: (members: number): string => (members > 1 ? `Tribe of ${members}` : 'Invite'),

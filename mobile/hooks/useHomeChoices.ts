@@ -44,8 +44,8 @@ export function useHomeChoices(searchId: string, onChanged?: () => void): HomeCh
         matchingApi.suggestions,
       ])
         void refresh(read, { id: searchId });
-      void refresh(listingsApi.read, { id: propertyId });
       onChanged?.();
+      await refresh(listingsApi.detail, { id: propertyId });
       return true;
     }
 

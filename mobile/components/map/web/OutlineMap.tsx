@@ -11,6 +11,7 @@ import { space } from '@/constants/space';
 import type { MapCanvasProps } from '../mapTypes';
 import { mapCss } from './mapCss';
 import { OutlinePin } from './OutlinePin';
+import { useBackdrop } from './useBackdrop';
 
 const GREAT_BRITAIN: LatLngBoundsLiteral = [
   [48, -12],
@@ -33,6 +34,8 @@ export function OutlineMap({
 }: MapCanvasProps): ReactElement {
   const host = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LeafletMap>();
+  const [view, setView] = useState<Bbox>();
+  useBackdrop(map, view);
   const [west, south, east, north] = frame;
 
   const fit = useEffectEvent((target: LeafletMap) =>
@@ -44,7 +47,10 @@ export function OutlineMap({
       { animate: false },
     ),
   );
-  const moved = useEffectEvent((view: Bbox) => onViewChange?.(view));
+  const moved = useEffectEvent((shown: Bbox) => {
+    setView(shown);
+    onViewChange?.(shown);
+  });
   const pressed = useEffectEvent((lat: number, lon: number) => onPressMap?.({ lat, lon }));
 
   useEffect(() => {
@@ -68,6 +74,7 @@ export function OutlineMap({
       scrollWheelZoom: moves,
       keyboard: moves,
     });
+    created.createPane('backdrop');
     created.on('moveend', () => moved(viewOf(created)));
     created.on('click', ({ latlng }) => pressed(latlng.lat, latlng.lng));
 

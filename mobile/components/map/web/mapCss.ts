@@ -4,6 +4,7 @@ import { mapColours, palette } from '@/constants/palette';
 export const mapCss = `
 .leaflet-container { overflow: hidden; background: ${mapColours.water}; outline-offset: -2px; -webkit-tap-highlight-color: transparent; }
 .leaflet-pane, .leaflet-marker-icon, .leaflet-pane > canvas, .leaflet-pane > svg { position: absolute; left: 0; top: 0; }
+.leaflet-backdrop-pane { z-index: 300; }
 .leaflet-overlay-pane { z-index: 400; }
 .leaflet-marker-pane { z-index: 600; }
 .leaflet-zoom-animated { transform-origin: 0 0; }
@@ -14,4 +15,5 @@ export const mapCss = `
 .leaflet-marker-icon.leaflet-interactive { cursor: pointer; pointer-events: auto; }
 .place-name { font: 500 11px -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; color: ${mapColours.label};
   text-shadow: 0 0 2px ${palette.surface}, 0 0 2px ${palette.surface}; }
+.place-name.major { font-weight: 700; }
 `;
