@@ -8,7 +8,7 @@ import { markResult, rankingKey } from './resultMarks';
 
 async function markShortlisted(searchId: string, id: string): Promise<void> {
   if (!queryClient.getQueryCache().find({ queryKey: rankingKey(searchId), exact: false })) return;
-  const item = await call(shortlistApi.item, { params: { id } }).catch(() => undefined);
+  const item = await call(shortlistApi.item, { params: { id: searchId, itemId: id } }).catch(() => undefined);
   if (item) markResult(searchId, item.property.id, { shortlistItemId: item.ruledOutAt ? null : id });
 }
 

@@ -14,6 +14,7 @@ import { ScoreBreakdown } from '@/components/homes/detail/ScoreBreakdown';
 import { Standing } from '@/components/homes/detail/Standing';
 import { SmallMap } from '@/components/map/SmallMap';
 import { destinationPins } from '@/components/results/destinationPins';
+import { TribeVerdict } from '@/components/tribes/TribeVerdict';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
@@ -133,6 +134,7 @@ function Detail({
       <Column gap="lg" style={styles.sections}>
         <Standing home={home} onRestore={decides ? () => choices.restore(propertyId) : undefined} />
         <Overview home={home} />
+        {search && <TribeVerdict searchId={search.id} propertyId={propertyId} />}
         {search && match && (
           <>
             <Commutes home={home} match={match} commuters={search.commuters} />

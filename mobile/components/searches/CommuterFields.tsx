@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { exclusionLimit } from '#domain/matching/commute';
+import { toleratedMinutes } from '#domain/matching/commute';
 import { type CommuterInput, SEARCH_LIMITS, TRAVEL_MODES } from '#domain/searches/search';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { Segments } from '@/components/ui/Segments';
@@ -63,7 +63,7 @@ export function CommuterFields({ value, onChange, errors = {}, city }: Props): R
       <SliderField
         {...SEARCH_LIMITS.minutes}
         label={commuterWords.limit}
-        hint={commuterWords.limitHint(exclusionLimit(value.maxMinutes))}
+        hint={commuterWords.limitHint(toleratedMinutes(value.maxMinutes))}
         error={errors.maxMinutes}
         value={value.maxMinutes}
         onChange={(maxMinutes) => change({ maxMinutes })}
