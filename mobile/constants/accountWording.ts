@@ -73,7 +73,7 @@ export const profileWords = {
   notifications: 'Notifications',
   notificationsHint: 'Push messages to your phone. Your activity list is kept either way.',
   taste: 'Your taste',
-  tasteDetail: 'What your results have learned from you',
+  tasteDetail: 'What your results have learned',
   credits: 'Data credits',
   creditsDetail: 'Where places and maps come from',
   signOut: 'Sign out',

@@ -57,6 +57,6 @@ export function RoleTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderTopColor: palette.hairline },
-  label: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '600' },
   badge: { backgroundColor: palette.gold, color: palette.navy, fontWeight: '700', fontSize: 11 },
 });
