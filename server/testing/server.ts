@@ -1,11 +1,10 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { buildService, type Service } from '../app';
 import type { Environment } from '../platform/settings';
 import { openMemoryDatabase } from './memoryDatabase';
 import { startPostgres } from './postgres';
+import { tempFolder } from './process';
 import { scenesAt, type Scenes } from './scenes';
 
 export interface TestServer extends Service, Scenes {
@@ -39,7 +38,7 @@ export async function startTestServer({
   demo,
   env = {},
 }: TestServerOptions = {}): Promise<TestServer> {
-  const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'rental-search-test-'));
+  const dataDir = env.DATA_DIR ?? tempFolder();
   const cluster = postgres ? await startPostgres() : undefined;
   const databaseUrl = env.DATABASE_URL ?? (await cluster?.createDatabase());
   const logs: string[] = [];
