@@ -1,10 +1,14 @@
 import { matchingApi } from '#domain/matching/api';
 import { searchesApi } from '#domain/searches/api';
 import type { AppContext, Topic } from '../context';
+import { advise } from './advice/advise';
+import { readAreas } from './areas';
 import { catalogueOf } from './catalogue';
 import { forgetPerson } from './departures';
 import { hideHome, liftHides, listHidden, restoreHome } from './hiding';
 import { forgetInteractions } from './interactions';
+import { readClusters } from './map';
+import { readOutlookWithHomes } from './outlook';
 import { readResults } from './results';
 import { createSearch, editSearch, readSearch } from './searches';
 import { listSearches, markVisited, previewSearch } from './summaries';
@@ -40,6 +44,14 @@ export const matchingTopic: Topic = async (context, route) => {
   route(matchingApi.variation, ({ caller, params, query, body }) =>
     readResults(context, params.id, caller.id, query, body),
   );
+  route(matchingApi.clusters, ({ caller, params, query }) =>
+    readClusters(context, params.id, caller.id, query),
+  );
+  route(matchingApi.areas, ({ caller, params, query }) => readAreas(context, params.id, caller.id, query));
+  route(matchingApi.suggestions, async ({ caller, params }) => {
+    const outlook = await readOutlookWithHomes(context, params.id, caller.id);
+    return advise(outlook.store, outlook, caller.id);
+  });
 
   route(matchingApi.hidden, ({ caller, params, query }) => listHidden(db, params.id, caller.id, query));
   route(matchingApi.hide, ({ caller, params: { id, propertyId } }) =>

@@ -3,7 +3,7 @@ import type { ResultFilters } from '#domain/matching/filters';
 import type { Criteria } from '#domain/matching/formula';
 import type { Bbox } from '#domain/places/geo';
 import { BLOCK, blockCount } from './blocks';
-import { dayNumber, FEATURE_BITS, STYLES, VACANT, type Columns } from './columns';
+import { dayNumber, FEATURE_BITS, OUT_OF_RANGE, STYLES, VACANT, type Columns } from './columns';
 import { chordToBlock, plainMinutes, reachOf, type Reach } from './reach';
 import type { HomeStore } from './store';
 
@@ -49,7 +49,7 @@ function sieveOf(criteria: Criteria, filters: ResultFilters): Sieve {
   );
   return {
     rentMin: Math.max(VACANT + 1, criteria.rentMin, filters.rentMin ?? 0),
-    rentMax: Math.min(criteria.rentMax, filters.rentMax ?? criteria.rentMax),
+    rentMax: Math.min(OUT_OF_RANGE, criteria.rentMax, filters.rentMax ?? Infinity),
     bedroomsMin: Math.max(criteria.bedroomsMin, filters.bedroomsMin ?? 0),
     lastDay: criteria.moveIn ? dayNumber(criteria.moveIn) | 0 : ANY_DAY,
     refusedStyles: refused.reduce((bits, no, style) => bits | (Number(no) << style), 0),

@@ -2,6 +2,7 @@ import { HOME_TYPES } from '#domain/listings/home';
 import { COMMON_FEATURES } from '#domain/matching/features';
 import type { Lesson, OnOffer } from '#domain/matching/learning';
 import { bedroomBand, SCALE_SIZES, SCALES, type Traits } from '#domain/matching/taste';
+import type { Point } from '#domain/places/geo';
 import { STYLES } from './columns';
 import type { Selection } from './sift';
 
@@ -57,4 +58,35 @@ export function lessonFrom(traits: Traits, offer: OnOffer): Lesson {
     traits,
     offer: { homes: offer.homes + 1, type, furnished, bedrooms, rent, features: [...features] },
   };
+}
+
+export interface AreaHomes {
+  /** Their rents, in no order. */
+  rents: Uint16Array;
+  /** Where one of them is. */
+  somewhere: Point;
+}
+
+/** The results by the name of their area. */
+export function groupByArea({ store, slots, total }: Selection): Map<string, AreaHomes> {
+  const { area, rent, lat, lon } = store.columns;
+  const names = store.areas.values;
+  const starts = new Int32Array(names.length + 1);
+  for (let i = 0; i < total; i++) starts[area[slots[i]] + 1]++;
+  for (let number = 0; number < names.length; number++) starts[number + 1] += starts[number];
+  const next = starts.slice();
+  const lastSlots = new Int32Array(names.length);
+  const rents = new Uint16Array(total);
+  for (let i = 0; i < total; i++) {
+    const slot = slots[i];
+    rents[next[area[slot]]++] = rent[slot];
+    lastSlots[area[slot]] = slot;
+  }
+  const groups = new Map<string, AreaHomes>();
+  names.forEach((name, number) => {
+    if (starts[number] === starts[number + 1]) return;
+    const somewhere = { lat: lat[lastSlots[number]], lon: lon[lastSlots[number]] };
+    groups.set(name, { rents: rents.subarray(starts[number], starts[number + 1]), somewhere });
+  });
+  return groups;
 }

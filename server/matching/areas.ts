@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import type { AnswerOf } from '#domain/endpoint';
+import type { PageQuery } from '#domain/fields';
+import type { matchingApi } from '#domain/matching/api';
+import { commonGround } from '#domain/matching/commonGround';
+import { describeSpot } from '#domain/matching/explain';
+import { assess, type Assessment, type Spot } from '#domain/matching/formula';
+import type { AppContext } from '../context';
+import type { Neighbourhood } from '../places/places';
+import { decodeCursor, encodeCursor } from '../platform/paging';
+import { readOutlookWithHomes } from './outlook';
+import { perServer } from './perServer';
+import { sift } from './ranking/sift';
+import { groupByArea } from './ranking/tallies';
+
+/** Keyed by the place data's own objects, so that new data starts afresh. */
+const spotsOf = perServer(() => new WeakMap<Neighbourhood, Spot>());
+
+function spotAt(context: AppContext, centre: Neighbourhood): Spot {
+  const spots = spotsOf(context);
+  const { lat, lon } = centre;
+  const spot = spots.get(centre) ?? { lat, lon, surroundings: context.places.surroundingsOf(centre) };
+  spots.set(centre, spot);
+  return spot;
+}
+
+interface Judged {
+  name: string;
+  spot: Spot;
+  assessment: Assessment;
+}
+
+const byMerit = ({ assessment: a, name: first }: Judged, { assessment: b, name: second }: Judged): number =>
+  Number(a.tooFar) - Number(b.tooFar) ||
+  (a.tooFar ? 0 : b.key - a.key) ||
+  a.strain - b.strain ||
+  (first < second ? -1 : 1);
+
+function median(rents: Uint16Array): number {
+  rents.sort();
+  return Math.round((rents[(rents.length - 1) >> 1] + rents[rents.length >> 1]) / 2);
+}
+
+/** Each neighbourhood is judged at its centre, so the order holds with no listings at all. */
+export async function readAreas(
+  context: AppContext,
+  searchId: string,
+  viewerId: string,
+  { limit, cursor }: PageQuery,
+): Promise<AnswerOf<typeof matchingApi.areas>> {
+  const start = cursor ? decodeCursor(z.int().min(0), cursor) : 0;
+  const { store, criteria, hiddenIds } = await readOutlookWithHomes(context, searchId, viewerId);
+  const homes = groupByArea(sift(store, criteria, hiddenIds));
+  const centres = context.places.neighbourhoodsIn(criteria.bbox);
+  const named = new Set(centres.map(({ name }) => name));
+  // A home near the edge of the box may belong to a neighbourhood whose centre lies outside it.
+  const fringes = [...homes].flatMap(([name, { somewhere }]) =>
+    named.has(name) ? [] : [{ name, ...somewhere }],
+  );
+
+  const best = new Map<string, Judged>();
+  for (const centre of [...centres, ...fringes]) {
+    const spot = spotAt(context, centre);
+    const judged = { name: centre.name, spot, assessment: assess(criteria, spot) };
+    const namesake = best.get(centre.name);
+    if (!namesake || byMerit(judged, namesake) < 0) best.set(centre.name, judged);
+  }
+  const all = [...best.values()];
+  const reachable = all.filter(({ name, assessment }) => !assessment.tooFar || homes.has(name));
+  // When the commutes rule everywhere out, the least bad places are still worth knowing.
+  const ranked = (reachable.length > 0 ? reachable : all).sort(byMerit);
+
+  const items = ranked.slice(start, start + limit).map(({ name, spot, assessment }) => {
+    const rents = homes.get(name)?.rents;
+    return {
+      ...{ name, lat: spot.lat, lon: spot.lon },
+      ...describeSpot(criteria, spot, assessment),
+      homes: rents?.length ?? 0,
+      medianRentPcm: rents ? median(rents) : null,
+    };
+  });
+  const nextCursor = start + limit < ranked.length ? encodeCursor(start + limit) : undefined;
+  return { items, nextCursor, total: ranked.length, shading: commonGround(criteria.commuters) };
+}
