@@ -5,23 +5,36 @@ import type { matchingApi } from '#domain/matching/api';
 import { commonGround } from '#domain/matching/commonGround';
 import { describeSpot } from '#domain/matching/explain';
 import { assess, type Assessment, type Spot } from '#domain/matching/formula';
+import type { Bbox } from '#domain/places/geo';
 import type { AppContext } from '../context';
-import type { Neighbourhood } from '../places/places';
+import type { Neighbourhood, Places } from '../places/places';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { readOutlookWithHomes } from './outlook';
 import { perServer } from './perServer';
 import { sift } from './ranking/sift';
 import { groupByArea } from './ranking/tallies';
 
-/** Keyed by the place data's own objects, so that new data starts afresh. */
-const spotsOf = perServer(() => new WeakMap<Neighbourhood, Spot>());
+type NamedSpot = Neighbourhood & Spot;
 
-function spotAt(context: AppContext, centre: Neighbourhood): Spot {
-  const spots = spotsOf(context);
-  const { lat, lon } = centre;
-  const spot = spots.get(centre) ?? { lat, lon, surroundings: context.places.surroundingsOf(centre) };
-  spots.set(centre, spot);
-  return spot;
+const survey = (places: Places, { name, lat, lon }: Neighbourhood): NamedSpot => ({
+  name,
+  lat,
+  lon,
+  surroundings: places.surroundingsOf({ lat, lon }),
+});
+
+const REMEMBERED_BOXES = 100;
+const surveyed = perServer(() => new Map<string, NamedSpot[]>());
+
+/** What is around each centre depends on the place data alone, and most searches share a few cities' boxes. */
+function centresIn(context: AppContext, bbox: Bbox): NamedSpot[] {
+  const { places } = context;
+  const boxes = surveyed(context);
+  const key = [places.version, ...bbox].join();
+  const centres = boxes.get(key) ?? places.neighbourhoodsIn(bbox).map((centre) => survey(places, centre));
+  if (boxes.size === REMEMBERED_BOXES) boxes.clear();
+  boxes.set(key, centres);
+  return centres;
 }
 
 interface Judged {
@@ -51,19 +64,18 @@ export async function readAreas(
   const start = cursor ? decodeCursor(z.int().min(0), cursor) : 0;
   const { store, criteria, hiddenIds } = await readOutlookWithHomes(context, searchId, viewerId);
   const homes = groupByArea(sift(store, criteria, hiddenIds));
-  const centres = context.places.neighbourhoodsIn(criteria.bbox);
+  const centres = centresIn(context, criteria.bbox);
   const named = new Set(centres.map(({ name }) => name));
   // A home near the edge of the box may belong to a neighbourhood whose centre lies outside it.
   const fringes = [...homes].flatMap(([name, { somewhere }]) =>
-    named.has(name) ? [] : [{ name, ...somewhere }],
+    named.has(name) ? [] : [survey(context.places, { name, ...somewhere })],
   );
 
   const best = new Map<string, Judged>();
-  for (const centre of [...centres, ...fringes]) {
-    const spot = spotAt(context, centre);
-    const judged = { name: centre.name, spot, assessment: assess(criteria, spot) };
-    const namesake = best.get(centre.name);
-    if (!namesake || byMerit(judged, namesake) < 0) best.set(centre.name, judged);
+  for (const spot of [...centres, ...fringes]) {
+    const judged = { name: spot.name, spot, assessment: assess(criteria, spot) };
+    const namesake = best.get(spot.name);
+    if (!namesake || byMerit(judged, namesake) < 0) best.set(spot.name, judged);
   }
   const all = [...best.values()];
   const reachable = all.filter(({ name, assessment }) => !assessment.tooFar || homes.has(name));
