@@ -108,7 +108,10 @@ export function cutPlaces(councils: Council[]): PlaceRecord[] {
       const { id, name, lat, lon, councilCode } = row;
       const inLondon = councilCode === GREATER_LONDON_CODE;
       const part = name !== 'London' && (inLondon || row.feature === 'P.PPLX');
-      const aliases = row.aliases.filter((alias) => !reserved.has(nameKey(alias)));
+      // "Londres" and "London Borough of Brent" would bury London among its own parts.
+      const aliases = row.aliases.filter(
+        (alias) => !reserved.has(nameKey(alias)) && !(part && /^Lond/.test(alias)),
+      );
       const population = part ? Math.min(row.population, LARGEST_LONDON_AREA) : row.population;
       return {
         ...{ id, name, type: part ? 'neighbourhood' : 'town', lat, lon },

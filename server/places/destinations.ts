@@ -33,13 +33,13 @@ const WAY_OUT = 'Choose a nearby station or area, or drop a pin on the map';
 const OUTSIDE =
   'That is outside England, Wales and Scotland. Choose a place in them, or drop a pin on the map';
 /** Namesakes this close, such as an area and its station, are one destination. */
-const SAME_DESTINATION_M = 1500;
+const SAME_DESTINATION_M = 2000;
 
 const STATION_SUFFIX = /\s+((underground|rail|railway|dlr|metro|spt subway|subway|tram)\s+)?(station|stop)$/i;
 
 /** A station answers to its bare name too, and "London Euston" to "Euston". */
 function stationNames(name: string): Pick<PlaceRecord, 'name' | 'aliases'> {
-  const bare = name.replace(STATION_SUFFIX, '');
+  const bare = name.endsWith('Power Station') ? name : name.replace(STATION_SUFFIX, '');
   const short = bare.replace(/\s*\(.*\)$/, '').replace(/^London (?!Bridge|Fields|Road|City)/, '');
   return { name: `${bare} station`, aliases: short === bare ? [bare] : [bare, short, `${short} station`] };
 }

@@ -97,8 +97,11 @@ export function indexWords(places: PlaceRecord[]): WordSearch {
       let best = -Infinity;
       for (const { from, to, slips } of typed[t]) {
         for (let w = 0; w < wordIds.length; w++) {
+          const leading = t === 0 && w === 0;
           if (wordIds[w] < from || wordIds[w] >= to) continue;
-          best = Math.max(best, (t === 0 && w === 0 ? LEADING_BONUS : 0) - slips * SLIP_COST);
+          // Other names run to "Sale, Greater Manchester", so only their beginnings count.
+          if (alias && t === 0 && !leading) continue;
+          best = Math.max(best, (leading ? LEADING_BONUS : 0) - slips * SLIP_COST);
         }
       }
       fit += best;
