@@ -35,3 +35,8 @@ export function widenBbox([west, south, east, north]: Bbox, km: number): Bbox {
   const dLon = dLat / Math.cos(((south + north) / 2) * RADIANS);
   return [west - dLon, south - dLat, east + dLon, north + dLat];
 }
+
+export const centreOf = ([west, south, east, north]: Bbox): Point => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});

@@ -1,6 +1,6 @@
-import type { Bbox, Point } from '#domain/places/geo';
+import { centreOf, type Bbox, type Point } from '#domain/places/geo';
 import { fromNationalGrid } from '../../server/places/geometry/nationalGrid';
-import { boxOfPaths, centreOf, roundTo } from '../../server/places/geometry/paths';
+import { boxOfPaths, roundTo } from '../../server/places/geometry/paths';
 import { metresBetween } from '../../server/places/geometry/spatialIndex';
 import {
   GREATER_LONDON_CODE,

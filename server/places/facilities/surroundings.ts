@@ -5,8 +5,7 @@ import {
   type FacilityCategory,
   type Surroundings,
 } from '#domain/places/facilities';
-import type { Bbox, Point } from '#domain/places/geo';
-import { centreOf } from '../geometry/paths';
+import { centreOf, type Bbox, type Point } from '#domain/places/geo';
 import { indexPoints } from '../geometry/spatialIndex';
 import { lazy } from '../lazy';
 import type { Facility, Layer, PlaceRecord, SourceKind } from '../records';

@@ -6,11 +6,6 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS;
 export const roundTo = (value: number, places: number): number =>
   Math.round(value * 10 ** places) / 10 ** places;
 
-export const centreOf = ([west, south, east, north]: Bbox): Point => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
-
 export const boxAt = ({ lat, lon }: Point): Bbox => [lon, lat, lon, lat];
 
 export const boxesMeet = (a: Bbox, b: Bbox): boolean =>
