@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accountsApi } from '#domain/accounts/api';
 import type { TestPerson } from '../server/testing/scenes';
-import { checkScreen, fill, openTab, see, siteForThisFile, tap } from './support';
+import { checkScreen, fill, openTab, see, seeNo, siteForThisFile, tap } from './support';
 
 const FIRST_DOWNLOAD_LIMIT = 700_000;
 
@@ -76,7 +76,10 @@ test('a link survives a reload and sign-up, and its screen has a way back', asyn
 test('two tabs can be two people, and neither signs the other out', async () => {
   const [ana, ben] = [await site.signUp(), await site.signUp()];
   const first = await site.open(null);
+  const storedKeys = () => first.evaluate(() => Object.keys(localStorage).join());
+  await first.evaluate(() => localStorage.setItem('account/closed-tab/copy', '{}'));
   await signIn(first, ana);
+  await expect.poll(storedKeys).not.toContain('closed-tab');
 
   const second = await first.context().newPage();
   await second.goto('profile');
@@ -88,12 +91,19 @@ test('two tabs can be two people, and neither signs the other out', async () => 
 
   await Promise.all([first.reload(), second.reload()]);
   await Promise.all([see(first, ana.email), see(second, ben.email)]);
+  await openTab(first, 'Home');
+  await openTab(second, 'Home');
+  await expect.poll(storedKeys).toContain(ana.id);
+  await expect.poll(storedKeys).toContain(ben.id);
+  await openTab(first, 'Profile');
   await tap(first, 'Notifications', 'switch');
   await expect.poll(async () => (await ana.call(accountsApi.me)).notificationsOn).toBe(false);
 
   const revoked = first.waitForResponse('**/auth/sign-out');
   await tap(first, 'Sign out');
   expect((await revoked).status()).toBe(204);
+  expect(await storedKeys()).not.toContain(ana.id);
+  expect(await storedKeys()).toContain(ben.id);
   const third = await first.context().newPage();
   await third.goto('profile');
   await see(third, ben.email);
@@ -107,10 +117,18 @@ test('the app starts with no connection, showing what it last loaded', async () 
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await page.context().setOffline(true);
+  await see(page, /^Offline$/);
+  const filesServed = () => site.logs.filter((line) => line.includes('"url":"/app/*"')).length;
+  const servedBefore = filesServed();
   await page.reload();
   await see(page, 'Cardiff');
   await see(page, /^Offline$/);
   await openTab(page, 'Profile');
   await tap(page, 'Delete account');
   await see(page, "You're offline. Nothing was sent");
+  expect(servedBefore).toBeGreaterThan(0);
+  expect(filesServed()).toBe(servedBefore);
+
+  await page.context().setOffline(false);
+  await seeNo(page, /^Offline$/);
 });

@@ -1,13 +1,15 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { accountsAdminApi, accountsApi, RESET_CODE } from '#domain/accounts/api';
 import type { TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
+import { addAccountsCommands } from './commands';
 import { openMail } from './mail';
 import { resetCodes, users } from './tables';
 
@@ -29,7 +31,7 @@ beforeAll(async () => {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const { port } = smtp.server.address() as AddressInfo;
   const env = { RATE_LIMITS: 'on', SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'homes@test.example' };
-  server = await startTestServer({ env });
+  server = await startTestServer({ env, postgres: true });
 });
 
 afterAll(async () => {
@@ -57,6 +59,12 @@ describe('email sign-in', () => {
       role: 'seeker',
     });
     expect(again).toMatchObject({ status: 409, body: { error: { code: 'email_taken' } } });
+  });
+
+  test('ten sign-ups at once with one address make one account', async () => {
+    const signUp = () => signIn('race@test.example', 'a long password', { displayName: 'R', role: 'seeker' });
+    const outcomes = await Promise.all(Array.from({ length: 10 }, signUp));
+    expect(outcomes.map(({ status }) => status).sort()).toEqual([200, ...Array(9).fill(409)]);
   });
 
   test('refuses a short password and the concierge role', async () => {
@@ -178,7 +186,7 @@ describe('the operator', () => {
   const promote = (email: string) =>
     server.admin.attempt(accountsAdminApi.makeConcierge, { body: { email } });
 
-  test('makes a seeker a concierge, but not an agent or someone in a tribe', async () => {
+  test('makes a seeker a concierge, but not an agent, a client or someone in a tribe', async () => {
     const [ana, ben, agent] = [await server.signUp(), await server.signUp(), await server.signUp('agent')];
     expect((await ana.attempt(accountsAdminApi.makeConcierge, { body: { email: ana.email } })).status).toBe(
       403,
@@ -189,8 +197,27 @@ describe('the operator', () => {
 
     await server.createSearch(ben);
     expect((await promote(ben.email)).body.error.code).toBe('in_tribe');
+    const client = await server.signUp();
+    await client.send('POST', '/concierge/requests', { city: 'London', package: 'full' });
+    expect((await promote(client.email)).body.error.code).toBe('is_client');
     expect((await promote(agent.email)).body.error.code).toBe('is_agent');
     expect((await promote('nobody@test.example')).status).toBe(404);
+  });
+
+  test('has a command for each of these', async () => {
+    const ana = await server.signUp('seeker', 'Ana');
+    vi.stubEnv('HOST', '127.0.0.1')
+      .stubEnv('PORT', new URL(server.url).port)
+      .stubEnv('ADMIN_TOKEN', server.adminToken);
+    const printed = vi.spyOn(console, 'log').mockImplementation(() => undefined);
+    onTestFinished(() => void vi.unstubAllEnvs().restoreAllMocks());
+    const program = new Command();
+    addAccountsCommands(program);
+    for (const name of ['suspend', 'restore', 'make-concierge', 'reset-code']) {
+      await program.parseAsync(['accounts', name, ana.email], { from: 'user' });
+    }
+    const code = printed.mock.lastCall![0].split(' ')[0];
+    expect((await reset(ana, code)).body.user.role).toBe('concierge');
   });
 
   test('suspends an account, which not even a reset gets round, and restores it', async () => {

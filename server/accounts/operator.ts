@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Account } from '#domain/accounts/user';
 import { idSchema } from '#domain/fields';
+import { hasOpenRequest } from '../concierge/hiring';
 import type { Db } from '../platform/database/types';
 import { conflict, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -39,6 +40,9 @@ export async function makeConcierge(work: Work, email: string): Promise<Account>
       'in_tribe',
       "A concierge can't be in a tribe. They must leave their searches or use another account",
     );
+  }
+  if (await hasOpenRequest(work.tx, user.id)) {
+    throw conflict('is_client', 'They have an open concierge request of their own, which must end first');
   }
   await endSessions(work, user.id);
   return accountOf(await changeUser(work.tx, user.id, { role: 'concierge' }));

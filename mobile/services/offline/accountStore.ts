@@ -1,8 +1,10 @@
 import { deviceStore, type DeviceStore } from './deviceStore';
 
+const ROOT = 'account/';
+
 /** The part of the device's storage that belongs to one account. It is emptied when that account signs out. */
 export function accountStore(accountId: string): DeviceStore {
-  const prefix = `account/${accountId}/`;
+  const prefix = `${ROOT}${accountId}/`;
   return {
     get: (key) => deviceStore.get(prefix + key),
     set(key, value) {
@@ -20,6 +22,12 @@ export function accountStore(accountId: string): DeviceStore {
         .filter((key) => key.startsWith(prefix))
         .map((key) => key.slice(prefix.length)),
   };
+}
+
+export function wipeAccountStoresExcept(accountIds: string[]): void {
+  for (const key of deviceStore.keys()) {
+    if (key.startsWith(ROOT) && !accountIds.includes(key.split('/')[1])) deviceStore.remove(key);
+  }
 }
 
 /** Removes an account's entries: all of them, or those whose key or value holds some text. */

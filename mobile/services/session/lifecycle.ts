@@ -1,7 +1,7 @@
 import { sessionSchema, type SignedIn } from '#domain/accounts/api';
 import type { Account } from '#domain/accounts/user';
 import { queryClient } from '@/services/api/cache';
-import { wipeAccountStore } from '@/services/offline/accountStore';
+import { wipeAccountStore, wipeAccountStoresExcept } from '@/services/offline/accountStore';
 import { restoreCurrentSearch } from '@/stores/currentSearch';
 import { useSession, type SessionEnd } from '@/stores/session';
 import { parseJson } from '@/utils/json';
@@ -20,6 +20,13 @@ export async function restoreSession(): Promise<void> {
 export function openSession(session: SignedIn): void {
   restoreCurrentSearch(session.user.id);
   store(session);
+  wipeAbandonedAccounts(session.user.id).catch(ignoreVaultFailure);
+}
+
+/** Someone who closed their tab without signing out has left copies that nothing else would remove. */
+async function wipeAbandonedAccounts(accountId: string): Promise<void> {
+  const others = await vault.otherAccounts();
+  if (others) wipeAccountStoresExcept([accountId, ...others]);
 }
 
 export function updateAccount(user: Account): void {

@@ -9,6 +9,8 @@ export interface SessionVault {
   clear(): Promise<void>;
   /** Whether another window is using the same session, and would be signed out if it were revoked. */
   isShared(): Promise<boolean>;
+  /** The ids of the accounts that other windows are using or would start with. Null when that can't be known. */
+  otherAccounts(): Promise<string[] | null>;
 }
 
 export const vault: SessionVault = {
@@ -19,4 +21,5 @@ export const vault: SessionVault = {
     }),
   clear: () => SecureStore.deleteItemAsync(KEY),
   isShared: async () => false,
+  otherAccounts: async () => [],
 };

@@ -14,8 +14,12 @@ const tokenIn = (stored: string | null): string | undefined => parseJson(session
 // Every tab holds a shared lock named after its session, which the browser releases when the tab closes.
 let held: { name: string; release: () => void } | undefined;
 
-function hold(token: string | undefined): void {
-  const name = token && `session ${token.slice(-16)}`;
+const heldLocks = async (): Promise<string[]> =>
+  ((await navigator.locks.query()).held ?? []).map(({ name = '' }) => name);
+
+function hold(stored: string | null): void {
+  const session = parseJson(sessionSchema, stored);
+  const name = session && `${session.user.id} ${session.token.slice(-16)}`;
   if (held?.name === name) return;
   held?.release();
   held = undefined;
@@ -28,7 +32,7 @@ export const vault: SessionVault = {
   async read() {
     const stored = sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY);
     if (stored) sessionStorage.setItem(KEY, stored);
-    hold(tokenIn(stored));
+    hold(stored);
     return stored;
   },
   async write(session) {
@@ -36,17 +40,22 @@ export const vault: SessionVault = {
     const isNewSignIn = token !== tokenIn(sessionStorage.getItem(KEY));
     if (isNewSignIn || token === tokenIn(localStorage.getItem(KEY))) localStorage.setItem(KEY, session);
     sessionStorage.setItem(KEY, session);
-    hold(token);
+    hold(session);
   },
   async clear() {
     if (tokenIn(localStorage.getItem(KEY)) === tokenIn(sessionStorage.getItem(KEY)))
       localStorage.removeItem(KEY);
     sessionStorage.setItem(KEY, SIGNED_OUT);
-    hold(undefined);
+    hold(null);
   },
   async isShared() {
     if (!held) return false;
-    const locks = await navigator.locks.query();
-    return (locks.held ?? []).filter(({ name }) => name === held?.name).length > 1;
+    return (await heldLocks()).filter((name) => name === held?.name).length > 1;
+  },
+  async otherAccounts() {
+    if (!('locks' in navigator)) return null;
+    const inTabs = (await heldLocks()).map((name) => name.split(' ')[0]);
+    const last = parseJson(sessionSchema, localStorage.getItem(KEY));
+    return last ? [...inTabs, last.user.id] : inTabs;
   },
 };
