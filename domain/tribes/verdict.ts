@@ -1,6 +1,7 @@
 import type { Person } from '../accounts/user';
 import type { Home } from '../listings/home';
-import type { Rating } from './rating';
+import type { Rating, RatingStage } from './rating';
+import type { ShortlistItem } from './shortlist';
 
 type Vote = Pick<Rating, 'userId' | 'stage' | 'stars'>;
 
@@ -10,6 +11,16 @@ export const countedRatings = <R extends Vote>(ratings: readonly R[]): R[] =>
     ({ userId, stage }) =>
       stage === 'after' || !ratings.some((other) => other.userId === userId && other.stage === 'after'),
   );
+
+export const ratingBy = <R extends Vote>(
+  ratings: readonly R[],
+  userId: string,
+  stage: RatingStage,
+): R | undefined => ratings.find((rating) => rating.userId === userId && rating.stage === stage);
+
+/** The stage that someone most likely wants to rate now. */
+export const stageToRate = ({ viewingStatus, ratings }: ShortlistItem, userId: string): RatingStage =>
+  viewingStatus === 'done' || ratingBy(ratings, userId, 'after') ? 'after' : 'before';
 
 export type Agreement = 'agreed' | 'mixed' | 'split';
 

@@ -23,7 +23,6 @@ export const shortlistWords = {
   goHome: 'Go to Home',
   unavailable: 'No longer available',
   yours: 'Yours',
-  proposed: 'Concierge pick',
   proposedBy: (name: string | null): string => `Proposed by ${name ?? 'your concierge'}`,
   addedBy: (name: string | null, at: string): string =>
     `Added by ${name ?? 'a former member'}, ${formatUkTime(at)}`,
@@ -41,14 +40,14 @@ export const ratingWords = {
   heading: 'Tribe rating',
   unrated: 'No ratings yet',
   average: (stars: number): string => stars.toFixed(1),
-  from: (raters: number, members: number): string => `${raters} of ${members} rated`,
   agreement: { agreed: 'Agreed', mixed: 'Mixed views', split: 'Split opinion' },
   vote: (name: string, stars: number): string => `${name}: ${countOf(stars, 'star')}`,
   waitingFor: (names: string[]): string => `Yet to rate: ${listOf(names)}`,
   you: 'You',
-  yourStages: (before?: number, after?: number): string =>
-    `Yours: ${before ? countOf(before, 'star') : 'not rated'} before viewing, ${after ? countOf(after, 'star') : 'not rated'} after`,
-  stages: { before: 'Before', after: 'After' },
+  stages: (before?: number, after?: number): string =>
+    `${before ? countOf(before, 'star') : 'not rated'} before viewing, ${after ? countOf(after, 'star') : 'not rated'} after`,
+  yourStages: (before?: number, after?: number): string => `You: ${ratingWords.stages(before, after)}`,
+  columns: { before: 'Before', after: 'After' },
   stageVote: (name: string, stage: RatingStage, stars?: number): string =>
     `${name}, ${stageWords[stage].toLowerCase()}: ${stars ? countOf(stars, 'star') : 'not rated'}`,
   howAveraged: 'Each person counts once: after the viewing if they rated it then, otherwise before.',
@@ -67,6 +66,7 @@ export const ratingWords = {
   uploading: 'Uploading photos',
   saved: 'Rating saved',
   remove: 'Delete rating',
+  removed: 'Rating deleted',
   removeOf: (stage: RatingStage): string => `Delete your rating ${stageWords[stage].toLowerCase()}`,
   removePrompt: {
     title: 'Delete this rating?',
@@ -119,7 +119,10 @@ export const compareWords = {
   noneNear: 'None near',
   ratings: 'Ratings',
   average: 'Tribe average',
-  stars: (stars: number): string => `${stars} ★`,
+  stars: (stars: number | string): string => `${stars} ★`,
+  before: 'before',
+  after: (before?: number): string => (before ? `after; ${before} before` : 'after'),
+  nearestKnown: 'nearest known',
   none: '–',
   notRated: 'not rated',
 };

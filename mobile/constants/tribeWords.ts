@@ -87,8 +87,10 @@ export const inviteWords = {
     `Join my home search: ${link} (or enter the code ${formatInviteCode(code)})`,
   copyCode: 'Copy code',
   copyLink: 'Copy link',
-  copied: 'Copied',
-  copyFailed: "That couldn't be copied. Select the text and copy it yourself.",
+  codeCopied: 'Code copied',
+  linkCopied: 'Link copied',
+  inviteCopied: 'Invite copied. Paste it into a message',
+  copyFailed: (link: string): string => `That couldn't be copied. The link is ${link}`,
   revoke: 'Cancel invite',
   revoked: 'Invite cancelled',
 };

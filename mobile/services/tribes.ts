@@ -28,3 +28,6 @@ const SEARCH_READS = [
 /** A change to who is in a search or to their commutes, after which its results differ too. */
 export const useTribeChange = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
   useWrite(endpoint, { ...options, refreshes: SEARCH_READS });
+
+export const useInviteWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
+  useWrite(endpoint, { ...options, refreshes: [invitesApi.list] });
