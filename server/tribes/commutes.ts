@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { SEARCH_LIMITS } from '#domain/searches/search';
 import { tribesApi } from '#domain/tribes/api';
 import type { Topic } from '../context';
-import { placeCommuter } from './matchingPort';
+import { placeCommuter } from '../matching/commuters';
 import { commuters } from '../matching/tables';
 import { conflict, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -34,7 +34,7 @@ export const serveCommutes: Topic = ({ write, places }, route) => {
 
   route(tribesApi.saveCommute, ({ params, body, caller }) =>
     change(params.id, caller.id, async ({ work, search, everyone, own }) => {
-      const values = { ...placeCommuter(places, search, body, ''), enteredBy: caller.id };
+      const values = { ...placeCommuter(places, search, body), enteredBy: caller.id };
       if (own) return amend(work, own.id, values);
       if (everyone.length >= SEARCH_LIMITS.commuters)
         throw conflict(

@@ -6,7 +6,7 @@ import type { SearchAccess } from '#domain/searches/search';
 import type { ComparedHome, ShortlistItem, ShortlistPage, ShortlistQuery } from '#domain/tribes/shortlist';
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
-import { explainHomes } from './matchingPort';
+import { explainHomes } from '../matching/explain';
 import type { Db } from '../platform/database/types';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { notFound } from '../platform/refusal';

@@ -2,7 +2,7 @@ import { and, asc, eq } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import type { Tribe } from '#domain/tribes/tribe';
 import { users } from '../accounts/tables';
-import { commutersOf } from './matchingPort';
+import { commutersOf } from '../matching/commuters';
 import type { Db } from '../platform/database/types';
 import { requireAccess, searchReaders } from './access';
 import { memberships } from './tables';

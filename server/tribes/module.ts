@@ -12,7 +12,7 @@ import { addToShortlist, ruleOut, tellTribesWith } from './shortlisting';
 import { comments, ratings, shortlistItems } from './tables';
 
 export const tribesTopic: Topic = async (context, route, app) => {
-  const { db, write, files, on } = context;
+  const { db, write, on } = context;
   await serveInvites(context, route, app);
   await serveCommutes(context, route, app);
 
@@ -35,8 +35,10 @@ export const tribesTopic: Topic = async (context, route, app) => {
     }),
   );
 
-  route(shortlistApi.add, ({ body, caller }) => write((work) => addToShortlist(work, caller, body)));
-  route(shortlistApi.ruleOut, ({ params, caller }) => write((work) => ruleOut(work, caller, params.id)));
+  route(shortlistApi.add, ({ body, caller }) => write((work) => addToShortlist(context, work, caller, body)));
+  route(shortlistApi.ruleOut, ({ params, caller }) =>
+    write((work) => ruleOut(context, work, caller, params.id)),
+  );
   route(shortlistApi.list, ({ params, query, caller }) => shortlistOf(db, params.id, caller.id, query));
   route(shortlistApi.item, async ({ params, caller }) => {
     await requireItem(db, params.id, params.itemId, caller.id);
@@ -46,9 +48,9 @@ export const tribesTopic: Topic = async (context, route, app) => {
     items: await compareItems(context, params.id, caller.id, query.itemIds),
   }));
 
-  route(ratingsApi.save, ({ body, caller }) => write((work) => saveRating(work, files, caller, body)));
+  route(ratingsApi.save, ({ body, caller }) => write((work) => saveRating(context, work, caller, body)));
   route(ratingsApi.remove, ({ params, caller }) =>
-    write((work) => deleteRating(work, files, caller, params.id)),
+    write((work) => deleteRating(context, work, caller, params.id)),
   );
 
   route(commentsApi.list, async ({ params, query, caller }) => {

@@ -1,11 +1,12 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import type { Rating, RatingInput } from '#domain/tribes/rating';
+import type { AppContext } from '../context';
 import { deletePhotos, setPhotos } from '../listings/photos/attach';
 import { photos } from '../listings/photos/tables';
-import { recordRating } from './matchingPort';
+import { recordInteraction, undoInteraction } from '../matching/interactions';
 import { NOW } from '../platform/database/columns';
-import type { FileStore } from '../platform/files';
+
 import { forbidden, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { lockItem } from './items';
@@ -16,8 +17,8 @@ import { ratings } from './tables';
 const photoIdsOf = (rating: Rating): string => rating.photos.map(({ id }) => id).join();
 
 export async function saveRating(
+  context: AppContext,
   work: Work,
-  files: FileStore,
   caller: Person,
   input: RatingInput,
 ): Promise<Rating> {
@@ -51,8 +52,8 @@ export async function saveRating(
     })
     .returning({ id: ratings.id });
   if (newPhotos)
-    await setPhotos(work, files, { ownerType: 'rating', ownerId: id, searchId }, caller.id, photoIds);
-  await recordRating(work, { userId: caller.id, searchId, propertyId, stars });
+    await setPhotos(work, context.files, { ownerType: 'rating', ownerId: id, searchId }, caller.id, photoIds);
+  await recordInteraction(context, work, { userId: caller.id, searchId, propertyId, kind: 'rate' }, stars);
   tellAbout(work, place, 'rating.saved', caller, id);
   if (comment && comment !== before?.comment) tellAbout(work, place, 'comment.added', caller, id);
   await recordDeed(work, place, caller, 'rated');
@@ -60,20 +61,25 @@ export async function saveRating(
 }
 
 /** Allowed in an archived search too: what someone said stays theirs to take back. */
-export async function deleteRating(work: Work, files: FileStore, caller: Person, id: string): Promise<void> {
+export async function deleteRating(
+  context: AppContext,
+  work: Work,
+  caller: Person,
+  id: string,
+): Promise<void> {
   const { tx } = work;
   const [rating] = await tx.select().from(ratings).where(eq(ratings.id, id));
   if (!rating) throw notFound('that rating');
   const place = await lockItem(tx, rating.shortlistItemId, caller.id, { as: 'member', active: false });
   if (rating.userId !== caller.id) throw forbidden('You can only delete your own rating', 'not_yours');
   await tx.delete(ratings).where(eq(ratings.id, id));
-  await deletePhotos(work, files, eq(photos.ownerId, id));
+  await deletePhotos(work, context.files, eq(photos.ownerId, id));
   const [latest] = await tx
     .select({ stars: ratings.stars })
     .from(ratings)
     .where(and(eq(ratings.shortlistItemId, place.shortlistItemId), eq(ratings.userId, caller.id)))
     .orderBy(desc(sql`coalesce(${ratings.editedAt}, ${ratings.createdAt})`));
-  const { searchId, propertyId } = place;
-  await recordRating(work, { userId: caller.id, searchId, propertyId, stars: latest?.stars ?? null });
+  const act = { ...place, userId: caller.id, kind: 'rate' as const };
+  await (latest ? recordInteraction(context, work, act, latest.stars) : undoInteraction(context, work, act));
   tellAbout(work, place, 'rating.deleted', caller, id);
 }

@@ -1,10 +1,13 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
+import { screenLinks } from '#domain/links';
 import { homeLabel } from '#domain/listings/home';
 import type { ShortlistInput, ShortlistItem } from '#domain/tribes/shortlist';
-import { conciergeRequests, conciergeShares } from '../concierge/tables';
+import { postCard } from '../concierge/cards';
+import { workingRequestFor } from '../concierge/standing';
+import type { AppContext } from '../context';
 import { requireHome } from '../listings/visibility';
-import { recordShortlisting, undoShortlisting } from './matchingPort';
+import { recordInteraction, undoInteraction } from '../matching/interactions';
 import { NOW } from '../platform/database/columns';
 import { conflict } from '../platform/refusal';
 import type { Work } from '../platform/work';
@@ -13,19 +16,18 @@ import { itemById, lockItem } from './items';
 import { recordDeed, tellAbout, type Deed } from './news';
 import { shortlistItems } from './tables';
 
-async function creditConcierge(work: Work, searchId: string, conciergeId: string): Promise<void> {
-  const requests = await work.tx
-    .select({ requestId: conciergeRequests.id })
-    .from(conciergeShares)
-    .innerJoin(conciergeRequests, eq(conciergeRequests.id, conciergeShares.requestId))
-    .where(
-      and(
-        eq(conciergeShares.searchId, searchId),
-        eq(conciergeShares.status, 'shared'),
-        eq(conciergeRequests.conciergeId, conciergeId),
-      ),
-    );
-  for (const request of requests) await work.raise('concierge.worked', request);
+/** Puts a proposal in the thread of the request that it was made for. */
+async function postProposal(work: Work, item: ShortlistItem, conciergeId: string): Promise<void> {
+  const request = await workingRequestFor(work.tx, conciergeId, item.searchId);
+  await postCard(work, request.id, {
+    kind: 'proposal',
+    refId: item.id,
+    link: screenLinks.shortlistItem(item.searchId, item.id),
+    title: homeLabel(item.property),
+    detail: item.reason ?? undefined,
+    propertyId: item.propertyId,
+    actorId: conciergeId,
+  });
 }
 
 async function announceAdded(work: Work, itemId: string, caller: Person, deed: Deed): Promise<ShortlistItem> {
@@ -33,6 +35,7 @@ async function announceAdded(work: Work, itemId: string, caller: Person, deed: D
   const place = { ...item, shortlistItemId: item.id, label: homeLabel(item.property) };
   tellAbout(work, place, 'shortlist.added', caller, item.id);
   await recordDeed(work, place, caller, deed);
+  if (deed === 'proposed') await postProposal(work, item, caller.id);
   return item;
 }
 
@@ -41,6 +44,7 @@ async function announceAdded(work: Work, itemId: string, caller: Person, deed: D
  * that member's own like. From the search's concierge it is a proposal, which teaches nobody's ranking.
  */
 export async function addToShortlist(
+  context: AppContext,
   work: Work,
   caller: Person,
   input: ShortlistInput,
@@ -54,7 +58,8 @@ export async function addToShortlist(
     .from(shortlistItems)
     .where(and(eq(shortlistItems.searchId, searchId), eq(shortlistItems.propertyId, propertyId)));
   if (!existing) await requireHome(tx, propertyId, caller.id, { searchId, available: true });
-  if (!proposing) await recordShortlisting(work, { userId: caller.id, searchId, propertyId });
+  if (!proposing)
+    await recordInteraction(context, work, { userId: caller.id, searchId, propertyId, kind: 'shortlist' });
 
   if (existing && !existing.ruledOutAt) return itemById(tx, existing.id, caller.id);
   if (existing) {
@@ -73,18 +78,23 @@ export async function addToShortlist(
     .insert(shortlistItems)
     .values({ searchId, propertyId, addedBy: caller.id, ...origin })
     .returning();
-  if (proposing) await creditConcierge(work, searchId, caller.id);
+
   return announceAdded(work, added.id, caller, proposing ? 'proposed' : 'shortlisted');
 }
 
-export async function ruleOut(work: Work, caller: Person, itemId: string): Promise<ShortlistItem> {
+export async function ruleOut(
+  context: AppContext,
+  work: Work,
+  caller: Person,
+  itemId: string,
+): Promise<ShortlistItem> {
   const place = await lockItem(work.tx, itemId, caller.id, { as: 'member' });
   const moved = await work.tx
     .update(shortlistItems)
     .set({ ruledOutAt: NOW, ruledOutBy: caller.id })
     .where(and(eq(shortlistItems.id, itemId), isNull(shortlistItems.ruledOutAt)))
     .returning({ id: shortlistItems.id });
-  await undoShortlisting(work, { userId: caller.id, searchId: place.searchId, propertyId: place.propertyId });
+  await undoInteraction(context, work, { ...place, userId: caller.id, kind: 'shortlist' });
   if (moved.length > 0) {
     tellAbout(work, place, 'shortlist.updated', caller, itemId);
     await recordDeed(work, place, caller, 'ruled out');

@@ -27,8 +27,9 @@ import { useTribe } from '@/services/tribes';
 const SORTS = SHORTLIST_SORTS.map((value) => ({ value, label: shortlistWords.sorts[value] }));
 
 export function ShortlistTab(): ReactElement {
-  const { searchId, query } = useCurrentSearch();
-  if (searchId) return <SharedShortlist key={searchId} searchId={searchId} />;
+  const { search, searches } = useCurrentSearch();
+  if (search) return <SharedShortlist key={search.id} searchId={search.id} />;
+  const query = { ...searches, data: searches.items.length > 0 ? undefined : searches.data };
   return (
     <Screen title={shortlistWords.title} onRefresh={query.refetch}>
       <Loaded query={query}>
