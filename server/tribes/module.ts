@@ -8,7 +8,7 @@ import { serveInvites } from './invites';
 import { compareItems, itemById, requireItem, shortlistOf } from './items';
 import { readTribe } from './members';
 import { deleteRating, saveRating } from './ratings';
-import { addToShortlist, ruleOut, tellTribesWith } from './shortlisting';
+import { shortlistAndLearn, ruleOut, tellTribesWith } from './shortlisting';
 import { comments, ratings, shortlistItems } from './tables';
 
 export const tribesTopic: Topic = async (context, route, app) => {
@@ -35,7 +35,9 @@ export const tribesTopic: Topic = async (context, route, app) => {
     }),
   );
 
-  route(shortlistApi.add, ({ body, caller }) => write((work) => addToShortlist(context, work, caller, body)));
+  route(shortlistApi.add, ({ body, caller }) =>
+    write((work) => shortlistAndLearn(context, work, caller, body)),
+  );
   route(shortlistApi.ruleOut, ({ params, caller }) =>
     write((work) => ruleOut(context, work, caller, params.id)),
   );

@@ -10,6 +10,7 @@ import { requireHome } from '../listings/visibility';
 import { recordInteraction, undoInteraction } from '../matching/interactions';
 import { NOW } from '../platform/database/columns';
 import { conflict } from '../platform/refusal';
+import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { lockSearch } from './access';
 import { itemById, lockItem } from './items';
@@ -19,6 +20,7 @@ import { shortlistItems } from './tables';
 /** Puts a proposal in the thread of the request that it was made for. */
 async function postProposal(work: Work, item: ShortlistItem, conciergeId: string): Promise<void> {
   const request = await workingRequestFor(work.tx, conciergeId, item.searchId);
+  if (!request) return;
   await postCard(work, request.id, {
     kind: 'proposal',
     refId: item.id,
@@ -40,11 +42,10 @@ async function announceAdded(work: Work, itemId: string, caller: Person, deed: D
 }
 
 /**
- * Shortlists a home, or brings it back from Ruled out. Repeating it returns the same item, and counts as
- * that member's own like. From the search's concierge it is a proposal, which teaches nobody's ranking.
+ * Shortlists a home, or brings it back from Ruled out. Repeating it returns the same item.
+ * From the search's concierge it is a proposal.
  */
 export async function addToShortlist(
-  context: AppContext,
   work: Work,
   caller: Person,
   input: ShortlistInput,
@@ -58,8 +59,6 @@ export async function addToShortlist(
     .from(shortlistItems)
     .where(and(eq(shortlistItems.searchId, searchId), eq(shortlistItems.propertyId, propertyId)));
   if (!existing) await requireHome(tx, propertyId, caller.id, { searchId, available: true });
-  if (!proposing)
-    await recordInteraction(context, work, { userId: caller.id, searchId, propertyId, kind: 'shortlist' });
 
   if (existing && !existing.ruledOutAt) return itemById(tx, existing.id, caller.id);
   if (existing) {
@@ -80,6 +79,20 @@ export async function addToShortlist(
     .returning();
 
   return announceAdded(work, added.id, caller, proposing ? 'proposed' : 'shortlisted');
+}
+
+/** As `addToShortlist`. It counts as a member's own like even if another got there first; a proposal teaches nobody. */
+export async function shortlistAndLearn(
+  context: AppContext,
+  work: Work,
+  caller: Caller,
+  input: ShortlistInput,
+): Promise<ShortlistItem> {
+  const item = await addToShortlist(work, caller, input);
+  const { searchId, propertyId } = item;
+  if (caller.role === 'seeker')
+    await recordInteraction(context, work, { userId: caller.id, searchId, propertyId, kind: 'shortlist' });
+  return item;
 }
 
 export async function ruleOut(
