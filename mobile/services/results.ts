@@ -52,7 +52,7 @@ export function useRanking(search: Search, ask: ResultsAsk, edition: number): Ra
     getNextPageParam: ({ nextCursor }, pages) =>
       nextCursor ? { index: pages.length, cursor: nextCursor } : undefined,
     placeholderData: keepPreviousData,
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
     gcTime: 0,
     // Comparing a thousand homes at each new page would drop frames.
     structuralSharing: false,

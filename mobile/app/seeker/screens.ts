@@ -35,6 +35,13 @@ export const seekerTopic: Topic = {
   ],
   screens: [
     {
+      name: 'SearchSetup',
+      path: 'search-setup',
+      title: 'Search set-up',
+      roles: seekers,
+      load: () => import('./SearchSetupScreen').then((file) => file.SearchSetupScreen),
+    },
+    {
       name: 'SearchResults',
       path: 'searches/:searchId/results',
       title: 'Results',

@@ -42,7 +42,7 @@ export function AdvicePanels({ search, onTry, onApplied, onAreas }: Props): Reac
 
   return (
     <Loaded query={advice} loading={<LoadingCards count={2} />}>
-      {(found) => (
+      {({ items, askOthers, ...found }) => (
         <Column gap="lg">
           <Notice tone="warning" title={adviceWords.conflict} message={found.conflict?.text} />
           {found.homesInBox === 0 && (
@@ -51,12 +51,12 @@ export function AdvicePanels({ search, onTry, onApplied, onAreas }: Props): Reac
               action={{ label: adviceWords.seeAreas, onPress: onAreas }}
             />
           )}
-          {found.items.length === 0 && found.homesInBox > 0 && (
+          {items.length + askOthers.length === 0 && found.homesInBox > 0 && (
             <Notice tone="neutral" message={adviceWords.none} />
           )}
-          {found.items.length > 0 && (
+          {items.length + askOthers.length > 0 && (
             <Panel variant="highlight" title={adviceWords.suggestions}>
-              {found.items.map((suggestion, index) => {
+              {[...items, ...askOthers].map((suggestion, index) => {
                 const usable = trying || mayApply(suggestion);
                 return (
                   <Fragment key={suggestion.text}>

@@ -12,7 +12,7 @@ export function Funnel({
   advice: { homesInBox, funnel },
   city,
 }: {
-  advice: Advice;
+  advice: Pick<Advice, 'homesInBox' | 'funnel'>;
   city: string;
 }): ReactElement {
   const most = Math.max(1, ...funnel.map(({ removed }) => removed));
