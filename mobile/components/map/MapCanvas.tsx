@@ -1,9 +1,8 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, Polygon, type Region } from 'react-native-maps';
-import type { Bbox, Point } from '#domain/places/geo';
+import { type Bbox, centreOf, type Point } from '#domain/places/geo';
 import { mapColours } from '@/constants/palette';
-import { centreOf } from './framing';
 import type { MapCanvasProps } from './mapTypes';
 import { PinFace, pinLayer } from './PinFace';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useRef } from 'react';
-import type { Point } from '#domain/places/geo';
+import { centreOf, type Point } from '#domain/places/geo';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
 import { mapWords } from '@/constants/mapWords';
-import { centreOf, frameAround } from './framing';
+import { frameAround } from './framing';
 import { SmallMap } from './SmallMap';
 
 interface Props {

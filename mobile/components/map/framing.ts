@@ -9,8 +9,3 @@ export function frameAround(points: readonly Point[], marginKm = 1, share = 0.2)
   const spanKm = Math.max(box[3] - box[1], (box[2] - box[0]) * 0.6) * kmPerDegree;
   return widenBbox(box, Math.max(marginKm, spanKm * share));
 }
-
-export const centreOf = ([west, south, east, north]: Bbox): Point => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
