@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { LiveEvent } from '#domain/live';
 import type { Notice } from '../platform/bus';
+import { groupBy } from '../platform/groupBy';
 import type { Recipient } from './recipients';
 
 /** What the hub needs of a WebSocket. */
@@ -43,15 +44,6 @@ export function sendOrDrop(line: Line, message: object): void {
 /** Someone told by name, such as an agent or a member just removed, learns nothing of a search that they can't read. */
 function forOutsider({ searchId, shortlistItemId: _, ...event }: LiveEvent): LiveEvent {
   return event.type === 'access.lost' ? { ...event, id: searchId } : event;
-}
-
-function groupBy<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 export function createLiveHub(

@@ -20,7 +20,7 @@ export interface News {
   userIds?: string[];
   /** An unread entry with this key is rewritten in place of adding another. */
   mergeKey?: string;
-  /** How many things it stands for. Merging adds them up, and `mergedText` then replaces the text, with `{count}` filled in. */
+  /** How many things it stands for. Merging adds them up. Past one, `mergedText` is the text, with `{count}` filled in. */
   count?: number;
   mergedText?: string;
 }
@@ -37,10 +37,13 @@ export async function recordActivity(work: Work, { userIds, mergedText, ...news 
   const audience = userIds ?? (news.searchId ? await readersOf(work.tx, news.searchId) : []);
   const told = [...new Set(audience)].filter((userId) => userId !== news.actorId).sort();
   if (told.length === 0) return;
+  const { count: given = 1 } = news;
+  const text =
+    mergedText && given > 1 ? mergedText.replace('{count}', given.toLocaleString('en-GB')) : news.text;
   const count = sql`${activity.count} + excluded.count`;
   await work.tx
     .insert(activity)
-    .values(told.map((userId) => ({ ...news, userId, pushDueAt: dueIfReachable(userId) })))
+    .values(told.map((userId) => ({ ...news, text, userId, pushDueAt: dueIfReachable(userId) })))
     .onConflictDoUpdate({
       target: [activity.userId, activity.mergeKey],
       targetWhere: sql`not ${activity.read}`,

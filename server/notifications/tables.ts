@@ -59,3 +59,12 @@ export const pushTickets = pgTable('push_tickets', {
   createdAt: stampedNow(),
   checkAt: instant().notNull(),
 });
+
+/** Newly published homes that have yet to be offered to every search. */
+export const alertRounds = pgTable('alert_rounds', {
+  id: primaryId(),
+  propertyIds: uuid().array().notNull(),
+  createdAt: stampedNow(),
+  /** Searches up to this id have been told. Null until the round starts. */
+  doneUpTo: uuid(),
+});

@@ -15,7 +15,7 @@ const ROWS_A_STATEMENT = 1000;
 
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {
-    await extract({ file, cwd: folder, strict: true, preserveOwner: false });
+    extract({ file, sync: true, cwd: folder, strict: true, preserveOwner: false });
     return manifestSchema.parse(JSON.parse(await readFile(join(folder, MANIFEST), 'utf8')));
   } catch (error) {
     throw new OperatorError(`${file} can't be read as a whole backup: ${(error as Error).message}`);
