@@ -306,6 +306,13 @@ CREATE TABLE "activity" (
 	"push_attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_rounds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"done_up_to" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "push_tickets" (
 	"id" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
