@@ -3,9 +3,10 @@ import { MAX_PAGE_SIZE } from '#domain/fields';
 import type { HomeDetail } from '#domain/listings/api';
 import { users } from '../accounts/tables';
 import type { AppContext } from '../context';
+import { explainHomes } from '../matching/explain';
+import { recordView } from '../matching/interactions';
 import { notFound } from '../platform/refusal';
 import type { Caller } from '../platform/route';
-import { requireAccess } from '../tribes/access';
 import { knowsAddressColumn, yoursColumn, yoursForPersonColumn } from '../viewings/progress';
 import { listingColumns } from './homeShape';
 import { questionsOf } from './questions';
@@ -13,12 +14,13 @@ import { properties } from './tables';
 import { visibleTo } from './visibility';
 
 export async function homeDetail(
-  { db }: AppContext,
+  context: AppContext,
   caller: Caller,
   id: string,
   searchId?: string,
 ): Promise<HomeDetail> {
-  if (searchId) await requireAccess(db, searchId, caller.id);
+  const { db } = context;
+  const match = searchId ? (await explainHomes(context, searchId, caller.id, [id])).get(id) : undefined;
   const [found] = await db
     .select({
       ...listingColumns,
@@ -33,9 +35,12 @@ export async function homeDetail(
   if (!found) throw notFound('that home');
   const { address, postcode, reference, takenDown, surroundings, knowsAddress, ...home } = found;
   const isOwner = home.agentId === caller.id;
+  await recordView(context, caller, id);
   return {
+    ...match,
     ...home,
     ...surroundings,
+    match,
     ...((isOwner || knowsAddress) && { address, postcode }),
     ...(isOwner && { reference, takenDown }),
     questions: (await questionsOf(db, id, caller.id, { limit: MAX_PAGE_SIZE })).items,
