@@ -108,6 +108,8 @@ export const progressSchema = z.object({
   /** The furthest kind of card in the thread, and whose move its latest card left it. */
   stage: z.enum(CARD_KINDS).nullable(),
   next: z.enum(PARTIES).nullable(),
+  /** That card's title. */
+  latest: z.string().nullable(),
   tasksDone: z.number(),
   tasks: z.number(),
 });

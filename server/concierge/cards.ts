@@ -6,7 +6,7 @@ import { saveRequest, tellFollowers } from './changes';
 import { followersOf, holdRequest } from './standing';
 import { conciergeMessages, conciergeRequests } from './tables';
 
-export interface Card {
+export interface ThreadCard {
   kind: CardKind;
   /** The shortlist item, viewing, offer or review. */
   refId: string;
@@ -32,7 +32,7 @@ export async function markWorked(work: Work, requestId: string): Promise<void> {
 }
 
 /** Adds a card to the thread of a request that is being worked on, and does nothing to any other. */
-export async function postCard(work: Work, requestId: string, card: Card): Promise<void> {
+export async function postCard(work: Work, requestId: string, card: ThreadCard): Promise<void> {
   const request = await holdRequest(work.tx, requestId);
   if (!isWorking(request.status)) return;
   const { kind, refId, link, title, detail = null, propertyId, actorId, next = 'client' } = card;

@@ -37,10 +37,11 @@ const kindsInOrder = sql.raw(`array[${CARD_KINDS.map((kind) => `'${kind}'`).join
 
 /** A new proposal starts the round again, as it does after an offer has fallen through. */
 const progressColumn: SQL<Progress> = subquery(sql`
-  select json_build_object('stage', furthest.card_kind, 'next', furthest.next, 'tasksDone', list.done, 'tasks', list.total)
+  select json_build_object('stage', furthest.card_kind, 'next', furthest.next, 'latest', furthest.text,
+    'tasksDone', list.done, 'tasks', list.total)
   from (select count(${tasks.doneAt}) as done, count(*) as total from ${tasks} where ${tasks.requestId} = ${requests.id}) list
   left join lateral (
-    select ${messages.cardKind}, ${messages.next} from ${messages}
+    select ${messages.cardKind}, ${messages.next}, ${messages.text} from ${messages}
     where ${inThread} and ${messages.cardKind} is not null and ${messages.position} >=
       (select coalesce(max(${messages.position}), 0) from ${messages} where ${inThread} and ${messages.cardKind} = 'proposal')
     order by array_position(${kindsInOrder}, ${messages.cardKind}) desc, ${messages.position} desc limit 1
