@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, optionalText, requiredText } from '../fields';
 import { NATIONS } from '../places/geo';
-import { findingSchema, worstFirst, type Finding } from './finding';
+import { findingSchema } from './finding';
 import { leaseTermsSchema } from './terms';
 
 export const MAX_LEASE_BYTES = 20 * 1024 * 1024;
@@ -45,17 +45,3 @@ export const leaseReviewSchema = z.object({
   findings: z.array(findingSchema),
 });
 export type LeaseReview = z.output<typeof leaseReviewSchema>;
-
-export interface FindingChange {
-  before: Finding;
-  after: Finding;
-}
-
-/** The rules on which two versions differ, worst first as they now stand. */
-export const changesBetween = (before: readonly Finding[], after: readonly Finding[]): FindingChange[] =>
-  worstFirst(after).flatMap((now) => {
-    const then = before.find(({ rule }) => rule === now.rule);
-    return then && (then.outcome !== now.outcome || then.message !== now.message)
-      ? [{ before: then, after: now }]
-      : [];
-  });

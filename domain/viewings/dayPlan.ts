@@ -125,3 +125,9 @@ export function planDay(brief: DayBrief): DayStop[] {
   }
   return stops;
 }
+
+export const appointmentOf = ({ slot, property }: { slot: string; property: Point }): Appointment => ({
+  at: Date.parse(slot),
+  lat: property.lat,
+  lon: property.lon,
+});

@@ -26,6 +26,11 @@ export const isOpenViewing = ({ status }: { status: ViewingStatus }): boolean =>
 export const viewingEnd = (slot: string): string =>
   new Date(Date.parse(slot) + VIEWING_MINUTES * MINUTE_MS).toISOString();
 
+export const slotsInARow = (first: string, count: number): string[] =>
+  Array.from({ length: count }, (_, index) =>
+    new Date(Date.parse(first) + index * VIEWING_MINUTES * MINUTE_MS).toISOString(),
+  );
+
 /** One spelling for each moment, so that times sent with different offsets compare equal. */
 export const inUtc = (instant: string): string => new Date(instant).toISOString();
 

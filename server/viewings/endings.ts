@@ -67,7 +67,16 @@ export async function dropAttendee(work: Work, userId: string): Promise<void> {
     .where(theirs);
 }
 
+/** Removes what someone wrote: their notes to agents, or their reasons for declining. */
 export async function forgetNotesOf(work: Work, userId: string): Promise<void> {
+  const theirHomes = work.tx
+    .select({ id: properties.id })
+    .from(properties)
+    .where(eq(properties.agentId, userId));
+  await work.tx
+    .update(viewings)
+    .set({ reason: null })
+    .where(and(eq(viewings.status, 'declined'), inArray(viewings.propertyId, theirHomes)));
   await work.tx
     .update(viewings)
     .set({ note: null })
