@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { AnswerOf, Endpoint } from '#domain/endpoint';
 import { MAX_PAGE_SIZE } from '#domain/fields';
-import { listingsApi } from '#domain/listings/api';
 import { slotsApi, viewingsApi, type InboxTray } from '#domain/viewings/api';
 import { diaryApi } from '#domain/viewings/deskApi';
 import { usePagedRead, useRead, useWrite, type PagedRead, type Write, type WriteOptions } from './api';
@@ -47,6 +46,3 @@ export const useClientHomes = (requestId: string): Read<typeof diaryApi.clientHo
 /** Any write to a viewing or a slot. */
 export const useViewingWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
   useWrite(endpoint, { ...options, refreshes: [...VIEWING_READS, ...ITEM_READS] });
-
-export const useHomeToView = (propertyId: string): Read<typeof listingsApi.detail> =>
-  useRead(listingsApi.detail, { params: { id: propertyId } });

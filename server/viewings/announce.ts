@@ -3,7 +3,7 @@ import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
 import { homeLabel } from '#domain/listings/home';
 import { exactUkTime } from '#domain/time';
-import { postCard, type Card } from '../concierge/cards';
+import { postCard, type ThreadCard } from '../concierge/cards';
 import { workingRequestsOn } from '../concierge/standing';
 import { recordActivity } from '../notifications/record';
 import type { Work } from '../platform/work';
@@ -67,7 +67,7 @@ async function promptToRate(work: Work, change: ViewingChange): Promise<void> {
 }
 
 /** Adds a card to the thread of each concierge who works on this search. */
-export async function postToThreads(work: Work, searchId: string, card: Card): Promise<void> {
+export async function postToThreads(work: Work, searchId: string, card: ThreadCard): Promise<void> {
   for (const request of await workingRequestsOn(work.tx, searchId)) await postCard(work, request.id, card);
 }
 

@@ -12,14 +12,15 @@ import { BookingForm } from '@/components/viewings/BookingForm';
 import { ViewingCard } from '@/components/viewings/ViewingCard';
 import { bookingWords, viewingWords } from '@/constants/viewingWords';
 import { useBooking } from '@/hooks/useBooking';
-import { useHomeToView, useHomeViewings, useOfferedSlots } from '@/services/viewings';
+import { useHomeDetail } from '@/services/homeDetail';
+import { useHomeViewings, useOfferedSlots } from '@/services/viewings';
 
 export function BookViewingScreen({
   route: { params },
   navigation,
 }: ScreenProps<'BookViewing'>): ReactElement {
   const { propertyId, searchId } = params;
-  const home = useHomeToView(propertyId);
+  const home = useHomeDetail(propertyId, searchId);
   const slots = useOfferedSlots(propertyId);
   const viewings = useHomeViewings(searchId, propertyId);
   const [again, setAgain] = useState(false);

@@ -15,7 +15,8 @@ import { Tag } from '@/components/ui/Tag';
 import { announce } from '@/components/ui/toasts';
 import { instantOf, NO_TIME, timeFault, UkTimeField } from '@/components/viewings/UkTimeField';
 import { slotWords, timeWords } from '@/constants/viewingWords';
-import { useHomeToView, useOfferedSlots, useViewingWrite } from '@/services/viewings';
+import { useHomeDetail } from '@/services/homeDetail';
+import { useOfferedSlots, useViewingWrite } from '@/services/viewings';
 import { groupByDay } from '@/utils/groupByDay';
 
 const MAX_IN_A_ROW = 16;
@@ -62,7 +63,7 @@ function SlotChip({ propertyId, slot }: { propertyId: string; slot: OfferedSlot 
 
 export function SlotEditorScreen({ route }: ScreenProps<'SlotEditor'>): ReactElement {
   const { propertyId } = route.params;
-  const home = useHomeToView(propertyId).data;
+  const home = useHomeDetail(propertyId, undefined).data;
   const slots = useOfferedSlots(propertyId);
   return (
     <Screen title={slotWords.title} subtitle={home && homeLabel(home)} onRefresh={slots.refetch}>
