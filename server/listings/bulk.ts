@@ -14,6 +14,7 @@ const FIELDS = [
   ...[
     'id',
     'reference',
+    'referenceKey',
     'address',
     'postcode',
     'district',

@@ -3,6 +3,8 @@ import { listingsApi } from '#domain/listings/api';
 import type { Topic } from '../context';
 import { listingsOf } from './agentListings';
 import { homeDetail } from './detail';
+import { serveImport } from './import/module';
+import { servePublicPage } from './publicPage';
 import { serveQuestions } from './questions';
 import { serveReports } from './reports';
 import { createListing, updateListing } from './saving';
@@ -36,5 +38,6 @@ export const listingsTopic: Topic = async (context, route, app) => {
     await work.tx.update(properties).set(SCRUBBED).where(theirs);
   });
 
-  for (const part of [serveQuestions, serveReports]) await part(context, route, app);
+  for (const part of [serveImport, serveQuestions, serveReports, servePublicPage])
+    await part(context, route, app);
 };

@@ -9,7 +9,7 @@ import {
 import type { AppContext } from '../context';
 import { NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
-import { conflict, forbidden, invalid, notFound, type Refusal } from '../platform/refusal';
+import { conflict, forbidden, invalid, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { requireAccess } from '../tribes/access';
 import { isFirstPublishing, lockHomes, raiseChanges } from './changes';
@@ -20,8 +20,7 @@ import { properties } from './tables';
 
 type Tools = Pick<AppContext, 'places' | 'files'>;
 
-export const takenDownRefusal = (): Refusal =>
-  conflict('taken_down', "The operator removed this listing, so it can't be changed or published again");
+export const TAKEN_DOWN = "The operator removed this listing, so it can't be changed or published again";
 
 /** A room counts as one bedroom, however many its house has. */
 export const bedroomsOf = ({ type, bedrooms }: Pick<ListingFacts, 'type' | 'bedrooms'>): number =>
@@ -88,7 +87,7 @@ export async function updateListing(
   if (before.agentId !== editorId)
     throw forbidden('Only whoever listed this home can change it', 'not_yours');
   if (searchId) await requireAccess(work.tx, searchId, editorId, { active: true });
-  if (before.takenDown) throw takenDownRefusal();
+  if (before.takenDown) throw conflict('taken_down', TAKEN_DOWN);
 
   const after = { ...before, ...patch };
   if (after.status === 'live' && !searchId && (photoIds ?? before.photos).length === 0)

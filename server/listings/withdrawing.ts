@@ -39,5 +39,6 @@ export const SCRUBBED: PgUpdateSetSource<typeof properties> = {
   description: '',
   features: [],
   reference: null,
+  referenceKey: null,
   importDigest: null,
 };
