@@ -65,6 +65,10 @@ export function cutElsewhere(): string[] {
 
 const rounded = ({ lat, lon }: Point): Point => ({ lat: roundTo(lat, 5), lon: roundTo(lon, 5) });
 
+/** Some GeoNames points were taken to the nearest minute, which can be a kilometre out. */
+const isWholeMinutes = (degrees: number): boolean =>
+  Math.abs(degrees * 60 - Math.round(degrees * 60)) < 0.001;
+
 /** The middle of the square that a reference such as TQ465785 names. All of London lies in TQ. */
 function fromGridReference(reference: string): Point {
   const digits = reference.slice(2);
@@ -100,6 +104,7 @@ function districtsOf(areas: ReturnType<typeof londonAreas>): PlaceRecord[] {
 export function cutPlaces(councils: Council[]): PlaceRecord[] {
   const boroughs = councils.filter(({ london }) => london);
   const london = mapTerritory(boroughs, []);
+  const britain = mapTerritory(councils, []);
   const reserved = new Set([...cutElsewhere(), ...boroughs.map(({ name }) => nameKey(name))]);
   const places = world()
     .filter(isInGreatBritain)
@@ -115,7 +120,7 @@ export function cutPlaces(councils: Council[]): PlaceRecord[] {
       const population = part ? Math.min(row.population, LARGEST_LONDON_AREA) : row.population;
       return {
         ...{ id, name, type: part ? 'neighbourhood' : 'town', lat, lon },
-        council: (inLondon ? london.councilAt(row) : councils.find(({ code }) => code === councilCode))?.name,
+        council: (inLondon ? london : britain).councilByCode(councilCode, row)?.name,
         ...(population > 0 && { population }),
         ...(aliases.length > 0 && { aliases }),
         ...(DISTRICTS.includes(name) && { broad: true }),
@@ -127,8 +132,11 @@ export function cutPlaces(councils: Council[]): PlaceRecord[] {
   const areas = londonAreas();
   for (const { name, lat, lon } of areas) {
     const council = london.councilAt({ lat, lon })?.name;
-    if (!namesake(name, { lat, lon }, SAME_AREA_M))
+    const known = namesake(name, { lat, lon }, SAME_AREA_M);
+    if (!known)
       places.push({ id: `london:${nameKey(name)}:${lat}`, name, type: 'neighbourhood', lat, lon, council });
+    else if (isWholeMinutes(known.lat) && isWholeMinutes(known.lon))
+      Object.assign(known, { lat, lon, council });
   }
   // A borough's name searches the whole borough.
   for (const { name, polygons } of boroughs) {

@@ -11,7 +11,6 @@ import {
 import type { Surroundings } from '#domain/places/facilities';
 import type { Bbox, Nation, Point } from '#domain/places/geo';
 import { invalid } from '../platform/refusal';
-import type { Settings } from '../platform/settings';
 import type { Bundle } from './bundle';
 import { openCities, type City } from './cities';
 import { creditsFor } from './credits';
@@ -24,12 +23,6 @@ import { isSettlement, type Layer } from './records';
 import { mapSettlements } from './settlements';
 import { summarise } from './summary';
 import { mapTerritory } from './territory';
-
-export interface PlacesOptions {
-  settings: Pick<Settings, 'DATA_DIR' | 'PLACES_DIR'>;
-  demo: boolean;
-  announce(line: string): void;
-}
 
 export interface Neighbourhood extends Point {
   name: string;

@@ -1,18 +1,29 @@
-import type { PlacesOptions } from './atlas';
+import type { Settings } from '../platform/settings';
 import { assemblePlaces, type Places } from './atlas';
 import { bundledData } from './bundle';
 import { sampleLayer } from './facilities/samples';
+import { importedLayers } from './import/importFolder';
 
 export type { Neighbourhood, Places } from './atlas';
 export type { City } from './cities';
 export type { Located } from './destinations';
 
-const assembled = new Map<boolean, Places>();
+export interface PlacesOptions {
+  settings: Pick<Settings, 'DATA_DIR' | 'PLACES_DIR'>;
+  demo: boolean;
+  announce(line: string): void;
+}
 
-export async function openPlaces({ demo }: PlacesOptions): Promise<Places> {
+/** With nothing imported, every server in a process shares one set of indexes. By whether it is a demo. */
+const bundledOnly = new Map<boolean, Places>();
+
+export async function openPlaces({ settings, demo, announce }: PlacesOptions): Promise<Places> {
   const bundle = bundledData();
-  const places =
-    assembled.get(demo) ?? assemblePlaces(bundle, demo ? [sampleLayer([bundle.layer], bundle)] : []);
-  assembled.set(demo, places);
+  const imported = await importedLayers(settings, bundle, announce);
+  const assemble = (): Places =>
+    assemblePlaces(bundle, demo ? [...imported, sampleLayer([bundle.layer, ...imported], bundle)] : imported);
+  const places = imported.length > 0 ? assemble() : (bundledOnly.get(demo) ?? assemble());
+  if (imported.length === 0) bundledOnly.set(demo, places);
+  for (const line of places.summary()) announce(line);
   return places;
 }

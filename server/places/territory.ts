@@ -1,4 +1,4 @@
-import type { Nation, Point } from '#domain/places/geo';
+import type { Bbox, Nation, Point } from '#domain/places/geo';
 import { boxOfPaths, encloses, metresToPaths } from './geometry/paths';
 import { indexPoints, indexShapes } from './geometry/spatialIndex';
 import { lazy } from './lazy';
@@ -9,8 +9,12 @@ export interface Territory {
   councils: Council[];
   councilAt(point: Point): Council | null;
   councilOf(place: PlaceRecord): Council | null;
+  /** The council that GeoNames gives for a point, unless the point is plainly in another. */
+  councilByCode(code: string, point: Point): Council | null;
   nationAt(point: Point): Nation | null;
 }
+
+export const GREAT_BRITAIN_BOX: Bbox = [-8.7, 49.8, 1.8, 60.9];
 
 /** The outlines cut off headlands, docks and piers. The nearest foreign shore is 19 km away. */
 const COAST_SLACK_M = 3000;
@@ -42,6 +46,11 @@ export function mapTerritory(councils: Council[], anchors: Anchor[]): Territory 
   return {
     councils,
     councilAt,
+    councilByCode(code, point) {
+      const near = ({ council, rings }: (typeof pieces)[number]): boolean =>
+        council.code === code && (encloses(rings, point) || metresToPaths(rings, point) <= COAST_SLACK_M);
+      return land.around(point, COAST_SLACK_M).find(near)?.council ?? councilAt(point);
+    },
     councilOf: (place) => byName.get(place.council ?? '') ?? councilAt(place),
     nationAt: (point) =>
       known().nearest(point, ANCHOR_REACH_M)?.item.nation ?? councilAt(point)?.nation ?? null,

@@ -22,11 +22,21 @@ export const indexFacilities = (facilities: Facility[]): SpatialIndex<Facility> 
 const SAME_SPOT_M = 40;
 const SAME_NAME_M = 300;
 
+/** About how far it reaches from its middle. */
+function extentOf({ edges, radiusM = 0 }: Facility): number {
+  if (!edges) return radiusM;
+  const [west, south, east, north] = boxOfPaths(edges);
+  return metresBetween({ lat: south, lon: west }, { lat: north, lon: east }) / 3;
+}
+
 function isDouble(kept: Facility, facility: Facility): boolean {
+  // Two outlines are one park only when they lie on each other, as in extracts that overlap.
+  if (facility.edges) return kept.edges !== undefined && metresBetween(kept, facility) <= 1;
+  const { radiusM = 0 } = facility;
   const metres = metresToFacility(kept, facility);
-  if (metres > SAME_NAME_M + (facility.radiusM ?? 0)) return false;
-  // A large park's middle may fall on a playground that another source lists as a park of its own.
-  if (metres <= SAME_SPOT_M && (facility.radiusM ?? 0) <= SAME_NAME_M) return true;
+  // A playground that another source lists by itself must not stand in for the large park around it.
+  if (metres > SAME_NAME_M + radiusM || (radiusM > SAME_SPOT_M && extentOf(kept) < radiusM / 2)) return false;
+  if (metres <= SAME_SPOT_M) return true;
   const [a, b] = [nameKey(kept.name), nameKey(facility.name)];
   return a !== '' && b !== '' && (a.includes(b) || b.includes(a));
 }

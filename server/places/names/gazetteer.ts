@@ -78,7 +78,14 @@ export function openGazetteer({ table, detailOf, isElsewhere }: GazetteerParts):
     exactly,
     suggest(text, limit, favoured) {
       const query = { words: plainWords(text), limit, merit: meritIn(favoured) };
-      const found = new Set([...exactly(text, favoured), ...search()({ ...query, forgiving: false })]);
+      const exact = exactly(text, favoured);
+      const local = exact.filter((place) => favoured && inBbox(favoured, place));
+      // With a namesake in the search's city, those elsewhere wait their turn behind its other places.
+      const found = new Set([
+        ...(local.length > 0 ? local : exact),
+        ...search()({ ...query, forgiving: false }),
+        ...exact,
+      ]);
       if (found.size > 0 || isElsewhere(text)) return [...found].slice(0, limit);
       return search()({ ...query, forgiving: true });
     },

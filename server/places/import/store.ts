@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { deserialize, serialize } from 'node:v8';
+import type { Layer } from '../records';
+
+/** Raise it when `Layer` or an importer changes, so that files are imported again. */
+const FORMAT = 1;
+const SUFFIX = `.v${FORMAT}.bin`;
+const DRAFT_SUFFIX = '.draft';
+const ABANDONED_MS = 3_600_000;
+
+export interface Stored {
+  layer: Layer;
+  /** What its file looked like when it was last read. */
+  stamp: string;
+  /** When its file was written. The newest source wins where two disagree. */
+  modifiedMs: number;
+}
+
+/** Imported layers, one file each, in V8's own format, which loads typed arrays without parsing. */
+export interface LayerStore {
+  /** By the name of the file that each came from. One that can't be read is reported and left out. */
+  readAll(warn: (line: string) => void): Promise<Map<string, Stored>>;
+  /** Replaces a layer in one step, so that a crash or a second server never meets half of one. */
+  save(stored: Stored): Promise<void>;
+}
+
+export function openLayerStore(dataDir: string): LayerStore {
+  const folder = join(dataDir, 'places');
+
+  async function sweep(names: string[]): Promise<void> {
+    for (const path of names
+      .filter((name) => name.endsWith(DRAFT_SUFFIX))
+      .map((name) => join(folder, name))) {
+      const found = await stat(path).catch(() => null);
+      if (found && Date.now() - found.mtimeMs > ABANDONED_MS) await rm(path, { force: true });
+    }
+  }
+
+  return {
+    async readAll(warn) {
+      const names = await readdir(folder).catch(() => []);
+      await sweep(names);
+      const all = new Map<string, Stored>();
+      for (const name of names.filter((one) => one.endsWith(SUFFIX))) {
+        try {
+          const stored: Stored = deserialize(await readFile(join(folder, name)));
+          all.set(stored.layer.name, stored);
+        } catch {
+          warn(`${join(folder, name)} can't be read. It is made again if its source is in PLACES_DIR.`);
+        }
+      }
+      return all;
+    },
+    async save(stored) {
+      await mkdir(folder, { recursive: true });
+      const draft = join(folder, randomUUID() + DRAFT_SUFFIX);
+      await writeFile(draft, serialize(stored), { flush: true });
+      await rename(draft, join(folder, stored.layer.name + SUFFIX));
+    },
+  };
+}
