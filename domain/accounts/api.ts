@@ -19,7 +19,7 @@ const typedPassword = z
   .max(MAX_PASSWORD_LENGTH, `Keep your password to ${MAX_PASSWORD_LENGTH} characters`);
 
 const TOO_SHORT = `Use at least ${MIN_PASSWORD_LENGTH} characters`;
-export const newPasswordSchema = typedPassword.min(MIN_PASSWORD_LENGTH, TOO_SHORT);
+export const chosenPassword = typedPassword.min(MIN_PASSWORD_LENGTH, TOO_SHORT);
 
 const displayNameSchema = requiredText('your name', 60);
 
@@ -49,7 +49,7 @@ export const profileSchema = z.object({ displayName: displayNameSchema, notifica
 
 export const passwordChangeSchema = z.object({
   currentPassword: typedPassword,
-  newPassword: newPasswordSchema,
+  newPassword: chosenPassword,
 });
 
 export const RESET_CODE = { digits: 8, minutes: 60, tries: 5 } as const;
@@ -60,7 +60,7 @@ export const passwordResetSchema = z.object({
     .string('Enter the code')
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${RESET_CODE.digits}}$`), `Enter the ${RESET_CODE.digits} digits of the code`),
-  password: newPasswordSchema,
+  password: chosenPassword,
 });
 
 const namedAccountSchema = z.object({

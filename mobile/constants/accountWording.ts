@@ -62,7 +62,6 @@ export const resetWords = {
 export const profileWords = {
   title: 'Profile',
   withApple: 'Signs in with Apple',
-  account: 'Account',
   changeName: 'Change name',
   saveName: 'Save name',
   nameSaved: 'Name saved',

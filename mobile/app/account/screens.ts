@@ -10,7 +10,7 @@ export const accountTopic: Topic = {
       title: profileWords.title,
       icon: 'user',
       roles: ROLES,
-      load: () => import('./ProfileScreen').then((file) => file.ProfileScreen),
+      load: () => import('./AccountTab').then((file) => file.AccountTab),
     },
   ],
 };

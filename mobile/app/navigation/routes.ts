@@ -46,7 +46,7 @@ export interface StackParams {
   ConciergeRequest: { requestId: string };
   Thread: { requestId: string };
   DeskClient: { requestId: string };
-  RequestCity: { city?: string } | undefined;
+  RequestCity: { city?: string; placeId?: string } | undefined;
 
   Credits: undefined;
   Activity: undefined;

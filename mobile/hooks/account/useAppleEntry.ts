@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { signUpSchema } from '#domain/accounts/api';
 import { entryWords } from '@/constants/accountWording';
 import { useAppleSignIn } from '@/services/accounts';
-import { ApiError, messageOf } from '@/services/api';
+import { CallError, messageOf } from '@/services/api';
 import { isOnline } from '@/services/offline/connection';
 import { askApple, type AppleAnswer } from '@/services/session/apple';
 import type { FormFor } from './useEntryForms';
@@ -35,7 +35,7 @@ export function useAppleEntry(): AppleEntry {
     if (!answer) return;
     if (answer.name) form.setValue('displayName', answer.name);
     await signIn.mutateAsync({ body: answer.credential }).catch((error: unknown) => {
-      if (error instanceof ApiError && error.code === 'role_needed') setNewcomer(answer.credential);
+      if (error instanceof CallError && error.code === 'role_needed') setNewcomer(answer.credential);
       else setFailure(messageOf(worded(error)));
     });
   }
@@ -43,7 +43,7 @@ export function useAppleEntry(): AppleEntry {
   const submitting = useSubmit(form, async (signUp) => {
     if (!newcomer) return;
     await signIn.mutateAsync({ body: { ...newcomer, signUp } }).catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.code === 'apple_refused')) throw error;
+      if (!(error instanceof CallError && error.code === 'apple_refused')) throw error;
       // Apple's code lasts five minutes, so they must go back to its button. Their answers are kept.
       setNewcomer(undefined);
       setFailure(error.message);

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import {
   credentialsSchema,
   emailSchema,
-  newPasswordSchema,
+  chosenPassword,
   passwordResetSchema,
   signUpSchema,
 } from '#domain/accounts/api';
@@ -27,7 +27,7 @@ export function useCredentials(): FormFor<typeof credentialsSchema> & { toPasswo
   return { ...submitting, control: form.control, toPassword: () => form.setFocus('password') };
 }
 
-const newAccountSchema = signUpSchema.extend({ email: emailSchema, password: newPasswordSchema });
+const newAccountSchema = signUpSchema.extend({ email: emailSchema, password: chosenPassword });
 
 export function useNewAccount(): FormFor<typeof newAccountSchema> {
   const signIn = useEmailSignIn();

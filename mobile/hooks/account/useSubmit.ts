@@ -1,6 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { entryWords } from '@/constants/accountWording';
-import { ApiError, showFailure } from '@/services/api';
+import { CallError, showFailure } from '@/services/api';
 import { useSession } from '@/stores/session';
 
 export interface Submitting {
@@ -12,8 +12,8 @@ export interface Submitting {
 
 /** Before signing in there is nothing to save, so the usual offline message would not fit. */
 export const worded = (error: unknown): unknown =>
-  error instanceof ApiError && error.isOffline && !useSession.getState().session
-    ? new ApiError({ code: error.code, message: entryWords.offline })
+  error instanceof CallError && error.isOffline && !useSession.getState().session
+    ? new CallError({ code: error.code, message: entryWords.offline })
     : error;
 
 /** Validates a form and sends it. A failure is shown on the form, which keeps what was typed. */

@@ -1,13 +1,13 @@
 import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 import type { Endpoint, ParamsOf } from '#domain/endpoint';
-import { ApiError } from './ApiError';
+import { CallError } from './CallError';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // The default mode pauses while offline, which would queue writes and hide the offline copies.
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+      retry: (failures, error) => failures < 1 && error instanceof CallError && error.status >= 500,
     },
     mutations: { networkMode: 'always' },
   },

@@ -6,7 +6,7 @@ import { isOnline, reportReachable, reportUnreachable } from '@/services/offline
 import { forgetSearch, lostSearchId } from '@/services/offline/lostAccess';
 import { closeSession } from '@/services/session/lifecycle';
 import { currentToken } from '@/stores/session';
-import { ApiError, offlineError } from './ApiError';
+import { CallError, offlineError } from './CallError';
 import { http } from './http';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -101,11 +101,11 @@ const isProxyFailure = ({ status, data }: AxiosResponse): boolean =>
 function checkedAnswer<E extends Endpoint>(endpoint: E, { data, status }: AxiosResponse): AnswerOf<E> {
   if (!endpoint.response) return (endpoint.produces ? data : undefined) as AnswerOf<E>;
   const answer = endpoint.response.safeParse(data);
-  if (!answer.success) throw new ApiError({ code: 'bad_answer', message: shellWording.badAnswer }, status);
+  if (!answer.success) throw new CallError({ code: 'bad_answer', message: shellWording.badAnswer }, status);
   return answer.data as AnswerOf<E>;
 }
 
-function refusalIn({ data, status }: AxiosResponse): ApiError {
+function refusalIn({ data, status }: AxiosResponse): CallError {
   const failure = failureSchema.safeParse(data).data?.error;
-  return new ApiError(failure ?? { code: 'unexpected', message: shellWording.unexpected }, status);
+  return new CallError(failure ?? { code: 'unexpected', message: shellWording.unexpected }, status);
 }

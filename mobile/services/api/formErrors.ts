@@ -1,5 +1,5 @@
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import { ApiError, messageOf } from './ApiError';
+import { CallError, messageOf } from './CallError';
 
 /**
  * Puts a failed save on a form: each field's error beside its field, and anything else in `errors.root`.
@@ -10,7 +10,7 @@ export function showFailure<Values extends FieldValues>(
   error: unknown,
   prefix = '',
 ): void {
-  const fields = Object.entries(error instanceof ApiError ? error.fields : {});
+  const fields = Object.entries(error instanceof CallError ? error.fields : {});
   const values = form.getValues();
   const unplaced = fields.length > 0 ? [] : [messageOf(error)];
   for (const [path, message] of fields) {

@@ -13,7 +13,7 @@ import type { AnswerOf, CallInput, Endpoint } from '#domain/endpoint';
 import type { Page } from '#domain/fields';
 import { isOnline } from '@/services/offline/connection';
 import { withOfflineCopy } from '@/services/offline/copies';
-import { ApiError } from './ApiError';
+import { CallError } from './CallError';
 import { queryClient, readKey } from './cache';
 import { exchange, type AnyInput } from './call';
 
@@ -107,7 +107,7 @@ async function load<E extends Endpoint>(
     return await (keep ? withOfflineCopy(endpoint, input, ask) : ask());
   } catch (error) {
     // React Query keeps the last answer beside an error, but what is now refused must leave the screen.
-    if (error instanceof ApiError && error.isRefusal) {
+    if (error instanceof CallError && error.isRefusal) {
       queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: 'error', error });
     }
     throw error;

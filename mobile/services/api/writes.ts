@@ -3,7 +3,7 @@ import type { AnswerOf, CallInput, Endpoint } from '#domain/endpoint';
 import { announceFailure } from '@/components/ui/toasts';
 import { shellWording } from '@/constants/shellWording';
 import { isOnline } from '@/services/offline/connection';
-import type { ApiError } from './ApiError';
+import type { CallError } from './CallError';
 import { refresh } from './cache';
 import { exchange, type AnyInput } from './call';
 
@@ -15,7 +15,7 @@ export interface WriteOptions<E extends Endpoint> {
   inlineErrors?: boolean;
 }
 
-export type Write<E extends Endpoint> = UseMutationResult<AnswerOf<E>, ApiError, CallInput<E>>;
+export type Write<E extends Endpoint> = UseMutationResult<AnswerOf<E>, CallError, CallInput<E>>;
 
 /** A write to an endpoint. `mutate` takes `{ params, query, body }`. */
 export function useWrite<E extends Endpoint>(

@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { AnswerOf, Endpoint } from '#domain/endpoint';
-import { ApiError } from '@/services/api/ApiError';
+import { CallError } from '@/services/api/CallError';
 import { useSession } from '@/stores/session';
 import { parseJson } from '@/utils/json';
 import { accountStore } from './accountStore';
@@ -36,7 +36,7 @@ export async function withOfflineCopy<E extends Endpoint>(
     if (useSession.getState().session?.token === session.token) keep(store, endpoint, key, answer);
     return answer;
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
+    if (!(error instanceof CallError)) throw error;
     if (error.isRefusal) store.remove(key);
     const copy = error.isOffline ? recall() : undefined;
     if (!copy) throw error;

@@ -1,7 +1,7 @@
 import type { Query } from '@tanstack/react-query';
 import type { Endpoint } from '#domain/endpoint';
 import { shellWording } from '@/constants/shellWording';
-import { ApiError } from '@/services/api/ApiError';
+import { CallError } from '@/services/api/CallError';
 import { queryClient } from '@/services/api/cache';
 import type { AnyInput } from '@/services/api/call';
 import { setCurrentSearchId, useCurrentSearchStore } from '@/stores/currentSearch';
@@ -15,7 +15,7 @@ const OUTSIDE_THE_TRIBE = 'outside_tribe';
 export function lostSearchId(
   { path }: Endpoint,
   { params, query, body }: AnyInput,
-  error: ApiError,
+  error: CallError,
 ): string | undefined {
   if (error.code !== OUTSIDE_THE_TRIBE) return undefined;
   const inPath = /^\/searches\/:(\w+)/.exec(path)?.[1];
@@ -35,7 +35,7 @@ export function forgetSearch(searchId: string): void {
   // What is off screen may belong to the search without naming it, and is cheap to read again.
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
 
-  const error = new ApiError({ code: OUTSIDE_THE_TRIBE, message: shellWording.accessLost }, 403);
+  const error = new CallError({ code: OUTSIDE_THE_TRIBE, message: shellWording.accessLost }, 403);
   for (const query of queryClient.getQueryCache().getAll()) {
     if (query.queryHash.includes(searchId)) fail(query, error);
     else if (JSON.stringify(query.state.data ?? null).includes(searchId)) {
@@ -45,7 +45,7 @@ export function forgetSearch(searchId: string): void {
 }
 
 /** Cancelled first, so that an answer that was already on its way is neither shown nor kept. */
-function fail(query: Query, error: ApiError): void {
+function fail(query: Query, error: CallError): void {
   void query.cancel({ silent: true });
   query.setState({ data: undefined, status: 'error', fetchStatus: 'idle', error });
 }

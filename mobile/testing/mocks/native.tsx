@@ -97,6 +97,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 jest.mock('@expo/vector-icons/Feather', () => ({ __esModule: true, default: () => null }));
 
-jest.mock('sonner-native', () => require('./toasts'));
+jest.mock('sonner-native', () => {
+  const { toast, ShownToasts } = require('./toasts');
+  return { toast, Toaster: ShownToasts };
+});
 
 jest.mock('@/services/api/serverUrl', () => ({ serverUrl: () => mockDevice.serverUrl }));

@@ -20,7 +20,7 @@ const dismiss = () => useToasts.setState({ shown: [] });
 
 export const toast = Object.assign(show, { success: show, error: show, info: show, warning: show, dismiss });
 
-export function Toaster() {
+export function ShownToasts() {
   return useToasts((state) => state.shown).map(({ message, description, action }) => (
     <View key={message}>
       <Text>{message}</Text>

@@ -17,7 +17,7 @@ import { signOut, useAccountDeletion, useProfileChange } from '@/services/accoun
 import { requireOnline } from '@/services/api';
 import { useAccount } from '@/stores/session';
 
-export function ProfileScreen(): ReactElement {
+export function AccountTab(): ReactElement {
   const account = useAccount();
   const stack = useStack();
   const [editing, setEditing] = useState<'name' | 'password'>();
