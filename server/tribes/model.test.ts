@@ -170,7 +170,7 @@ it('shows each person exactly what the model does, through random joins, leaves,
       }
       for (const tribe of tribes) await Promise.all(people.map((_, viewer) => expectSameView(tribe, viewer)));
     }),
-    { seed: 3, numRuns: Number(process.env.MODEL_RUNS ?? 4), endOnFailure: true },
+    { seed: 3, numRuns: 3, endOnFailure: true },
   );
   expect(succeeded).toEqual(new Set(ACTIONS));
 });

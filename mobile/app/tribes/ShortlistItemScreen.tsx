@@ -5,6 +5,7 @@ import { commentsApi } from '#domain/tribes/api';
 import { MAX_COMMENT_LENGTH } from '#domain/tribes/rating';
 import type { ShortlistItem } from '#domain/tribes/shortlist';
 import { powersIn, type Tribe } from '#domain/tribes/tribe';
+import { isOpenViewing } from '#domain/viewings/viewing';
 import { useStack } from '@/app/navigation/actions';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { HomeRow } from '@/components/homes/HomeRow';
@@ -89,6 +90,9 @@ function Sections({ item, tribe }: { item: ShortlistItem; tribe: Tribe }): React
   const [rating, setRating] = useState(false);
   const { searchId, propertyId } = item;
   const powers = powersIn(tribe);
+  const booked = item.viewingStatus !== null && isOpenViewing({ status: item.viewingStatus });
+  const bookable =
+    tribe.status === 'active' && item.property.status === 'live' && !item.ruledOutAt && !booked;
   return (
     <>
       <ArchivedNotice tribe={tribe} />
@@ -106,6 +110,15 @@ function Sections({ item, tribe }: { item: ShortlistItem; tribe: Tribe }): React
             ? shortlistWords.ruledOutBy(item.ruledOutByName)
             : shortlistWords.addedBy(item.addedByName, item.addedAt)}
         </AppText>
+        {bookable && (
+          <ActionButton
+            compact
+            variant="secondary"
+            icon="calendar"
+            label={shortlistWords.bookViewing}
+            onPress={() => stack.navigate('BookViewing', { propertyId, searchId })}
+          />
+        )}
       </Panel>
       <RatingsPanel item={item} tribe={tribe}>
         {powers.decide && (
@@ -133,7 +146,7 @@ function Sections({ item, tribe }: { item: ShortlistItem; tribe: Tribe }): React
           </Row>
         )}
       </RatingsPanel>
-      <HomeViewings searchId={searchId} propertyId={propertyId} />
+      <HomeViewings searchId={searchId} propertyId={propertyId} onRate={() => setRating(true)} />
       <CommentThread item={item} editable={powers.comment} />
       <WhoSees tribe={tribe} />
       {rating && <RateSheet item={item} tribe={tribe} onClose={() => setRating(false)} />}

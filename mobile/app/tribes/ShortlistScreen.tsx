@@ -3,6 +3,7 @@ import { COMPARED, SHORTLIST_SORTS, type ShortlistItem } from '#domain/tribes/sh
 import { powersIn, type Tribe } from '#domain/tribes/tribe';
 import { goToTab, useStack } from '@/app/navigation/actions';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ConciergeShareCard } from '@/components/concierge/ConciergeShareCard';
 import { CompareSheet } from '@/components/tribes/CompareSheet';
 import { InviteButton } from '@/components/tribes/InviteButton';
 import { RateSheet } from '@/components/tribes/RateSheet';
@@ -124,6 +125,7 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
           <>
             <ArchivedNotice tribe={tribe} />
             <WhoSees tribe={tribe} />
+            <ConciergeShareCard searchId={searchId} />
             {list.items.length >= COMPARED.min && (
               <Row wrap spread>
                 <ChoiceChips

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { invitesApi } from '#domain/tribes/api';
 import { MAX_MEMBERS, powersIn } from '#domain/tribes/tribe';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ConciergeShareCard } from '@/components/concierge/ConciergeShareCard';
 import { CommutePanel } from '@/components/tribes/CommutePanel';
 import { InviteButton } from '@/components/tribes/InviteButton';
 import { InvitesPanel } from '@/components/tribes/InvitesPanel';
@@ -39,6 +40,7 @@ export function TribeScreen({
             <ArchivedNotice tribe={tribe} />
             <WhoSees tribe={tribe} />
             <MembersPanel tribe={tribe} />
+            <ConciergeShareCard searchId={searchId} />
             {decides && <CommutePanel tribe={tribe} />}
             {decides && <InvitesPanel searchId={searchId} />}
             {tribe.access !== 'concierge' && <PartingPanel tribe={tribe} />}

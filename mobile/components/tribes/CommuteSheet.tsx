@@ -56,7 +56,7 @@ export function CommuteSheet({ searchId: id, own, onClose }: Props): ReactElemen
         value={value}
         onChange={setDraft}
         errors={fields}
-        city={search && { name: search.city, lat: search.centerLat, lon: search.centerLon }}
+        city={search && { name: search.city, id: search.placeId, bbox: search.bbox }}
       />
       {own && (
         <Row wrap spread>
