@@ -35,7 +35,7 @@ export const shortlistItemSchema = z.object({
   /** Current members' only. */
   ratings: z.array(ratingSchema),
   viewingStatus: z.enum(VIEWING_STATUSES).nullable(),
-  viewingSlot: instantSchema.nullable(),
+
   /** This tribe's offer was accepted. */
   yours: z.boolean(),
 });

@@ -1,6 +1,7 @@
 import { formatUkTime } from '#domain/time';
 import type { RatingStage } from '#domain/tribes/rating';
 import { COMPARED } from '#domain/tribes/shortlist';
+import type { ViewingStatus } from '#domain/viewings/viewing';
 import { countOf, listOf } from '#domain/words';
 
 export const stageWords: Record<RatingStage, string> = { before: 'Before viewing', after: 'After viewing' };
@@ -23,6 +24,7 @@ export const shortlistWords = {
   goHome: 'Go to Home',
   unavailable: 'No longer available',
   yours: 'Yours',
+  viewing: (status: ViewingStatus): string => `Viewing ${status}`,
   proposedBy: (name: string | null): string => `Proposed by ${name ?? 'your concierge'}`,
   addedBy: (name: string | null, at: string): string =>
     `Added by ${name ?? 'a former member'}, ${formatUkTime(at)}`,

@@ -5,7 +5,7 @@ import { users } from '../accounts/tables';
 import { homeColumns } from '../listings/homeShape';
 import { photosOf } from '../listings/photos/attach';
 import { subquery } from '../platform/database/columns';
-import { viewingSlotColumn, viewingStatusColumn, yoursColumn } from '../viewings/progress';
+import { viewingStatusColumn, yoursColumn } from '../viewings/progress';
 import { accessColumn } from './access';
 import { comments, memberships, ratings, shortlistItems } from './tables';
 
@@ -53,6 +53,6 @@ export const itemColumns = {
     (select count(*)::int from ${ratings} where ${shownRating} and ${ratings.comment} <> '')
     + (select count(*)::int from ${comments} where ${shownComment})`),
   viewingStatus: viewingStatusColumn(searchId, propertyId),
-  viewingSlot: viewingSlotColumn(searchId, propertyId),
+
   yours: yoursColumn(searchId, propertyId),
 };

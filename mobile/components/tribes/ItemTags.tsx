@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ShortlistItem } from '#domain/tribes/shortlist';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
-import { ViewingStatusTag } from '@/components/viewings/ViewingStatusTag';
+
 import { shortlistWords } from '@/constants/shortlistWords';
 
 /** Where the tribe stands with a home: theirs, gone, or how its viewing is going. */
@@ -13,7 +13,15 @@ export function StandingTag({
 }): ReactElement | null {
   if (yours) return <Tag tone="solid" icon="key" label={shortlistWords.yours} />;
   if (property.status !== 'live') return <Tag tone="error" icon="slash" label={shortlistWords.unavailable} />;
-  return viewingStatus && <ViewingStatusTag status={viewingStatus} />;
+  if (!viewingStatus) return null;
+  const confirmed = viewingStatus === 'confirmed';
+  return (
+    <Tag
+      tone={confirmed ? 'good' : 'neutral'}
+      icon="calendar"
+      label={shortlistWords.viewing(viewingStatus)}
+    />
+  );
 }
 
 export function ProposalNote({
