@@ -25,6 +25,7 @@ import { Row } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { TextField } from '@/components/ui/TextField';
 
+import { HomeViewings } from '@/components/viewings/HomeViewings';
 import { commentWords, ratingWords, shortlistWords } from '@/constants/shortlistWords';
 import { useCommentDraft } from '@/hooks/useCommentDraft';
 import { useShortlistMoves } from '@/hooks/useShortlistMoves';
@@ -147,6 +148,7 @@ function Sections({ item, tribe }: { item: ShortlistItem; tribe: Tribe }): React
         )}
       </RatingsPanel>
 
+      <HomeViewings searchId={searchId} propertyId={propertyId} onRate={() => setRating(true)} />
       <CommentThread item={item} editable={powers.comment} />
       <WhoSees tribe={tribe} />
       {rating && <RateSheet item={item} tribe={tribe} onClose={() => setRating(false)} />}
