@@ -219,7 +219,7 @@ describe('who reads what', () => {
 
   test.each([
     ['withdrawn', 'DELETE', '/concierge/requests/:id/shares/:search', undefined],
-    ['handed_over', 'POST', 'HANDOVER', 'HANDBODY'],
+    ['handed_over', 'PUT', '/searches/:search/owner', 'userId'],
     ['client_left', 'DELETE', '/searches/:search/members/:ben', undefined],
     ['archived', 'DELETE', '/searches/:search/members/:ana', undefined],
   ] as const)('a share ends for good: %s', async (ending, method, path, field) => {

@@ -3,15 +3,19 @@
 import { appendFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 
+/** @param {string} name */
 const file = (name) => new URL(name, import.meta.url);
+/** @param {string} name */
 const read = (name) => (existsSync(file(name)) ? readFileSync(file(name), 'utf8') : null);
 const never = () => new Promise(() => undefined);
 
+/** @param {string} key */
 export async function lookup(key) {
   if (read('down')) throw new Error('The gateway is down');
-  return JSON.parse(read(`${key}.json`));
+  return JSON.parse(read(`${key}.json`) ?? 'null');
 }
 
+/** @param {string} call @param {string} key @param {string} behaviour @param {number} [amountPence] */
 async function move(call, key, behaviour, amountPence) {
   appendFileSync(file('calls'), `${JSON.stringify({ call, key, amountPence })}\n`);
   const known = await lookup(key);
@@ -31,6 +35,8 @@ async function move(call, key, behaviour, amountPence) {
   return behaviour === 'page' ? { ...answer, url: `https://pay.example/${key}` } : answer;
 }
 
+/** @param {{key: string, amountPence: number, paymentMethod?: string}} order */
 export const charge = ({ key, amountPence, paymentMethod = 'page' }) =>
   move('charge', key, paymentMethod, amountPence);
+/** @param {{key: string}} order */
 export const refund = ({ key }) => move('refund', key, read('refunds') ?? 'succeed');
