@@ -35,13 +35,15 @@ const OUTSIDE =
 /** Namesakes this close, such as an area and its station, are one destination. */
 const SAME_DESTINATION_M = 2000;
 
+const TERMINUS_PREFIX =
+  /^London (?=Blackfriars|Cannon|Charing|Euston|Fenchurch|King|Liverpool|Marylebone|Paddington|St P|Victoria|Waterloo)/;
 const STATION_SUFFIX = /\s+((underground|rail|railway|dlr|metro|spt subway|subway|tram)\s+)?(station|stop)$/i;
 
 /** A station answers to its bare name too, and "London Euston" to "Euston". */
 function stationNames(name: string): Pick<PlaceRecord, 'name' | 'aliases'> {
   const bare = name.endsWith('Power Station') ? name : name.replace(STATION_SUFFIX, '');
-  const short = bare.replace(/\s*\(.*\)$/, '').replace(/^London (?!Bridge|Fields|Road|City)/, '');
-  return { name: `${bare} station`, aliases: short === bare ? [bare] : [bare, short, `${short} station`] };
+  const short = bare.replace(/\s*\(.*\)$/, '').replace(TERMINUS_PREFIX, '');
+  return { name: `${short} station`, aliases: short === bare ? [bare] : [short, bare, `${bare} station`] };
 }
 
 /** Named facilities that people travel to. Shops and gyms are left out: too many share a name. */

@@ -29,7 +29,7 @@ const WHEN_COMPLETE: Record<FacilityCategory, { withinM: number; atLeast: number
   station: { withinM: 6000, atLeast: 3 },
   hospital: { withinM: 8000, atLeast: 2 },
 };
-const MOST_TOWNS = 0.6;
+const MOST_TOWNS = 0.5;
 /** A list that fills this share of a nation's councils is national, so its gaps are real ones. */
 const MOST_COUNCILS = 0.5;
 

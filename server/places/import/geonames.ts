@@ -37,11 +37,10 @@ function toPlace(row: GeonamesRow, { bundle }: ImportJob): PlaceRecord[] {
   const { id, name, lat, lon, population, feature, councilCode } = row;
   const site = SITES.get(feature);
   if (site) return [{ id, name, type: site, lat, lon, minor: true }];
-  if (!SETTLEMENT.test(feature)) return [];
-  const part = feature === 'P.PPLX' || councilCode === GREATER_LONDON_CODE;
-  const aliases = row.aliases.filter(
-    (alias) => !bundle.isElsewhere(alias) && !(part && alias.startsWith('Lond')),
-  );
+  // London's areas are bundled. What the dump adds there is mostly electoral wards, by which nobody knows a home.
+  if (!SETTLEMENT.test(feature) || councilCode === GREATER_LONDON_CODE) return [];
+  const part = feature === 'P.PPLX';
+  const aliases = row.aliases.filter((alias) => !bundle.isElsewhere(alias));
   const minor = (population === 0 && !part) || bundle.isElsewhere(name);
   return [
     {

@@ -19,8 +19,8 @@ export function plainWords(text: string): string[] {
 
 export const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word;
 
-/** Spaces go too, so that "U.C.L." meets "UCL" and "St.Albans" meets "Saint Albans". */
+/** Spaces and "the" go too, so that "U.C.L." meets "UCL" and "St.Albans" meets "Saint Albans". */
 export const keyOfWords = (words: string[]): string =>
-  (words[0] === 'the' ? words.slice(1) : words).map(shortForm).join('');
+  words.reduce((key, word) => (word === 'the' ? key : key + shortForm(word)), '');
 
 export const nameKey = (text: string): string => keyOfWords(plainWords(text));
