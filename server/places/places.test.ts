@@ -19,14 +19,20 @@ const CAMDEN = at(51.53974, -0.14304);
 const SEED = { seed: 2027 };
 
 describe('cities', () => {
-  it.each(['Belfast', 'Paris', 'Londonderry', 'St Helier', 'Dublin', 'Manchestr', '...', 'London, Ontario'])(
-    'refuses %s',
-    (text) => {
-      expect(() => city(text)).toThrow(
-        expect.objectContaining({ status: 400, fields: { city: UNKNOWN_CITY } }),
-      );
-    },
-  );
+  it.each([
+    'Belfast',
+    'Paris',
+    'Londonderry',
+    'St Peter Port',
+    'Dublin',
+    'Manchestr',
+    '...',
+    'London, Ontario',
+  ])('refuses %s', (text) => {
+    expect(() => city(text)).toThrow(
+      expect.objectContaining({ status: 400, fields: { city: UNKNOWN_CITY } }),
+    );
+  });
 
   it.each([
     ['Hull', 'Kingston upon Hull'],

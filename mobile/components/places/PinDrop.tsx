@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { placeWords } from '@/constants/placeWords';
-import { messageOf } from '@/services/api/ApiError';
+import { messageOf } from '@/services/api/CallError';
 import { type NearCity, usePinPlace, usePlaceSuggestions } from '@/services/places';
 
 interface Props {
