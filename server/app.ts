@@ -57,6 +57,8 @@ export interface Service {
   context: AppContext;
   /** Every call that it serves. */
   endpoints: Endpoint[];
+  /** Every route, as `GET /path/:param`: the calls, and also the web app and the socket. */
+  routes: string[];
   adminToken: string;
 }
 
@@ -92,13 +94,15 @@ export async function buildService(options: AppOptions): Promise<Service> {
     };
     const adminToken = settings.ADMIN_TOKEN ?? storedSecret(settings.DATA_DIR, ADMIN_TOKEN_FILE);
     const endpoints: Endpoint[] = [];
+    const routes: string[] = [];
+    app.addHook('onRoute', ({ method, url }) => void (method !== 'HEAD' && routes.push(`${method} ${url}`)));
     const route = createRoute(app, { identify: context.sessions.identify, adminToken }, endpoints);
     for (const topic of TOPICS) await topic(context, route, app);
     const samples = demo ? await import('./demo/index') : null;
     await samples?.demoTopic(context, route, app);
     await serveWebApp(app);
     await app.ready();
-    const service = { app, context, endpoints, adminToken };
+    const service = { app, context, endpoints, routes, adminToken };
     if (samples) await database.alone(() => samples.seedDemo(service));
     chores.start();
     return service;

@@ -96,8 +96,14 @@ async function runRound({ db, write, places }: AppContext, round: Round, signal:
     const unmoved = and(eq(alertRounds.id, round.id), eq(alertRounds.doneUpTo, doneUpTo));
     const next = page.length === SEARCHES_A_STEP ? page[page.length - 1].id : null;
     doneUpTo = await write(async (work) => {
-      const step = next ? work.tx.update(alertRounds).set({ doneUpTo: next }) : work.tx.delete(alertRounds);
-      if ((await step.where(unmoved).returning({ id: alertRounds.id })).length === 0) return null;
+      const moved = next
+        ? await work.tx
+            .update(alertRounds)
+            .set({ doneUpTo: next })
+            .where(unmoved)
+            .returning({ id: alertRounds.id })
+        : await work.tx.delete(alertRounds).where(unmoved).returning({ id: alertRounds.id });
+      if (moved.length === 0) return null;
       for (const [index, { id, city }] of page.entries()) {
         if (counts[index] === 0) continue;
         await recordActivity(work, {
