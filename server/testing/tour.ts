@@ -10,9 +10,18 @@ import { COMMUTE, HOME_FIELDS, hoursAhead, MARKERS, offerTerms, SMALL_PDF, type 
  * - `tribe`: the search's readers. `tribe+agent` adds the home's agent, and `agent` is that agent alone.
  * - `request`: the concierge request's people. `desk` is its concierge alone.
  * - `ends-session`: as `anyone`, but it signs the caller out.
+ * - `code-holder`: whoever has been given an invite code, which no outsider has.
  */
 export type Guard =
-  'anyone' | 'tribe' | 'tribe+agent' | 'agent' | 'request' | 'desk' | 'operator' | 'ends-session';
+  | 'anyone'
+  | 'tribe'
+  | 'tribe+agent'
+  | 'agent'
+  | 'request'
+  | 'desk'
+  | 'operator'
+  | 'ends-session'
+  | 'code-holder';
 
 export interface Stop {
   guard: Guard;
@@ -88,6 +97,7 @@ export function tourOf(world: World, { anonymous, admin }: Scenes): Stop[] {
     ${home} ${home}/questions ${home}/slots`,
   );
   reads('anyone', agent, '/agent', '/listings /questions /viewings /viewings?tray=past /offers');
+  reads('anyone', agent, '/properties', '/import/template.csv');
   reads('anyone', concierge, '/concierge', '/diary /queue /clients');
   reads(
     'anyone',
@@ -150,7 +160,7 @@ export function tourOf(world: World, { anonymous, admin }: Scenes): Stop[] {
     { identityToken: 'a.b.c', nonce: 'n'.repeat(32), authorizationCode: 'code' },
     400,
   );
-  anyone(anonymous, 'POST /auth/reset-codes', { email: spare.email }, 400);
+  anyone(anonymous, 'POST /auth/reset-codes', { email: spare.email }, 409);
   anyone(
     anonymous,
     'POST /auth/password-reset',
@@ -187,7 +197,8 @@ export function tourOf(world: World, { anonymous, admin }: Scenes): Stop[] {
   tribe(member, `DELETE ${search}/my-commute`);
   tribe(member, 'POST /invites', { searchId });
   tribe(owner, `DELETE ${search}/invites/${world.codes[0]}`);
-  anyone(cast.joiner, `GET /invites/${world.codes[1]}`);
+  add('code-holder')(cast.joiner, `GET /invites/${world.codes[1]}`);
+  tribe(cast.joiner, 'POST /invites/AAAAAAAA/join', undefined, 404);
   tribe(concierge, 'POST /shortlist', { searchId, propertyId: homes[5], reason: MARKERS.tribe });
   tribe(member, 'POST /ratings', {
     shortlistItemId: items[0],
@@ -245,12 +256,7 @@ export function tourOf(world: World, { anonymous, admin }: Scenes): Stop[] {
   client(waiting, `POST ${unpaid}/cancel`);
   operator(admin, `POST /admin/concierge-requests/${world.unpaid.id}/refund`);
 
-  tribe(
-    cast.joiner,
-    `POST /invites/${world.codes[0].replace(/./, (first) => (first === 'A' ? 'B' : 'A'))}/join`,
-    undefined,
-    404,
-  );
+  add('code-holder')(cast.joiner, `POST /invites/${world.codes[1]}/join`);
   tribe(owner, `DELETE /shortlist/${items[4]}`);
   tribe(owner, `DELETE ${search}/members/${cast.leaver.id}`);
   for (const method of ['DELETE', 'PUT']) client(owner, `${method} ${request}/shares/${searchId}`);

@@ -66,7 +66,7 @@ async function hireInTurn(scenes: Scenes, cast: Cast, searchId: string): Promise
   const refunded = await scenes.hireConcierge(owner, cast.refunded, searchId);
   await act(scenes.admin, `POST /admin/concierge-requests/${refunded.id}/refund`);
   const completed = await scenes.hireConcierge(owner, cast.completed, searchId);
-  await act(cast.completed, `POST /concierge/requests/${completed.id}/messages`, { text: 'Hello' });
+  await act(cast.completed, `POST /searches/${searchId}/found-homes`, HOME_FIELDS);
   await act(cast.completed, `POST /concierge/requests/${completed.id}/complete`);
   const unshared = await scenes.hireConcierge(member, cast.unshared, searchId);
   for (const method of ['PUT', 'DELETE'])
@@ -99,6 +99,12 @@ export async function buildWorld(scenes: Scenes) {
   for (const person of [member, removed, cast.leaver]) await scenes.joinTribe(owner, person, searchId);
   const items: string[] = [];
   for (const home of homes.slice(0, 5)) items.push((await scenes.shortlist(owner, searchId, home)).id);
+  const book = (home: string, slot: string): Promise<{ id: string }> =>
+    act(owner, 'POST /viewings', { propertyId: home, searchId, slots: [slot] });
+  // A report needs a viewing that has begun, so one is booked for a moment from now.
+  const soon = new Date(Date.now() + 4000).toISOString();
+  const begun = await book(homes[0], soon);
+  await act(agent, `POST /viewings/${begun.id}/confirm`, { slot: soon });
   const otherSearchId = (await scenes.createSearch(neighbour)).id;
   const otherItemId = (await scenes.shortlist(neighbour, otherSearchId, homes[0])).id;
   const requestId = await hireInTurn(scenes, cast, searchId);
@@ -123,24 +129,17 @@ export async function buildWorld(scenes: Scenes) {
   await act(owner, `DELETE /searches/${searchId}/members/${removed.id}`);
   const comment = await act(member, 'POST /comments', { shortlistItemId: items[0], text: MARKERS.tribe });
 
-  const book = (home: string, slot: string): Promise<{ id: string }> =>
-    act(owner, 'POST /viewings', { propertyId: home, searchId, slots: [slot] });
-  const soon = new Date(Date.now() + 2500).toISOString();
-  const begun = await book(homes[0], soon);
-  await act(agent, `POST /viewings/${begun.id}/confirm`, { slot: soon });
   const slot = hoursAhead(48);
   const pending = [await book(homes[1], slot), await book(homes[2], hoursAhead(50))];
   await act(agent, `POST /properties/${homes[3]}/slots`, { slots: [hoursAhead(72)] });
 
   const foundPhoto = await scenes.uploadPhoto(concierge);
-  await act(concierge, `POST /searches/${searchId}/found-homes`, {
+  const found = await act(concierge, `POST /searches/${searchId}/found-homes`, {
     ...HOME_FIELDS,
     description: MARKERS.tribe,
     reason: MARKERS.tribe,
     photoIds: [foundPhoto.id],
   });
-  const shortlist: { property: { id: string } }[] = (await act(owner, `GET /searches/${searchId}/shortlist`))
-    .items;
   const draftOffer = (home: string): Promise<{ id: string }> =>
     act(concierge, `POST ${request}/offers`, {
       searchId,
@@ -193,7 +192,7 @@ export async function buildWorld(scenes: Scenes) {
       unpaid,
     },
     commuterId: search.commuters[0].id,
-    foundHomeId: shortlist.find(({ property }) => !homes.includes(property.id))!.property.id,
+    foundHomeId: found.id as string,
     privatePhotos: [rating.photos[0].url, foundPhoto.url, reportPhoto.url] as string[],
     sparePhotoId: (await scenes.uploadPhoto(agent)).id,
     codes: [await invite(), await invite()],
