@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { searchesApi, type SearchPreview } from '#domain/searches/api';
 import {
@@ -13,7 +13,7 @@ import { goToTab } from '@/app/navigation/actions';
 import type { CommuterErrors } from '@/components/searches/CommuterFields';
 import { BLANK_SEARCH, inputOf, type SearchForm } from '@/components/searches/searchForm';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { ApiError, call, showFailure } from '@/services/api';
+import { CallError, call, showFailure } from '@/services/api';
 import { useCreateSearch, useUpdateSearch } from '@/services/searches';
 import { setCurrentSearchId } from '@/stores/currentSearch';
 import { useSettled } from './useSettled';
@@ -64,6 +64,13 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
   const create = useCreateSearch();
   const update = useUpdateSearch({ inlineErrors: true });
 
+  // An error on one end of the budget is often put right at the other end.
+  const { rentMin, rentMax } = values;
+  useEffect(() => {
+    const ends = ['rentMin', 'rentMax'] as const;
+    if (ends.some((end) => form.getFieldState(end).invalid)) void form.trigger(ends);
+  }, [form, rentMin, rentMax]);
+
   const count = (body: SearchInput): Promise<SearchPreview> =>
     call(searchesApi.preview, { query: { searchId: saved?.id }, body });
   const valid = searchInputSchema.safeParse(values).data ?? null;
@@ -79,7 +86,7 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
   const objections = (body: SearchInput): Promise<Record<string, string>> =>
     count(body).then(
       () => ({}),
-      (error) => (error instanceof ApiError ? error.fields : {}),
+      (error) => (error instanceof CallError ? error.fields : {}),
     );
 
   async function cityIsKnown(): Promise<boolean> {
@@ -110,7 +117,7 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
       goToTab('Results');
     } catch (error) {
       showFailure(form, error);
-      goTo(stepHolding(Object.keys(error instanceof ApiError ? error.fields : {})) ?? step);
+      goTo(stepHolding(Object.keys(error instanceof CallError ? error.fields : {})) ?? step);
     }
   }
 

@@ -22,6 +22,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Loaded, LoadingCards } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
+import { HomeViewings } from '@/components/viewings/HomeViewings';
 import { detailWords } from '@/constants/detailWords';
 import { homeWords } from '@/constants/homeWords';
 import { space } from '@/constants/space';
@@ -135,6 +136,7 @@ function Detail({
         <Standing home={home} onRestore={decides ? () => choices.restore(propertyId) : undefined} />
         <Overview home={home} />
         {search && <TribeVerdict searchId={search.id} propertyId={propertyId} />}
+        {search && <HomeViewings searchId={search.id} propertyId={propertyId} />}
         {search && match && (
           <>
             <Commutes home={home} match={match} commuters={search.commuters} />

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStack } from '@/app/navigation/actions';
+import { RequestCityBanner } from '@/components/concierge/RequestCityBanner';
 import { ActivityBell } from '@/components/notifications/ActivityBell';
 import { SearchCard } from '@/components/searches/SearchCard';
 import { Skyline } from '@/components/searches/Skyline';
@@ -84,6 +85,7 @@ export function HomeScreen(): ReactElement {
               current={active.length > 1 && search === current}
               pictured={index < PICTURED}
             />
+            {search === current && <RequestCityBanner search={search} />}
           </Fragment>
         ))}
       </Section>

@@ -9,6 +9,7 @@ import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '@/testin
 const server = serverForThisFile();
 
 const see = (text: string | RegExp) => screen.findByText(text);
+const seeNo = (text: string | RegExp) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const cards = () => screen.queryAllByTestId('home-card');
 const rentOf = (card: ReturnType<typeof cards>[number]): number =>
   Number(
@@ -41,6 +42,7 @@ async function addCommute(name: string, destination: string, minutes: number) {
   await fill('Destination', destination);
   fireEvent(screen.getByLabelText('Longest journey'), 'valueChange', minutes);
   await tap('Save commute');
+  await screen.findByLabelText(`Edit ${name}'s commute`);
 }
 
 test('Acceptance check 4: a lowest rent above the highest blocks the search, with a message', async () => {
@@ -54,7 +56,7 @@ test('Acceptance check 4: a lowest rent above the highest blocks the search, wit
   expect((await seeker.send('GET', '/searches')).body.items).toEqual([]);
 
   await fill('Highest rent', '2500');
-  await waitFor(() => expect(screen.queryByText(RENTS_OUT_OF_ORDER)).toBeNull());
+  await seeNo(RENTS_OUT_OF_ORDER);
 });
 
 test('a city outside Great Britain is refused, and leaving asks before losing what was typed', async () => {
@@ -93,7 +95,7 @@ test('Acceptance check 3: a home 40 minutes from someone whose limit is 20 is ab
 test('Acceptance check 12: hiding flats and shortlisting houses lifts houses, once the person asks', async () => {
   await publishHomes(server, flatsThenHouses(4000));
   const { seeker, search } = await openResults({ rentMin: 4000, rentMax: 4099 });
-  await waitFor(() => expect(cards()).toHaveLength(12));
+  await waitFor(() => expect(cards().length).toBe(12));
 
   for (const rent of [4000, 4001, 4002]) pressOn(rent, /^Hide/);
   for (const rent of [4005, 4006, 4007, 4008, 4009]) pressOn(rent, /^Shortlist/);
@@ -195,7 +197,7 @@ test('Home counts new matches until they are seen', async () => {
   await expectRents([8001]);
   await tap('Back');
   await openTab('Home');
-  await waitFor(() => expect(screen.queryByText(/new match/)).toBeNull());
+  await seeNo(/new match/);
 });
 
 test("a concierge reads a client's results, and tries a variation without saving it", async () => {

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { homeLabel } from '#domain/listings/home';
 import type { MatchResult } from '#domain/matching/match';
 import type { Search } from '#domain/searches/search';
+import { ProposeHomeButton } from '@/components/concierge/ProposeHomeButton';
 import { HomeCard } from '@/components/homes/HomeCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
@@ -26,6 +27,7 @@ interface Props {
 export const ResultCard = memo(function ResultCard({ result, search, choices, onOpen }: Props): ReactElement {
   const { property: home, shortlistItemId } = result;
   const decides = canDecideIn(search);
+  const proposes = search.access === 'concierge';
   const name = homeLabel(home);
   const toggle = (): void => void choices.toggleShortlist(home.id, shortlistItemId);
   const hide = (): void => void choices.hide(home.id);
@@ -52,10 +54,11 @@ export const ResultCard = memo(function ResultCard({ result, search, choices, on
         </>
       }
     >
-      {result.tonedReasons.length > 0 && (
+      {(result.tonedReasons.length > 0 || proposes) && (
         <>
           <CommuteTags commuters={search.commuters} minutes={result.commuteMinutes} />
           <Reasons reasons={result.tonedReasons} />
+          {proposes && <ProposeHomeButton key={home.id} compact searchId={search.id} propertyId={home.id} />}
         </>
       )}
     </HomeCard>

@@ -4,7 +4,7 @@ import { corners } from '@/constants/corners';
 import { kitWords } from '@/constants/kitWords';
 import { palette, type Tone } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
-import { messageOf } from '@/services/api/ApiError';
+import { messageOf } from '@/services/api/CallError';
 import { useOnline } from '@/services/offline/connection';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';

@@ -1,4 +1,4 @@
-import { messageOf } from '@/services/api/ApiError';
+import { messageOf } from '@/services/api/CallError';
 import type { LabelledAction } from './Notice';
 import { toast } from './toaster';
 

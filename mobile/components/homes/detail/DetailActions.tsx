@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { HomeDetail } from '#domain/listings/api';
 import type { Search } from '#domain/searches/search';
 import { useStack } from '@/app/navigation/actions';
+import { ProposeHomeButton } from '@/components/concierge/ProposeHomeButton';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
@@ -45,7 +46,9 @@ export function DetailActions({ home, search, busy, onShortlist, onAsk }: Props)
     <Row wrap>
       {ask}
       <ActionButton grow variant="secondary" label={detailWords.book} onPress={book} />
-      {search.access === 'concierge' ? null : (
+      {search.access === 'concierge' ? (
+        <ProposeHomeButton searchId={search.id} propertyId={home.id} />
+      ) : (
         <ActionButton
           grow
           variant={shortlisted ? 'navy' : 'gold'}
