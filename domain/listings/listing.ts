@@ -12,6 +12,8 @@ export const LISTING_LIMITS = {
   photos: 20,
 } as const;
 
+export const MAX_FEATURE_LENGTH = 80;
+
 export const COUNCIL_TAX_BANDS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'I'] as const;
 export const ENERGY_RATINGS = ['A', 'B', 'C', 'D', 'E', 'F', 'G'] as const;
 
@@ -55,7 +57,7 @@ export const listingFactsSchema = z.object({
   availableFrom: daySchema.refine((day) => day >= '1900', 'Enter a date such as 2027-03-01'),
   description: optionalText('the description', LISTING_LIMITS.description),
   features: z
-    .array(requiredText('a feature', 80), 'List the features')
+    .array(requiredText('a feature', MAX_FEATURE_LENGTH), 'List the features')
     .max(LISTING_LIMITS.features, `A listing takes up to ${LISTING_LIMITS.features} features`)
     .overwrite((features) => withoutRepeats(features.map(String))),
   councilTaxBand: z.enum(COUNCIL_TAX_BANDS, 'Choose a council tax band from A to I').nullish(),

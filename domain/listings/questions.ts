@@ -52,6 +52,13 @@ export const questionsApi = {
     query: pageQuery.extend({ answered: queryFlag.optional() }),
     response: pageOf(inboxQuestionSchema),
   }),
+  unanswered: endpoint({
+    method: 'GET',
+    path: '/agent/questions/unanswered',
+    summary: 'How many questions wait for your answer',
+    audience: ['agent'],
+    response: z.object({ count: z.number() }),
+  }),
   answer: endpoint({
     method: 'POST',
     path: '/questions/:id/answer',

@@ -83,6 +83,10 @@ export const serveQuestions: Topic = ({ db, write, on, throttle }, route) => {
     return paging.page(rows, (row) => row.createdAt);
   });
 
+  route(questionsApi.unanswered, async ({ caller }) => ({
+    count: await db.$count(questions, and(eq(questions.agentId, caller.id), isNull(answer))),
+  }));
+
   route(questionsApi.answer, ({ params, body, caller }) =>
     write(async (work) => {
       const [before] = await work.tx.select().from(questions).where(eq(id, params.id)).for('update');

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { tidyPostcode } from '#domain/listings/listing';
+import { formatDistance } from '#domain/places/facilities';
+import { distanceKm, type Point } from '#domain/places/geo';
+import { PinPicker } from '@/components/map/PinPicker';
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldFrame';
+import { FormText } from '@/components/ui/FormFields';
+import { Notice, PrivacyNotice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import { listingEditorWords as words } from '@/constants/listingWords';
+import type { ListingEditor } from '@/hooks/listings/useListingEditor';
+
+const WHOLE_COUNTRY = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };
+/** Beyond these a pin is probably a slip, by how well the postcode is known. */
+const FAR_KM = { exact: 1, near: 8 };
+
+export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
+  const { form, values, located, isPrivate } = editor;
+  const { lat, lon, postcode } = values;
+  const pin = lat != null && lon != null ? { lat, lon } : null;
+  const [opening] = useState(pin && { pin, postcode });
+  const centre = opening?.postcode === postcode ? opening.pin : located?.near;
+  const apartKm = pin && located?.near ? distanceKm(pin, located.near) : 0;
+  const pinError = form.formState.errors.lat?.message;
+
+  function setPin(point: Point | null): void {
+    form.setValue('lat', point?.lat ?? null, { shouldDirty: true, shouldValidate: true });
+    form.setValue('lon', point?.lon ?? null, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <Panel>
+        <FormText control={form.control} name="address" label={words.address} autoCapitalize="words" />
+        <FormText
+          control={form.control}
+          name="postcode"
+          label={words.postcode}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Panel>
+      {!!tidyPostcode(postcode) && (
+        <Panel title={words.pin}>
+          <FieldError message={pinError} />
+          {located && !pin && !pinError && (
+            <AppText variant="small" tone="quiet">
+              {located.exact ? words.pinAtPostcode : words.pinWanted}
+            </AppText>
+          )}
+          <PinPicker
+            value={pin ?? located?.exact}
+            onChange={setPin}
+            {...(centre ? { centre } : WHOLE_COUNTRY)}
+          />
+          {apartKm > FAR_KM[located?.exact ? 'exact' : 'near'] && (
+            <Notice
+              tone="warning"
+              message={words.pinFar(formatDistance(Math.round(apartKm * 1000)))}
+              action={
+                located?.exact
+                  ? { label: words.usePostcode, onPress: () => setPin(located.exact) }
+                  : undefined
+              }
+            />
+          )}
+        </Panel>
+      )}
+      <PrivacyNotice message={isPrivate ? words.onlyThisTribe : words.pinIsPublic} />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const readPicked = async (uri: string): Promise<ArrayBuffer> => (await fetch(uri)).arrayBuffer();

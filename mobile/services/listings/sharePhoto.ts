@@ -1,0 +1,1 @@
+export { openPrivateFile as sharePhoto } from '../documents/openPrivateFile';

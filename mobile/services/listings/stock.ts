@@ -1,0 +1,28 @@
+import { deskApi } from '#domain/concierge/desk';
+import type { Endpoint } from '#domain/endpoint';
+import { listingsApi } from '#domain/listings/api';
+import type { HomeStatus } from '#domain/listings/home';
+import { importApi } from '#domain/listings/importing';
+import {
+  refreshEverything,
+  usePagedRead,
+  useWrite,
+  type PagedRead,
+  type Write,
+  type WriteOptions,
+} from '../api';
+
+const refreshes = [listingsApi.mine, listingsApi.detail];
+
+export const useStock = (status: HomeStatus | undefined, q: string): PagedRead<typeof listingsApi.mine> =>
+  usePagedRead(listingsApi.mine, { query: { status, q: q || undefined } }, { keepPrevious: true });
+
+export const useListingWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
+  useWrite(endpoint, { refreshes, ...options });
+
+/** It changes a shortlist, a thread and a client's progress at once. */
+export const useAddFoundHome = (): Write<typeof deskApi.addFoundHome> =>
+  useWrite(deskApi.addFoundHome, { inlineErrors: true, onSuccess: () => void refreshEverything() });
+
+export const useImportFile = (): Write<typeof importApi.importFile> =>
+  useListingWrite(importApi.importFile, { inlineErrors: true });
