@@ -8,11 +8,14 @@ export const stepWords: Record<JourneyStep, { title: string; detail: string; act
     detail: 'A concierge is assigned once it has gone through.',
     action: 'Go to payment',
   },
-  match: { title: 'A concierge is assigned', detail: 'Requests wait in the order that they were paid for.' },
+  match: {
+    title: 'Finding a concierge',
+    detail: "Paid requests are taken in turn. You'll be told who has yours.",
+  },
   share: { title: 'Share a search', detail: 'The concierge works from a shared search and its ratings.' },
   proposal: {
-    title: 'Homes are proposed',
-    detail: 'Each appears on the shortlist with a reason, for the tribe to rate.',
+    title: 'Finding homes',
+    detail: 'Each proposal appears on the shortlist with a reason, for the tribe to rate.',
     action: 'Open shortlist',
   },
   viewing: {
@@ -31,7 +34,7 @@ export const stepWords: Record<JourneyStep, { title: string; detail: string; act
     detail: 'References, signing, inventory, meters and council tax.',
     action: 'Open move-in list',
   },
-  finish: { title: 'Complete', detail: "Completing the job ends the concierge's access." },
+  finish: { title: 'Completion', detail: "Completing the job ends the concierge's access." },
 };
 
 export const journeyWords = {
@@ -138,6 +141,7 @@ export const deskWords = {
   noClients: 'No clients yet',
   noClientsDetail: 'Claim a paid request from the queue to start.',
   openQueue: 'Open the queue',
+  replyOwed: 'Your reply is due',
   waited: (time: string): string => `Waiting ${time}`,
   movesBy: (day: string): string => `Moving by ${day}`,
   queue: 'Queue',

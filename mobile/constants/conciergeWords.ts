@@ -142,7 +142,7 @@ export const shareWords = {
   stopPrompt: {
     title: 'Stop sharing this search?',
     message: 'The concierge loses its results, shortlist and ratings at once.',
-    confirmLabel: 'Stop sharing',
+    confirmLabel: 'Yes, stop',
     danger: true,
   },
   reads: (concierge: string, client: string): string =>
@@ -169,12 +169,13 @@ export const paymentWords = {
   summary: 'Your order',
   package: 'Package',
   total: 'Total to pay',
-  refundsDetail: 'Cancel for a full refund until your concierge proposes a home or starts on a viewing.',
+  refundsDetail:
+    'Cancel for a full refund until your concierge first proposes a home, a viewing or an offer.',
   card: 'Test card number',
   testMode: 'Test mode: no money moves',
-  testModeDetail: "Don't enter a real card. Use one of these.",
-  goodCard: 'Card that succeeds',
-  badCard: 'Card that is declined',
+  testModeDetail: "Don't enter a real card. Pick a test one.",
+  goodCard: 'Succeeds',
+  badCard: 'Is declined',
   elsewhere: "You enter your card on the payment provider's own page. We never see it.",
   off: "Payments aren't set up on this server yet, so a concierge can't be hired.",
   pay: (amount: string): string => `Pay ${amount}`,

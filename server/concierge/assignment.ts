@@ -1,5 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import { isHired } from '#domain/concierge/request';
 import { screenLinks } from '#domain/links';
@@ -41,7 +40,7 @@ export async function tellDesks(work: Work, news?: string): Promise<void> {
     await recordActivity(work, {
       kind: 'concierge',
       text: news,
-      link: 'desk/queue',
+      link: screenLinks.deskQueue(),
       userIds,
       mergeKey: 'desk-queue',
     });

@@ -24,13 +24,6 @@ export interface ThreadCard {
 /** A client who was already waiting keeps their place on the desk. */
 export const stillWaiting: SQL = sql`coalesce(${conciergeRequests.waitingSince}, ${NOW})`;
 
-/** The concierge's first piece of work makes the request `active`, which ends the client's right to cancel. */
-export async function markWorked(work: Work, requestId: string): Promise<void> {
-  const request = await holdRequest(work.tx, requestId);
-  if (request.status === 'assigned')
-    await tellFollowers(work, await saveRequest(work, requestId, { status: 'active' }));
-}
-
 /** Adds a card to the thread of a request that is being worked on, and does nothing to any other. */
 export async function postCard(work: Work, requestId: string, card: ThreadCard): Promise<void> {
   const request = await holdRequest(work.tx, requestId);
@@ -49,7 +42,9 @@ export async function postCard(work: Work, requestId: string, card: ThreadCard):
     })
     .returning({ id: conciergeMessages.id });
   const byConcierge = actorId === request.conciergeId;
-  if (byConcierge) await markWorked(work, requestId);
+  // The concierge's first card is their first work, which ends the client's right to cancel.
+  if (byConcierge && request.status === 'assigned')
+    await tellFollowers(work, await saveRequest(work, requestId, { status: 'active' }));
   if (next === 'concierge' || byConcierge)
     await saveRequest(work, requestId, { waitingSince: next === 'concierge' ? stillWaiting : null });
   work.tell({ userIds: await followersOf(work.tx, request) }, { type: 'message.new', requestId, id });

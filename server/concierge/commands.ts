@@ -1,28 +1,11 @@
 import { Option, type Command } from 'commander';
 import { conciergeOperatorApi as api, type LedgerEntry } from '#domain/concierge/operator';
 import { REQUEST_STATUSES, type RequestStatus } from '#domain/concierge/request';
-import { MAX_PAGE_SIZE, type Page } from '#domain/fields';
 import { formatPence } from '#domain/money';
 import { formatUkTime, ukDay } from '#domain/time';
 import { countOf } from '#domain/words';
 import { operatorClient } from '../platform/operator';
-
-async function printAll<T>(
-  read: (query: { limit: number; cursor?: string }) => Promise<Page<T>>,
-  describe: (item: T) => string,
-  none: string,
-): Promise<void> {
-  let page = await read({ limit: MAX_PAGE_SIZE });
-  if (page.items.length === 0) console.log(none);
-  for (;;) {
-    for (const item of page.items) console.log(describe(item));
-    if (!page.nextCursor) return;
-    page = await read({ limit: MAX_PAGE_SIZE, cursor: page.nextCursor });
-  }
-}
-
-/** What people typed goes to a terminal, where control characters would act. */
-const printable = (text: string): string => text.replace(/\p{Cc}+/gu, ' ');
+import { printable, printAll } from '../platform/printing';
 
 function describeRequest(entry: LedgerEntry): string {
   const { id, status, createdAt, city, clientEmail, amountPence, payment, paymentRef, history } = entry;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Command } from 'commander';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { hiringApi, sharingApi, TEST_CARDS } from '#domain/concierge/api';
 import { deskApi } from '#domain/concierge/desk';
 import { moveInApi } from '#domain/concierge/moveIn';
@@ -14,6 +15,7 @@ import { succeeded } from '../platform/apiClient';
 import { CAMDEN, type TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
+import { addConciergeCommands } from './commands';
 import { dueDatesFor } from './moveIn';
 
 let server: TestServer, agent: TestPerson, stranger: TestPerson, home: Home;
@@ -291,6 +293,7 @@ describe('the work', () => {
     expect([(await read()).unread, (await read(imogen)).unread]).toEqual([3, 0]);
     await ana.call(threadApi.markRead, { params, body: { position: Number.MAX_SAFE_INTEGER } });
     await say(imogen, 'One more');
+    expect(JSON.stringify((await ana.send('GET', '/activity')).body)).toContain('Imogen sent a message');
     expect(await read()).toMatchObject({
       unread: 1,
       status: 'active',
@@ -352,6 +355,32 @@ describe('the work', () => {
     const plain = await hired({ package: 'search_only' });
     expect((await plain.ana.attempt(moveInApi.read, plain)).body.error.code).toBe('not_in_package');
   });
+});
+
+test("the operator's commands list, reassign and refund through the running server", async () => {
+  const { id } = await hired();
+  const printed = vi.spyOn(console, 'log').mockImplementation(() => undefined);
+  vi.stubEnv('HOST', '127.0.0.1')
+    .stubEnv('PORT', new URL(server.url).port)
+    .stubEnv('ADMIN_TOKEN', server.adminToken);
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    printed.mockRestore();
+  });
+  const run = async (...args: string[]) => {
+    const program = new Command();
+    addConciergeCommands(program);
+    printed.mockClear();
+    await program.parseAsync(args, { from: 'user' });
+    return printed.mock.calls.join('\n');
+  };
+  expect(await run('requests', 'list', '--status', 'assigned')).toContain(`${id}  assigned  full  London`);
+  expect(await run('requests', 'reassign', id, stranger.email)).toMatch(/claimed: Imogen\n.*assigned: Other/);
+  expect(await run('requests', 'refund', id)).toMatch(/refunded.*\n.*£899 +refunded/);
+  await (
+    await server.signUp()
+  ).call(hiringApi.requestCity, { body: { city: 'Bristol', note: 'Soon\u001b[2J' } });
+  expect(await run('demand')).toMatch(/Bristol: 1 person.*\n +"Soon \[2J"/);
 });
 
 describe('deleting an account', () => {

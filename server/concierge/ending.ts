@@ -1,5 +1,6 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { isCancellable, isOpen, isWorking } from '#domain/concierge/request';
+import { screenLinks } from '#domain/links';
 import { recordActivity } from '../notifications/record';
 import { NOW } from '../platform/database/columns';
 import { conflict } from '../platform/refusal';
@@ -39,7 +40,7 @@ async function endRequest(
     await recordActivity(work, {
       kind: 'concierge',
       text: `A client's request in ${request.city} was ${status}`,
-      link: 'desk/clients',
+      link: screenLinks.deskClients(),
       userIds: [conciergeId],
     });
   await work.raise('concierge.ended', { requestId: id });

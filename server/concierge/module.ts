@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Topic } from '../context';
 import { releaseClients } from './assignment';
-import { markWorked } from './cards';
 import { cityRoutes, requireServed } from './cities';
 import { deskRoutes } from './desk';
 import { forgetPerson } from './ending';
@@ -30,7 +29,6 @@ export const conciergeTopic: Topic = async (context, route, app) => {
   ];
   for (const part of parts) await part(context, route, app);
 
-  context.on('concierge.worked', (work, { requestId }) => markWorked(work, requestId));
   context.on('search.archived', (work, { searchId }) => endShares(work, searchId, 'archived'));
   context.on('search.handedOver', (work, { searchId, from }) =>
     endShares(work, searchId, 'handed_over', { actorId: from }),

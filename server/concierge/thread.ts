@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, like, lt, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { threadApi, type ThreadMessage } from '#domain/concierge/thread';
 import { screenLinks } from '#domain/links';
@@ -6,6 +6,7 @@ import type { Topic } from '../context';
 import { homeColumns } from '../listings/homeShape';
 import { properties } from '../listings/tables';
 import { recordActivity } from '../notifications/record';
+import { activity } from '../notifications/tables';
 import type { Db } from '../platform/database/types';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { conflict } from '../platform/refusal';
@@ -16,6 +17,8 @@ import { saveRequest } from './changes';
 import { personColumn } from './reading';
 import { followersOf, lockRequest, requireStanding } from './standing';
 import { conciergeMessages as messages, conciergeReads as reads } from './tables';
+
+const newsKey = (requestId: string, senderId: string): string => `thread:${requestId}:${senderId}`;
 
 async function readMessages(db: Db, where: SQL | undefined, limit: number): Promise<ThreadMessage[]> {
   const rows = await db
@@ -70,7 +73,7 @@ async function sendMessage(
       kind: 'concierge',
       text: `${sender.displayName} sent a message`,
       mergedText: `${sender.displayName} sent {count} messages`,
-      mergeKey: `thread:${requestId}:${sender.id}`,
+      mergeKey: newsKey(requestId, sender.id),
       link: screenLinks.conciergeThread(requestId),
       actorId: sender.id,
       userIds,
@@ -99,7 +102,7 @@ export const threadRoutes: Topic = (context, route) => {
     context.write((work) => sendMessage(work, params.id, caller, body)),
   );
   route(threadApi.markRead, ({ params: { id: requestId }, body, caller }) =>
-    context.write(async ({ tx }) => {
+    context.write(async ({ tx, tell }) => {
       await requireStanding(tx, requestId, caller.id);
       const position = sql`(select coalesce(max(${messages.position}), 0) from ${messages}
         where ${messages.requestId} = ${requestId} and ${messages.position} <= ${body.position})`;
@@ -110,6 +113,18 @@ export const threadRoutes: Topic = (context, route) => {
           target: [reads.userId, reads.requestId],
           set: { position: sql`greatest(${reads.position}, excluded.position)` },
         });
+      const cleared = await tx
+        .update(activity)
+        .set({ read: true })
+        .where(
+          and(
+            eq(activity.userId, caller.id),
+            not(activity.read),
+            like(activity.mergeKey, newsKey(requestId, '%')),
+          ),
+        )
+        .returning({ id: activity.id });
+      if (cleared.length > 0) tell({ userIds: [caller.id] }, { type: 'activity.new' });
     }),
   );
 };

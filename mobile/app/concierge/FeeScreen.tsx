@@ -35,13 +35,7 @@ function sharingLine({ shares, userId }: ConciergeRequest): string {
 
 function TestCardPanel({ card, setCard }: FeePayment): ReactElement {
   return (
-    <Panel>
-      <Notice
-        tone="warning"
-        icon="info"
-        title={paymentWords.testMode}
-        message={paymentWords.testModeDetail}
-      />
+    <Panel title={paymentWords.testMode} subtitle={paymentWords.testModeDetail}>
       <Row wrap>
         <Chip
           icon="check"
@@ -118,9 +112,9 @@ function FeeStep({
           {paymentWords.refundsDetail}
         </AppText>
       </Panel>
-      <PrivacyNotice message={sharingLine(request)} />
       {mode === 'test' && <TestCardPanel {...fee} />}
       {mode === 'gateway' && <Notice icon="credit-card" message={paymentWords.elsewhere} />}
+      <PrivacyNotice message={sharingLine(request)} />
     </Screen>
   );
 }

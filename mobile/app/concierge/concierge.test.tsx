@@ -65,3 +65,24 @@ test('a message is kept while offline, sent afterwards, and answered live', asyn
   await screen.findByText('Three homes tomorrow');
   await waitFor(async () => expect((await client.call(hiringApi.read, { params })).unread).toBe(0));
 });
+
+test("a search's owner is asked before a member's concierge reads it, and can stop it again", async () => {
+  const [owner, member, concierge] = await Promise.all([
+    server.signUp(),
+    server.signUp('seeker', 'Ben'),
+    server.signUp('concierge', 'Imogen'),
+  ]);
+  const { id } = await server.createSearch(owner);
+  await server.joinTribe(owner, member, id);
+  await server.hireConcierge(member, concierge, id);
+  const reading = async () => (await concierge.send('GET', `/searches/${id}`)).status;
+  await openApp(owner, `searches/${id}/tribe`);
+  await screen.findByText('Ben asks to share this search with their concierge');
+  expect(await reading()).toBe(403);
+  await tap('Share search');
+  await screen.findByText("Imogen, Ben's concierge, can read this search");
+  expect(await reading()).toBe(200);
+  await tap('Stop sharing');
+  await tap('Yes, stop');
+  await waitFor(async () => expect(await reading()).toBe(403));
+});

@@ -17,7 +17,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { TextLink } from '@/components/ui/TextLink';
 import { announce } from '@/components/ui/toasts';
@@ -25,6 +25,7 @@ import { briefWords, hireWords, readinessWords } from '@/constants/conciergeWord
 import { requireOnline, showFailure } from '@/services/api';
 import { keepRequest, useRequestChange } from '@/services/concierge';
 import { BriefFields } from './BriefFields';
+import { StackedFact } from './StackedFact';
 
 const editSchema = z.object({ brief: briefSchema });
 
@@ -77,12 +78,7 @@ function BriefFacts({ brief }: { brief: Brief }): ReactElement {
   return (
     <>
       {facts.map(([label, value]) => (
-        <Column key={label} gap="none">
-          <AppText variant="small" tone="quiet">
-            {label}
-          </AppText>
-          <AppText>{value}</AppText>
-        </Column>
+        <StackedFact key={label} label={label} value={value} />
       ))}
       <Row wrap>
         {READINESS.map((item) => {

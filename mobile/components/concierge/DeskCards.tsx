@@ -38,7 +38,10 @@ const MoveDate = ({ day }: { day: string | null }): ReactNode =>
 export function ClientCard({ request, onPress }: { request: DeskClient; onPress: () => void }): ReactElement {
   const { client, waitingSince, unread, moveBy } = request;
   const move = nextMoveOf(request);
-  const next = move && `${stepWords[move.step].title} · ${whoseMove(move.by, request)}`;
+  const owesReply = waitingSince && move?.by !== 'concierge';
+  const next =
+    move &&
+    `${stepWords[move.step].title} · ${owesReply ? deskWords.replyOwed : whoseMove(move.by, request)}`;
   const waited = waitingSince && waitedSince(waitingSince);
   const news = unread > 0 && journeyWords.unread(unread);
   return (

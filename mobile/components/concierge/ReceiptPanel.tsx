@@ -11,6 +11,7 @@ import { Divider } from '@/components/ui/Stack';
 import { announce } from '@/components/ui/toasts';
 import { paymentWords } from '@/constants/conciergeWords';
 import { requestLine } from './requestPhrases';
+import { StackedFact } from './StackedFact';
 
 const onDay = (instant: string | null): string | null => instant && formatDay(ukDay(instant));
 
@@ -39,7 +40,7 @@ export function ReceiptPanel({ request }: { request: ConciergeRequest }): ReactN
       action={<IconButton icon="copy" label={paymentWords.copy} onPress={copy} />}
     >
       {lines.map(([label, value]) => (
-        <FactRow key={label} label={label} value={value} />
+        <StackedFact key={label} label={label} value={value} />
       ))}
       <Divider />
       <FactRow total label={paymentWords.totalPaid} value={total} />

@@ -18,7 +18,7 @@ export function RequestCityBanner({ search }: { search: Pick<Search, 'city' | 'p
         title={cityWords.title}
         subtitle={cityWords.notServed(city.name)}
         aria-label={cityWords.title}
-        onPress={() => stack.navigate('RequestCity', { city: search.city })}
+        onPress={() => stack.navigate('RequestCity', { city: search.city, placeId: search.placeId })}
       />
     </Panel>
   );

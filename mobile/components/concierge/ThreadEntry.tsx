@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ThreadMessage } from '#domain/concierge/thread';
-import { exactUkClock, formatDay, ukDay } from '#domain/time';
+import { formatDay, ukDay } from '#domain/time';
 import { openLink } from '@/app/navigation/actions';
 import { HomeRow } from '@/components/homes/HomeRow';
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +13,7 @@ import { corners } from '@/constants/corners';
 import { depth } from '@/constants/depth';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
+import { timeWords } from '@/constants/viewingWords';
 
 const CARD_ICONS = { proposal: 'home', viewing: 'calendar', offer: 'tag', review: 'file-text' } as const;
 
@@ -72,7 +73,7 @@ export function ThreadEntry({ message: { text, card, sender, sentAt }, mine, dat
           </View>
         )}
         <AppText variant="caption" tone="quiet">
-          {[who, exactUkClock(sentAt)].filter(Boolean).join(' · ')}
+          {[who, timeWords.clock(sentAt)].filter(Boolean).join(' · ')}
         </AppText>
       </Column>
     </Column>
