@@ -103,7 +103,7 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
         </>
       }
       toolbar={
-        <Segments
+        <Segments<ShortlistView['show']>
           hideLabel
           label={shortlistWords.show}
           value={view.show}

@@ -28,11 +28,14 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
   const copy = async (what: string, text: string): Promise<void> =>
     setCopied({ what, done: await setStringAsync(text).catch(() => false) });
   // Desktop browsers have no share sheet, and those that do reject when it is dismissed.
-  const share = (): Promise<unknown> =>
-    Share.share({ message: inviteWords.message(invite) }).catch(
-      (error: Error) =>
-        error.name !== 'AbortError' && copy(inviteWords.inviteCopied, inviteWords.message(invite)),
-    );
+  const share = async (): Promise<void> => {
+    const message = inviteWords.message(invite);
+    try {
+      await Share.share({ message });
+    } catch (error) {
+      if ((error as Error).name !== 'AbortError') await copy(inviteWords.inviteCopied, message);
+    }
+  };
 
   return (
     <Sheet
