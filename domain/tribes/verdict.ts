@@ -22,6 +22,9 @@ export const ratingBy = <R extends Vote>(
 export const stageToRate = ({ viewingStatus, ratings }: ShortlistItem, userId: string): RatingStage =>
   viewingStatus === 'done' || ratingBy(ratings, userId, 'after') ? 'after' : 'before';
 
+/** Let or withdrawn, and not to this tribe. */
+export const isGone = ({ yours, property }: ShortlistItem): boolean => !yours && property.status !== 'live';
+
 export type Agreement = 'agreed' | 'mixed' | 'split';
 
 /** By the gap between the highest and lowest stars. Null until two people have rated. */

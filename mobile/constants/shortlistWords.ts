@@ -104,6 +104,7 @@ export const compareWords = {
   more: 'Show more homes',
   subtitle: 'The best in each row is green',
   best: 'best',
+  gone: 'Unavailable',
   cost: 'Cost',
   rent: 'Rent a month',
   perPerson: 'Rent per person',

@@ -24,7 +24,7 @@ export const tribeWords = {
     if (access === 'concierge')
       return 'Only this tribe and its concierge can see these ratings and comments.';
     const names = listOf(concierges.map(({ displayName }) => displayName));
-    return `Only your tribe${names && ` and your concierge, ${names},`} can see ratings and comments. Agents never do.`;
+    return `Only your tribe${names && ` and your concierge, ${names},`} can see ratings and comments.`;
   },
   archived: 'This search is archived, so it can only be read.',
   members: 'Members',

@@ -5,7 +5,7 @@ import { formatDay } from '#domain/time';
 import { RATING_STAGES } from '#domain/tribes/rating';
 import type { ComparedHome } from '#domain/tribes/shortlist';
 import type { Tribe } from '#domain/tribes/tribe';
-import { agreementOf, ratingBy, rentPerPerson } from '#domain/tribes/verdict';
+import { agreementOf, isGone, ratingBy, rentPerPerson } from '#domain/tribes/verdict';
 import { countOf } from '#domain/words';
 import { homeWords } from '@/constants/homeWords';
 import { compareWords, ratingWords, shortlistWords } from '@/constants/shortlistWords';
@@ -30,7 +30,8 @@ type Measure = (home: ComparedHome) => ComparisonCell & { cost?: number };
 const pounds = (amount: number): ReturnType<Measure> => ({ text: formatPounds(amount), cost: amount });
 
 function toRow(homes: ComparedHome[], label: string, measure: Measure): ComparisonRow {
-  const cells = homes.map(measure);
+  // A home that has gone can't be the best choice.
+  const cells = homes.map((home) => ({ ...measure(home), ...(isGone(home) && { cost: undefined }) }));
   const costs = cells.flatMap(({ cost }) => cost ?? []);
   const lowest = Math.min(...costs);
   const contested = lowest < Math.max(...costs);

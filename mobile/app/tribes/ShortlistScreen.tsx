@@ -64,6 +64,7 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
   const [comparing, setComparing] = useState(false);
   const tribe = tribeRead.data;
   const counts = list.data?.pages[0].counts;
+  const untouched = view.show === 'shortlisted' && counts?.shortlisted === 0 && counts.ruledOut === 0;
   const refresh = (): Promise<unknown> => Promise.all([list.refetch(), tribeRead.refetch()]);
 
   if (!tribe)
@@ -75,9 +76,9 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
       </Screen>
     );
 
-  const invitation = powersIn(tribe).decide && tribe.members.length === 1 && (
+  const invitation = powersIn(tribe).decide && tribe.members.length === 1 && list.items.length > 0 && (
     <Panel title={inviteWords.alone} subtitle={inviteWords.aloneAdvice}>
-      <InviteButton searchId={searchId} variant={list.items.length === 0 ? 'gold' : 'secondary'} />
+      <InviteButton searchId={searchId} variant="secondary" />
     </Panel>
   );
 
@@ -103,16 +104,18 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
         </>
       }
       toolbar={
-        <Segments<ShortlistView['show']>
-          hideLabel
-          label={shortlistWords.show}
-          value={view.show}
-          onChange={(show) => setView({ ...view, show })}
-          options={[
-            { value: 'shortlisted', label: shortlistWords.shortlisted(counts?.shortlisted) },
-            { value: 'ruled_out', label: shortlistWords.ruledOutTab(counts?.ruledOut) },
-          ]}
-        />
+        !untouched && (
+          <Segments<ShortlistView['show']>
+            hideLabel
+            label={shortlistWords.show}
+            value={view.show}
+            onChange={(show) => setView({ ...view, show })}
+            options={[
+              { value: 'shortlisted', label: shortlistWords.shortlisted(counts?.shortlisted) },
+              { value: 'ruled_out', label: shortlistWords.ruledOutTab(counts?.ruledOut) },
+            ]}
+          />
+        )
       }
     >
       <PagedList
@@ -167,14 +170,14 @@ function NoneShortlisted({ tribe }: { tribe: Tribe }): ReactElement {
       title={shortlistWords.empty}
       message={access === 'concierge' ? shortlistWords.emptyForConcierge : shortlistWords.emptyAdvice}
     >
+      {powersIn(tribe).decide && (
+        <InviteButton searchId={searchId} variant={members.length === 1 ? 'gold' : 'secondary'} />
+      )}
       <TextLink
         icon="search"
         label={shortlistWords.seeResults}
         onPress={() => stack.navigate('SearchResults', { searchId })}
       />
-      {powersIn(tribe).decide && members.length > 1 && (
-        <InviteButton searchId={searchId} variant="secondary" />
-      )}
     </EmptyState>
   );
 }

@@ -3,17 +3,33 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon, type IconName } from '@/components/ui/Icon';
+
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
-import { Tappable } from '@/components/ui/Tappable';
+import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { corners } from '@/constants/corners';
 import { palette } from '@/constants/palette';
 import { photoWords } from '@/constants/photoWords';
-import { space } from '@/constants/space';
+import { sizes, space } from '@/constants/space';
 import { usePhotoUploads, type PhotoListProps } from '@/hooks/usePhotoUploads';
 import { PrivatePhoto } from './PrivatePhoto';
+
+/** A full-sized target around a small disc, which leaves the photo in view. */
+function TileButton({
+  icon,
+  label,
+  style,
+  ...rest
+}: TappableProps & { icon: IconName; label: string }): ReactElement {
+  return (
+    <Tappable {...rest} aria-label={label} style={[styles.target, style]}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={16} colour={palette.onNavy} />
+      </View>
+    </Tappable>
+  );
+}
 
 /** Picks photos from the library, uploads them at once, and lets them be removed and put in order. */
 export function PhotoPicker({
@@ -41,17 +57,15 @@ export function PhotoPicker({
               label={photoWords.nth(index + 1, value.length)}
               style={StyleSheet.absoluteFill}
             />
-            <IconButton
+            <TileButton
               icon="x"
-              variant="onPhoto"
               label={photoWords.remove(index + 1)}
               onPress={() => onChange(without(index))}
               style={styles.remove}
             />
             {index > 0 && (
-              <IconButton
+              <TileButton
                 icon="chevron-left"
-                variant="onPhoto"
                 label={photoWords.moveEarlier(index + 1)}
                 onPress={() => moveEarlier(index)}
                 style={styles.move}
@@ -105,6 +119,8 @@ const styles = StyleSheet.create({
     borderColor: palette.control,
     backgroundColor: palette.surface,
   },
-  remove: { position: 'absolute', top: 2, right: 2 },
-  move: { position: 'absolute', bottom: 2, left: 2 },
+  target: { position: 'absolute', width: sizes.touch, height: sizes.touch, padding: space.xs },
+  disc: { padding: 6, borderRadius: corners.pill, backgroundColor: palette.overPhoto },
+  remove: { top: 0, right: 0, alignItems: 'flex-end' },
+  move: { bottom: 0, left: 0, alignItems: 'flex-start', justifyContent: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { homeLabel } from '#domain/listings/home';
 import type { ComparedHome } from '#domain/tribes/shortlist';
+import { isGone } from '#domain/tribes/verdict';
 import { useStack } from '@/app/navigation/actions';
 import { spokenHome } from '@/components/homes/HomeCard';
 import { HomePhoto } from '@/components/homes/HomePhoto';
@@ -20,17 +21,22 @@ export function ComparisonHeads({ homes }: { homes: ComparedHome[] }): ReactElem
   const stack = useStack();
   return (
     <Row gap="xs" align="flex-start" style={styles.heads}>
-      {homes.map(({ id: itemId, searchId, property }) => (
+      {homes.map((home) => (
         <Tappable
-          key={itemId}
-          aria-label={spokenHome(property)}
-          onPress={() => stack.navigate('ShortlistItem', { searchId, itemId })}
+          key={home.id}
+          aria-label={spokenHome(home.property)}
+          onPress={() => stack.navigate('ShortlistItem', { searchId: home.searchId, itemId: home.id })}
           style={styles.head}
         >
-          <HomePhoto url={property.photos[0]?.thumbUrl} style={styles.photo} />
+          <HomePhoto url={home.property.photos[0]?.thumbUrl} style={styles.photo} />
           <AppText variant="caption" centred numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {property.area}
+            {home.property.area}
           </AppText>
+          {isGone(home) && (
+            <AppText variant="caption" tone="error" centred maxFontSizeMultiplier={1.3}>
+              {compareWords.gone}
+            </AppText>
+          )}
         </Tappable>
       ))}
     </Row>

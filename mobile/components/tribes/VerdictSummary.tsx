@@ -45,7 +45,8 @@ export function AverageLine({ item: { averageStars, ratings } }: { item: Shortli
 /** The average beside each person's stars, so that 5, 5, 1 does not pass for 4, 4, 3. */
 export function VerdictSummary({ item, members }: { item: ShortlistItem; members: Member[] }): ReactElement {
   const me = useAccount().id;
-  const votes = countedRatings(item.ratings);
+  const seatOf = ({ userId }: Rating): number => members.findIndex(({ id }) => id === userId);
+  const votes = countedRatings(item.ratings).sort((a, b) => seatOf(a) - seatOf(b));
   const waiting = yetToRate(members, item.ratings).map(({ id, displayName }) =>
     id === me ? ratingWords.you : displayName,
   );
