@@ -130,7 +130,8 @@ export const adviceWords = {
 export const areaWords = {
   title: 'Areas',
   subtitle: (city: string): string => `Where to live in ${city}`,
-  menu: 'Neighbourhoods ranked for everyone',
+  onMap: 'On the map',
+  onMapNamed: (name: string): string => `Show ${name} on the map`,
   mapLabel: 'Map of the best areas',
   shaded: 'Everyone is within their limit',
   nowhere: "No place is within everyone's limit, so nothing is shaded. These areas come closest.",
@@ -139,7 +140,7 @@ export const areaWords = {
   median: (rent: number): string => `Median ${formatPounds(rent)} a month`,
   seeHomes: (count: number): string => `See ${countOf(count, 'home')}`,
   seeHomesIn: (count: number, name: string): string => `See ${countOf(count, 'home')} in ${name}`,
-  noHomes: 'No matching homes listed here yet',
+  noHomes: 'No matching homes here yet',
   empty: 'No areas to compare',
   emptyAdvice: 'We know of no neighbourhoods in this search. Try looking further out.',
 };

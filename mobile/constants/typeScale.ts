@@ -15,4 +15,8 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** For the few parts that a browser draws itself. */
+export const browserFont = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export type TextVariant = keyof typeof typeScale;

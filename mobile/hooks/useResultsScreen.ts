@@ -45,16 +45,22 @@ export function useResultsScreen(saved: Search, first?: Partial<ResultsAsk>): Re
   const [ask, setAsk] = useState<ResultsAsk>({ filters: {}, sort: 'score', ...first });
   const [sheet, showSheet] = useState<ResultsSheet>();
   const list = useRef<FlashListRef<ListedResult>>(null);
-  const lookingAtHome = useRef(false);
+  const leftForHome = useRef(false);
+  const openingHome = useRef(false);
 
-  const results = useSteadyResults(saved, ask, () => {
-    const returning = lookingAtHome.current;
-    lookingAtHome.current = false;
-    return !returning && (list.current?.getAbsoluteLastScrollOffset() ?? 0) < NEAR_TOP;
-  });
-
-  const { listKey } = results;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  const results = useSteadyResults(
+    saved,
+    ask,
+    () => !leftForHome.current && (list.current?.getAbsoluteLastScrollOffset() ?? 0) < NEAR_TOP,
+  );
+  useEffect(
+    () =>
+      stack.addListener('blur', () => {
+        leftForHome.current = openingHome.current;
+        openingHome.current = false;
+      }),
+    [stack],
+  );
 
   const countsAsVisit = canDecideIn(saved);
   useFocusEffect(
@@ -78,7 +84,7 @@ export function useResultsScreen(saved: Search, first?: Partial<ResultsAsk>): Re
     list,
     openHome: useCallback(
       (propertyId) => {
-        lookingAtHome.current = true;
+        openingHome.current = true;
         stack.navigate('HomeDetail', { propertyId, searchId });
       },
       [stack, searchId],

@@ -12,7 +12,7 @@ export interface SteadyResults {
   ranking: Ranking;
   rows: ListedResult[];
   /** Changes whenever the list is replaced by another. */
-  listKey: string;
+  loadedKey: string;
   /** Undefined until the first page has loaded. */
   counts: { total: number; withinLimits: number } | undefined;
   /** The server would now rank them differently. */
@@ -39,6 +39,8 @@ export function useSteadyResults(search: Search, ask: ResultsAsk, mayReplace: ()
   const ranking = useRanking(search, ask, edition);
   const listKey = JSON.stringify([search, ask, edition]);
   const [outdatedKey, setOutdatedKey] = useState<string>();
+  const [loadedKey, setLoadedKey] = useState(listKey);
+  if (loadedKey !== listKey && !ranking.isPlaceholderData) setLoadedKey(listKey);
   const restart = useCallback(() => setEdition((last) => last + 1), []);
 
   const { rows, counts } = useMemo(() => {
@@ -61,7 +63,7 @@ export function useSteadyResults(search: Search, ask: ResultsAsk, mayReplace: ()
 
   const lastCheck = useRef(0);
   const compare = useCallback(
-    async (replace: boolean) => {
+    async function compare(replace?: () => boolean): Promise<void> {
       const asked = shown.current;
       if (!isOnline() || asked.ranking.isPending || asked.ranking.isPlaceholderData) return;
       const turn = ++lastCheck.current;
@@ -69,32 +71,31 @@ export function useSteadyResults(search: Search, ask: ResultsAsk, mayReplace: ()
       const now = shown.current;
       if (!latest || turn !== lastCheck.current || now.listKey !== asked.listKey) return;
 
+      // The person acted meanwhile, so this answer may predate it.
+      if (now.rows !== asked.rows) return compare();
+
       if (agrees(latest, now.rows, now.counts?.total)) setOutdatedKey(undefined);
-      else if (replace || now.rows.length === 0) return restart();
+      else if (replace?.() || now.rows.length === 0) return restart();
       else setOutdatedKey(now.listKey);
 
       // A heart that changed while the live channel was down.
       for (const [index, { property, shortlistItemId }] of latest.items.entries()) {
         const row = now.rows[index];
-        if (
-          now.rows === asked.rows &&
-          row?.property.id === property.id &&
-          row.shortlistItemId !== shortlistItemId
-        ) {
+        if (row?.property.id === property.id && row.shortlistItemId !== shortlistItemId) {
           markResult(now.search.id, property.id, { shortlistItemId });
         }
       }
     },
     [restart],
   );
-  const check = useCallback(() => void compare(false), [compare]);
+  const check = useCallback(() => void compare(), [compare]);
 
-  const arrive = useEffectEvent(() => void compare(mayReplace()));
+  const arrive = useEffectEvent(() => void compare(mayReplace));
   useEffect(() => navigation.addListener('focus', () => arrive()), [navigation]);
   useEffect(() => onConnectionChange(check), [check]);
   useLiveEvents(({ type, searchId }) => {
     if (type === 'activity.new' || (type === 'search.updated' && searchId === search.id)) check();
   });
 
-  return { ranking, rows, listKey, counts, outdated: outdatedKey === listKey, restart, check };
+  return { ranking, rows, loadedKey, counts, outdated: outdatedKey === listKey, restart, check };
 }

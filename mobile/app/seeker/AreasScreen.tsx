@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '#domain/matching/insights';
+import type { Bbox } from '#domain/places/geo';
 import type { Search } from '#domain/searches/search';
 import { useStack } from '@/app/navigation/actions';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -23,7 +24,8 @@ import { areaWords } from '@/constants/resultWords';
 import { space } from '@/constants/space';
 import { useAreas } from '@/services/results';
 
-const PINNED = 8;
+const PINNED = 5;
+const CLOSE_UP_KM = 1.2;
 
 export const AreasScreen = ({ route }: ScreenProps<'Areas'>): ReactElement => (
   <WithSearch searchId={route.params.searchId} title={areaWords.title}>
@@ -36,9 +38,10 @@ function Areas({ search }: { search: Search }): ReactElement {
   const areas = useAreas(search.id);
   const list = useRef<FlashListRef<Area>>(null);
   const [selected, setSelected] = useState<number>();
+  const [closeUp, setCloseUp] = useState<Bbox>();
   const shading = areas.data?.pages[0].shading ?? [];
 
-  const pins = areas.items.slice(0, PINNED).map(({ name, lat, lon }, index): MapPin => ({
+  const all = areas.items.map(({ name, lat, lon }, index): MapPin => ({
     id: `${name} ${lat}`,
     kind: 'count',
     text: `${index + 1}`,
@@ -51,7 +54,8 @@ function Areas({ search }: { search: Search }): ReactElement {
       void list.current?.scrollToIndex({ index, animated: true });
     },
   }));
-  const frame = pins.length > 0 ? frameAround([...pins, ...shading], 1, 0.08) : search.bbox;
+  const pins = all.filter((_, index) => index < PINNED || index === selected);
+  const whole = all.length > 0 ? frameAround([...all.slice(0, PINNED), ...shading], 1, 0.08) : search.bbox;
 
   return (
     <Screen title={areaWords.title} subtitle={areaWords.subtitle(search.city)} body="fill">
@@ -59,7 +63,7 @@ function Areas({ search }: { search: Search }): ReactElement {
         {areas.data && (
           <MapCanvas
             label={areaWords.mapLabel}
-            frame={frame}
+            frame={closeUp ?? whole}
             shade={shading}
             pins={[...pins, ...destinationPins(search.commuters)]}
           />
@@ -95,6 +99,10 @@ function Areas({ search }: { search: Search }): ReactElement {
             rank={index + 1}
             search={search}
             selected={index === selected}
+            onMap={() => {
+              setSelected(index);
+              setCloseUp(frameAround([area], CLOSE_UP_KM));
+            }}
             onHomes={() => stack.push('SomeResults', { searchId: search.id, area: area.name })}
           />
         )}

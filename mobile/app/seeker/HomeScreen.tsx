@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStack } from '@/app/navigation/actions';
 import { RequestCityBanner } from '@/components/concierge/RequestCityBanner';
 import { ActivityBell } from '@/components/notifications/ActivityBell';
+import { BestAreas } from '@/components/searches/BestAreas';
 import { SearchCard } from '@/components/searches/SearchCard';
 import { Skyline } from '@/components/searches/Skyline';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -89,6 +90,7 @@ export function HomeScreen(): ReactElement {
           </Fragment>
         ))}
       </Section>
+      {current?.status === 'active' && <BestAreas search={current} />}
     </>
   );
 

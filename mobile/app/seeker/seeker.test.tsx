@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking, StyleSheet } from 'react-native';
+
 import { UNKNOWN_CITY } from '#domain/places/api';
 import { RENTS_OUT_OF_ORDER } from '#domain/searches/search';
 import { fill, goOffline, goOnline, openApp, openTab, restartApp, serverForThisFile, tap } from '@/testing';
@@ -11,11 +11,18 @@ const server = serverForThisFile();
 const see = (text: string | RegExp) => screen.findByText(text);
 const seeNo = (text: string | RegExp) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const cards = () => screen.queryAllByTestId('home-card');
-const rentOf = (card: ReturnType<typeof cards>[number]): number =>
+type Card = ReturnType<typeof cards>[number];
+const rentOf = (card: Card): number =>
   Number(
     /£([\d,]+)/.exec(within(card).getByLabelText(/a month$/).props.accessibilityLabel)![1].replace(',', ''),
   );
-const rents = () => cards().map(rentOf);
+/** A recycling list places its rows by `top`, in no particular order. */
+const topOf = (part: Card | null): number =>
+  part ? (StyleSheet.flatten(part.props.style)?.top ?? topOf(part.parent)) : 0;
+const rents = () =>
+  cards()
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map(rentOf);
 const expectRents = (expected: number[]) => waitFor(() => expect(rents()).toEqual(expected));
 const cardAt = (rent: number) => within(cards().find((card) => rentOf(card) === rent)!);
 const pressOn = (rent: number, name: RegExp) => fireEvent.press(cardAt(rent).getByLabelText(name));
@@ -120,10 +127,10 @@ test('Acceptance check 12: hiding flats and shortlisting houses lifts houses, on
 });
 
 test('a swipe hides a home, Undo puts it back in its place, and a member can restore what another hid', async () => {
-  await publishHomes(server, [{ rentPcm: 5001 }, { rentPcm: 5002 }, { rentPcm: 5003 }]);
+  const homes = await publishHomes(server, [{ rentPcm: 5001 }, { rentPcm: 5002 }, { rentPcm: 5003 }]);
   const { seeker, search } = await openResults({ rentMin: 5000, rentMax: 5099 });
   const swipe = (index: number, direction: string) =>
-    act(() => screen.UNSAFE_getAllByType(ReanimatedSwipeable)[index].props.onSwipeableWillOpen(direction));
+    fireEvent(screen.getByTestId(`swipe-${homes[index].id}`), 'swipeableWillOpen', direction);
   await expectRents([5001, 5002, 5003]);
 
   swipe(1, 'left');

@@ -16,6 +16,7 @@ export function PinFace({ pin: { kind, text, selected, onPress } }: { pin: MapPi
         style={[
           styles.face,
           styles[kind],
+          kind === 'count' && text?.length === 1 && styles.few,
           kind === 'person' && { backgroundColor: colourOfName(text ?? '') },
           selected && styles.selected,
         ]}
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
   },
   price: { height: 28, paddingHorizontal: 6, backgroundColor: palette.surface },
   count: { height: 36, minWidth: 36, paddingHorizontal: space.xs, backgroundColor: palette.navy },
+  few: { height: 28, minWidth: 28 },
   person: { height: 26, paddingHorizontal: 6, borderRadius: corners.field },
   spot: { height: 34, minWidth: 34, paddingHorizontal: space.xs, backgroundColor: palette.gold },
   selected: { backgroundColor: palette.gold, borderColor: palette.navy },

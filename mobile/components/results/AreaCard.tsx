@@ -40,12 +40,13 @@ interface Props {
   search: Search;
   selected: boolean;
   onHomes: () => void;
+  onMap: () => void;
 }
 
-export function AreaCard({ area, rank, search, selected, onHomes }: Props): ReactElement {
+export function AreaCard({ area, rank, search, selected, onHomes, onMap }: Props): ReactElement {
   const reasons = facilityReasons(area);
   return (
-    <Panel variant={selected ? 'highlight' : 'plain'} style={area.homes > 0 && styles.endsInLink}>
+    <Panel variant={selected ? 'highlight' : 'plain'} style={styles.endsInLink}>
       <Row gap="md">
         <View style={styles.rank}>
           <AppText variant="label" tone="onNavy">
@@ -65,20 +66,29 @@ export function AreaCard({ area, rank, search, selected, onHomes }: Props): Reac
       <CommuteTags commuters={search.commuters} minutes={area.commuteMinutes} />
       <Column gap="none">
         {reasons.length > 0 && <Reasons reasons={reasons} />}
-        {area.homes > 0 && (
+        <Row spread wrap style={styles.links}>
           <TextLink
-            icon="arrow-right"
-            label={areaWords.seeHomes(area.homes)}
-            aria-label={areaWords.seeHomesIn(area.homes, area.name)}
-            onPress={onHomes}
+            icon="map-pin"
+            label={areaWords.onMap}
+            aria-label={areaWords.onMapNamed(area.name)}
+            onPress={onMap}
           />
-        )}
+          {area.homes > 0 && (
+            <TextLink
+              icon="arrow-right"
+              label={areaWords.seeHomes(area.homes)}
+              aria-label={areaWords.seeHomesIn(area.homes, area.name)}
+              onPress={onHomes}
+            />
+          )}
+        </Row>
       </Column>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { rowGap: 0 },
   endsInLink: { paddingBottom: space.xs },
   rank: {
     minWidth: 32,

@@ -28,7 +28,7 @@ export function CommuteTags({
         return (
           <AppText
             key={id}
-            variant="label"
+            variant="caption"
             tone={over > 0 ? 'warning' : 'good'}
             style={over > 0 ? styles.over : styles.within}
           >
@@ -45,13 +45,14 @@ export function CommuteTags({
 
 const tag = {
   maxWidth: '100%',
+  fontWeight: '700',
   paddingHorizontal: space.sm,
-  paddingVertical: space.xs,
+  paddingVertical: space.xs + 1,
   borderRadius: corners.field,
   overflow: 'hidden',
 } as const;
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs + 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   within: { ...tag, backgroundColor: palette.goodWash },
   over: { ...tag, backgroundColor: palette.warningWash },
 });

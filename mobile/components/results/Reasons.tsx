@@ -15,9 +15,12 @@ const MARKS: Record<Reason['tone'], { name: IconName; colour: string }> = {
 };
 
 export function Reasons({ reasons }: { reasons: readonly Reason[] }): ReactElement {
+  // The short ones share lines, so the long one about taste goes last.
+  const ordered = [...reasons].sort((a, b) => Number(a.tone === 'taste') - Number(b.tone === 'taste'));
   return (
     <View style={styles.list}>
-      {reasons.map(({ text, tone }, index) => (
+      {' '}
+      {ordered.map(({ text, tone }, index) => (
         <View key={index} style={styles.reason}>
           <Icon {...MARKS[tone]} size={14} />
           <AppText
@@ -35,6 +38,6 @@ export function Reasons({ reasons }: { reasons: readonly Reason[] }): ReactEleme
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  reason: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { type CSSProperties, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { sizes } from '@/constants/space';
-import { typeScale } from '@/constants/typeScale';
+import { browserFont, typeScale } from '@/constants/typeScale';
 import { fieldBox } from './FieldFrame';
 import type { MomentInputProps } from './momentTypes';
 
@@ -43,5 +43,5 @@ const input: CSSProperties = {
   outline: 0,
   background: 'none',
   color: palette.ink,
-  font: `${typeScale.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
+  font: `${typeScale.body.fontSize}px ${browserFont}`,
 };

@@ -83,7 +83,10 @@ function OpenSheet({ title, subtitle, onClose, unsaved, footer, children }: Prop
       aria-label={title}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: insets.top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.veil, { paddingTop: insets.top + space.xxl + space.sm }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}

@@ -4,6 +4,7 @@ import { corners } from '@/constants/corners';
 import { depth } from '@/constants/depth';
 import { palette } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
+import { browserFont } from '@/constants/typeScale';
 
 export { toast };
 
@@ -18,6 +19,7 @@ export function ToastHost(): ReactElement {
       toastOptions={{
         style: {
           color: palette.ink,
+          fontFamily: browserFont,
           fontSize: 14,
           borderRadius: corners.button,
           padding: `${space.sm}px ${space.lg}px`,
@@ -32,6 +34,7 @@ export function ToastHost(): ReactElement {
           color: palette.navy,
           fontSize: 14,
           fontWeight: 600,
+          fontFamily: browserFont,
         },
       }}
     />

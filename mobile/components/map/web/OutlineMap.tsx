@@ -35,7 +35,7 @@ export function OutlineMap({
   const host = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LeafletMap>();
   const [view, setView] = useState<Bbox>();
-  useBackdrop(map, view);
+  useBackdrop(map, view, pins);
   const [west, south, east, north] = frame;
 
   const fit = useEffectEvent((target: LeafletMap) =>

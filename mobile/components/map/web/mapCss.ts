@@ -1,4 +1,5 @@
 import { mapColours, palette } from '@/constants/palette';
+import { browserFont } from '@/constants/typeScale';
 
 /** The few rules that Leaflet needs with no tiles, popups or controls. Its own sheet refers to images that Metro cannot bundle. */
 export const mapCss = `
@@ -13,7 +14,7 @@ export const mapCss = `
 .leaflet-grab { cursor: grab; }
 .leaflet-marker-icon { translate: -50% -50%; width: max-content; user-select: none; pointer-events: none; }
 .leaflet-marker-icon.leaflet-interactive { cursor: pointer; pointer-events: auto; }
-.place-name { font: 500 11px -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; color: ${mapColours.label};
+.place-name { font: 500 11px ${browserFont}; color: ${mapColours.label};
   text-shadow: 0 0 2px ${palette.surface}, 0 0 2px ${palette.surface}; }
 .place-name.major { font-weight: 700; }
 `;

@@ -1,10 +1,11 @@
 import { divIcon, geoJSON, layerGroup, type Map as LeafletMap, marker, type PathOptions } from 'leaflet';
 import { useEffect } from 'react';
 import { type Outline, type Outlines, placesApi } from '#domain/places/api';
-import type { Bbox } from '#domain/places/geo';
+import type { Bbox, Point } from '#domain/places/geo';
 import { mapColours } from '@/constants/palette';
 import { useRead } from '@/services/api';
 
+const PIN_REACH = 20;
 const LAND: PathOptions = { color: mapColours.border, weight: 1, fillColor: mapColours.land, fillOpacity: 1 };
 
 function styleOf({ kind, colour }: Outline['properties']): PathOptions {
@@ -19,23 +20,32 @@ function snapped([west, south, east, north]: Bbox): Bbox {
   return [down(west), down(south), down(east) + step, down(north) + step];
 }
 
-/** The names that are in view and can be written without touching a more important one. */
-function legible(map: LeafletMap, labels: Outlines['labels']): Outlines['labels'] {
+/** The names that are in view and can be written without touching a pin or a more important name. */
+function legible(map: LeafletMap, labels: Outlines['labels'], pins: readonly Point[]): Outlines['labels'] {
   const size = map.getSize();
-  const taken: { x: number; y: number; reach: number }[] = [];
+  const taken = pins.map(({ lat, lon }) => ({
+    ...map.latLngToContainerPoint([lat, lon]),
+    reach: PIN_REACH,
+    name: '',
+  }));
   return labels.filter(({ name, lat, lon }) => {
     const { x, y } = map.latLngToContainerPoint([lat, lon]);
     const reach = name.length * 3.2 + 6;
     const inView = x > reach && x < size.x - reach && y > 8 && y < size.y - 8;
     const clear = taken.every(
-      (other) => Math.abs(other.x - x) > other.reach + reach || Math.abs(other.y - y) > 28,
+      (other) =>
+        other.name !== name && (Math.abs(other.x - x) > other.reach + reach || Math.abs(other.y - y) > 25),
     );
-    return inView && clear && taken.push({ x, y, reach });
+    return inView && clear && taken.push({ x, y, reach, name });
   });
 }
 
 /** Draws land, water, Tube lines and place names under everything else. */
-export function useBackdrop(map: LeafletMap | undefined, view: Bbox | undefined): void {
+export function useBackdrop(
+  map: LeafletMap | undefined,
+  view: Bbox | undefined,
+  pins: readonly Point[],
+): void {
   const { data } = useRead(placesApi.outlines, view ? { query: { bbox: snapped(view).join() } } : null, {
     keepPrevious: true,
     staleTime: Infinity,
@@ -53,7 +63,7 @@ export function useBackdrop(map: LeafletMap | undefined, view: Bbox | undefined)
 
   useEffect(() => {
     if (!map || !data) return;
-    const names = legible(map, data.labels).map(({ name, lat, lon, major }) => {
+    const names = legible(map, data.labels, pins).map(({ name, lat, lon, major }) => {
       const html = Object.assign(document.createElement('span'), { textContent: name, ariaHidden: 'true' });
       const icon = divIcon({
         html,
@@ -64,5 +74,5 @@ export function useBackdrop(map: LeafletMap | undefined, view: Bbox | undefined)
     });
     const layer = layerGroup(names).addTo(map);
     return () => void layer.remove();
-  }, [map, data, view]);
+  }, [map, data, view, pins]);
 }
