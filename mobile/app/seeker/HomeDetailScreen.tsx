@@ -12,6 +12,9 @@ import { Nearby } from '@/components/homes/detail/Nearby';
 import { About, Overview } from '@/components/homes/detail/Overview';
 import { ScoreBreakdown } from '@/components/homes/detail/ScoreBreakdown';
 import { Standing } from '@/components/homes/detail/Standing';
+import { QuestionsCard } from '@/components/listings/QuestionsCard';
+import { ReportListingLink } from '@/components/listings/ReportListingLink';
+import { ShareHomeButton } from '@/components/listings/ShareHomeButton';
 import { SmallMap } from '@/components/map/SmallMap';
 import { destinationPins } from '@/components/results/destinationPins';
 import { TribeVerdict } from '@/components/tribes/TribeVerdict';
@@ -104,6 +107,7 @@ function Detail({
           onPress={() => choices.hide(propertyId)}
         />
       )}
+      <ShareHomeButton home={home} photoIndex={photoIndex} />
     </>
   );
 
@@ -159,6 +163,8 @@ function Detail({
             </AppText>
           )}
         </Panel>
+        <QuestionsCard home={home} asking={asking} onAskingChange={setAsking} />
+        <ReportListingLink home={home} />
       </Column>
     </Screen>
   );
