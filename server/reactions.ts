@@ -18,8 +18,6 @@ export interface Happenings {
   'member.left': { searchId: string; userId: string };
   'search.archived': { searchId: string };
   'search.handedOver': { searchId: string; from: string; to: string };
-  /** A concierge did something for a client, which makes the request `active`. */
-  'concierge.worked': { requestId: string };
   /** A request was completed, refunded or cancelled. */
   'concierge.ended': { requestId: string };
 }
