@@ -89,7 +89,15 @@ export const postcodeLookupSchema = z.object({
   /** The postcode's own point. When null, the agent must set the pin. */
   exact: z.object({ lat: z.number(), lon: z.number() }).nullable(),
   /** Where to open the map: the exact point, else the middle of its district or town, if known. */
-  near: z.object({ lat: z.number(), lon: z.number(), area: z.string() }).nullable(),
+  near: z
+    .object({
+      lat: z.number(),
+      lon: z.number(),
+      area: z.string(),
+      /** A `town` may be many miles from the postcode. */
+      precision: z.enum(['postcode', 'district', 'town']),
+    })
+    .nullable(),
 });
 export type PostcodeLookup = z.output<typeof postcodeLookupSchema>;
 

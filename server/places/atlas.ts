@@ -123,11 +123,13 @@ export function assemblePlaces(bundle: Bundle, added: Layer[]): Places {
       if (isOffshorePostcode(postcode.outcode))
         throw invalid(field, 'That postcode is outside England, Wales and Scotland');
       const exact = locatePostcode(text);
-      const near = exact ?? postcodes.district(postcode.outcode);
+      const district = postcodes.district(postcode.outcode);
+      const near = exact ?? district ?? bundle.postTownOf(postcode.outcode) ?? null;
+      const precision = exact ? 'postcode' : district ? 'district' : 'town';
       return {
         postcode: writePostcode(postcode),
         exact,
-        near: near && { lat: near.lat, lon: near.lon, area: settlements.areaAt(near) },
+        near: near && { lat: near.lat, lon: near.lon, area: settlements.areaAt(near), precision },
       };
     },
     nationAt: territory.nationAt,

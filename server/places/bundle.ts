@@ -39,6 +39,8 @@ export interface Bundle {
   backdrop: Backdrop;
   /** Whether the text names a well-known place outside Great Britain. */
   isElsewhere(text: string): boolean;
+  /** The town that a postcode's letters stand for, which may be far from the postcode. */
+  postTownOf(outcode: string): PlaceRecord | undefined;
 }
 
 type Row = Record<string, string>;
@@ -70,11 +72,17 @@ function compiledFacility(row: Row): Facility[] {
   return [{ category, name, ...pointOf(row), ...(radiusM && { radiusM: Number(radiusM) }) }];
 }
 
-/** Gives the largest town of each listed name its built-up box and everyday names. `towns` come largest first. */
+/** `towns` come largest first. */
+function largestCalled(name: string, towns: PlaceRecord[]): PlaceRecord {
+  const town = towns.find((one) => one.name === name);
+  if (!town) throw new Error(`No bundled town is called ${name}`);
+  return town;
+}
+
+/** Gives each listed city its built-up box and everyday names. */
 function outlineCities(towns: PlaceRecord[], rows: Row[]): void {
   for (const row of rows) {
-    const town = towns.find(({ name }) => name === row.name);
-    if (!town) throw new Error(`No bundled town is called ${row.name}`);
+    const town = largestCalled(row.name, towns);
     town.bbox = [row.west, row.south, row.east, row.north].map(Number) as Bbox;
     town.aliases = [...aliasesOf(row), ...(town.aliases ?? [])];
   }
@@ -119,8 +127,12 @@ function readBundle(): Bundle {
   ];
   const covers = { station: [...nations.keys()].filter((name) => !COUNCILS_WITH_A_METRO.includes(name)) };
   const elsewhere = new Set(json<string[]>('elsewhere'));
+  const postTowns = new Map(
+    compiled('post-towns').map(({ area, town }) => [area, largestCalled(town, published)]),
+  );
   return {
     towns,
+    postTownOf: (outcode) => postTowns.get(outcode.replace(/\d.*/, '')),
     backdrop: json('backdrop'),
     territory: mapTerritory(councils, anchors),
     isElsewhere: (typed) => elsewhere.has(nameKey(typed.split(',')[0])),

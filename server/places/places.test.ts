@@ -142,6 +142,10 @@ describe('destinations', () => {
 
   it('never places a listing from a district', () => {
     expect(places.locatePostcode('NW1 8QP')).toBeNull();
+    expect(places.lookUpPostcode('TR1 2AB', 'postcode')).toMatchObject({
+      exact: null,
+      near: { area: 'Truro' },
+    });
     expect(places.lookUpPostcode('nw18qp', 'postcode')).toMatchObject({
       postcode: 'NW1 8QP',
       exact: null,

@@ -33,24 +33,21 @@ const isHeader = (cells: string[]): boolean => new Set(cells.map(columnOf).filte
 /** A decimal comma is taken, since no coordinate has thousands. */
 const readDegrees = (cell = ''): number => (cell ? Number(cell.replace('−', '-').replace(',', '.')) : NaN);
 
-/** "1,250" has a thousands separator and "12,5" a decimal comma. */
-const readMetres = (cell = ''): number =>
-  Number(
-    cell
-      .replace(/\s?m$/i, '')
-      .replace(/[,\s](?=\d{3}\b)/g, '')
-      .replace(',', '.'),
-  );
+/** "1,250" and "1.250" mean what the row's way of writing decimals makes them mean. */
+function readMetres({ radiusM = '', lat = '' }: Cells): number {
+  const thousands = lat.includes(',') ? /[.\s](?=\d{3}\b)/g : /[,\s](?=\d{3}\b)/g;
+  return Number(radiusM.replace(/\s?m$/i, '').replace(thousands, '').replace(',', '.'));
+}
 
 /** The facility, or what is wrong with the row. */
 function readRow(cells: Cells): Facility | string {
-  const kind = cells.category?.toLowerCase();
+  const kind = nameKey(cells.category ?? '');
   const category = FACILITY_CATEGORIES.find((one) => one === kind || `${one}s` === kind);
   if (!category) return `category "${cells.category ?? ''}" is not one of ${FACILITY_CATEGORIES.join(', ')}`;
   const point = { lat: readDegrees(cells.lat), lon: readDegrees(cells.lon) };
   if (!inBbox(GREAT_BRITAIN_BOX, point))
     return `lat "${cells.lat ?? ''}" and lon "${cells.lon ?? ''}" are not a point in Great Britain, in decimal degrees`;
-  const radiusM = readMetres(cells.radiusM);
+  const radiusM = readMetres(cells);
   if (!(radiusM >= 0 && radiusM <= MAX_FACILITY_DISTANCE_M))
     return `radiusM "${cells.radiusM}" is not a number of metres up to ${MAX_FACILITY_DISTANCE_M}`;
   return {
