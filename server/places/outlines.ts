@@ -3,7 +3,7 @@ import type { Bbox } from '#domain/places/geo';
 import type { Bundle } from './bundle';
 import { boxesMeet, boxOfPaths, roundTo } from './geometry/paths';
 import { indexPoints } from './geometry/spatialIndex';
-import { sizeOf } from './names/gazetteer';
+import { sizeOf } from './names/merit';
 import type { Path, PlaceRecord } from './records';
 
 type Position = [number, number];

@@ -5,7 +5,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { Layer } from '../records';
 
 /** Raise it when `Layer` or an importer changes, so that files are imported again. */
-const FORMAT = 1;
+const FORMAT = 2;
 const SUFFIX = `.v${FORMAT}.bin`;
 const DRAFT_SUFFIX = '.draft';
 const ABANDONED_MS = 3_600_000;
@@ -18,7 +18,18 @@ export interface Stored {
   modifiedMs: number;
 }
 
-/** Imported layers, one file each, in V8's own format, which loads typed arrays without parsing. */
+/** V8's own format loads typed arrays without parsing, but JSON is the quicker for many small objects. */
+function pack({ layer: { postcodes, ...layer }, ...rest }: Stored): Buffer {
+  return serialize([postcodes, JSON.stringify({ ...rest, layer })]);
+}
+
+function unpack(bytes: Buffer): Stored {
+  const [postcodes, json] = deserialize(bytes);
+  const stored: Stored = JSON.parse(json);
+  return { ...stored, layer: { ...stored.layer, postcodes } };
+}
+
+/** Imported layers, one file each. */
 export interface LayerStore {
   /** By the name of the file that each came from. One that can't be read is reported and left out. */
   readAll(warn: (line: string) => void): Promise<Map<string, Stored>>;
@@ -45,7 +56,7 @@ export function openLayerStore(dataDir: string): LayerStore {
       const all = new Map<string, Stored>();
       for (const name of names.filter((one) => one.endsWith(SUFFIX))) {
         try {
-          const stored: Stored = deserialize(await readFile(join(folder, name)));
+          const stored = unpack(await readFile(join(folder, name)));
           all.set(stored.layer.name, stored);
         } catch {
           warn(`${join(folder, name)} can't be read. It is made again if its source is in PLACES_DIR.`);
@@ -56,7 +67,7 @@ export function openLayerStore(dataDir: string): LayerStore {
     async save(stored) {
       await mkdir(folder, { recursive: true });
       const draft = join(folder, randomUUID() + DRAFT_SUFFIX);
-      await writeFile(draft, serialize(stored), { flush: true });
+      await writeFile(draft, pack(stored), { flush: true });
       await rename(draft, join(folder, stored.layer.name + SUFFIX));
     },
   };

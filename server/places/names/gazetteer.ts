@@ -1,7 +1,7 @@
-import type { PlaceType } from '#domain/places/api';
 import { inBbox, type Bbox } from '#domain/places/geo';
 import { lazy } from '../lazy';
 import type { PlaceRecord } from '../records';
+import { FAVOURED_BONUS, meritOf } from './merit';
 import type { NameTable } from './nameTable';
 import { indexWords } from './wordIndex';
 import { keyOfWords, nameKey, plainWords } from './words';
@@ -21,28 +21,8 @@ export interface GazetteerParts {
   isElsewhere(text: string): boolean;
 }
 
-/** The population that a place counts as when it has none, for ordering and for telling namesakes apart. */
-const USUAL_SIZE: Partial<Record<PlaceType, number>> = {
-  university: 30_000,
-  neighbourhood: 10_000,
-  station: 8000,
-  hospital: 4000,
-  landmark: 4000,
-  park: 2000,
-  school: 500,
-};
-const MINOR_SIZE = 200;
-
-export const sizeOf = (place: PlaceRecord): number =>
-  place.population ?? (place.minor ? MINOR_SIZE : (USUAL_SIZE[place.type] ?? MINOR_SIZE));
-
-/** In powers of ten of size: enough for any place in the search's city to beat a namesake elsewhere. */
-const FAVOURED_BONUS = 5;
-
-const meritIn =
-  (favoured?: Bbox) =>
-  (place: PlaceRecord): number =>
-    Math.log10(sizeOf(place)) + (favoured && inBbox(favoured, place) ? FAVOURED_BONUS : 0);
+/** A place's own name goes before another's alias, unless that place is a good deal larger. */
+const OWN_NAME_BONUS = 0.5;
 
 const COUNTRY_WORDS = 'in uk u k gb united kingdom great britain greater city centre';
 const STATION_WORDS = 'station tube underground rail railway train dlr overground metro';
@@ -60,14 +40,15 @@ export function openGazetteer({ table, detailOf, isElsewhere }: GazetteerParts):
 
   const exactly: Gazetteer['exactly'] = (text, favoured) => {
     const words = plainWords(text);
-    const merit = meritIn(favoured);
+    const merit = (place: PlaceRecord): number =>
+      meritOf(place) + (favoured && inBbox(favoured, place) ? FAVOURED_BONUS : 0);
     for (let length = words.length; length > 0; length--) {
       const key = keyOfWords(words.slice(0, length));
       const found = table.named(key).filter((place) => describes(words.slice(length), place));
       if (found.length === 0) continue;
       const scored = found.map((place) => ({
         place,
-        score: merit(place) + (nameKey(place.name) === key ? 0.5 : 0),
+        score: merit(place) + (nameKey(place.name) === key ? OWN_NAME_BONUS : 0),
       }));
       return scored.sort((a, b) => b.score - a.score).map(({ place }) => place);
     }
@@ -77,7 +58,7 @@ export function openGazetteer({ table, detailOf, isElsewhere }: GazetteerParts):
   return {
     exactly,
     suggest(text, limit, favoured) {
-      const query = { words: plainWords(text), limit, merit: meritIn(favoured) };
+      const query = { words: plainWords(text), limit, favoured };
       const exact = exactly(text, favoured);
       const local = exact.filter((place) => favoured && inBbox(favoured, place));
       // With a namesake in the search's city, those elsewhere wait their turn behind its other places.
@@ -91,11 +72,3 @@ export function openGazetteer({ table, detailOf, isElsewhere }: GazetteerParts):
     },
   };
 }
-
-const DOMINANCE = 10;
-
-/** The place that bare text may be taken for: the only one, or one ten times the size of each namesake. */
-export const dominant = (namesakes: PlaceRecord[]): PlaceRecord | undefined =>
-  namesakes.find((place) =>
-    namesakes.every((other) => other === place || sizeOf(place) >= DOMINANCE * sizeOf(other)),
-  );

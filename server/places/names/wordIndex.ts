@@ -1,15 +1,17 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import type { Bbox } from '#domain/places/geo';
 import { lazy } from '../lazy';
 import type { PlaceRecord } from '../records';
-import { plainWords, shortForm } from './words';
+import { firstAtLeast } from '../sorted';
+import { FAVOURED_BONUS, meritOf } from './merit';
+import { formsOf, plainWords } from './words';
 
 export interface WordQuery {
   words: string[];
   limit: number;
   /** Also take words that are a slip or two away. */
   forgiving: boolean;
-  /** How much this search wants a place, before its name is looked at. */
-  merit(place: PlaceRecord): number;
+  favoured?: Bbox;
 }
 
 export type WordSearch = (query: WordQuery) => PlaceRecord[];
@@ -21,108 +23,116 @@ interface Span {
   slips: number;
 }
 
+/** One name of one place. */
+interface Row {
+  place: PlaceRecord;
+  alias: boolean;
+  /** Positions in the vocabulary. */
+  words: number[];
+}
+
 const LEADING_BONUS = 3;
 const ALIAS_COST = 3.5;
 const EXTRA_WORD_COST = 0.2;
 const SLIP_COST = 2;
 const MAX_WORDS = 10;
+const NOWHERE: Bbox = [1, 1, 0, 0];
 
-function firstAtLeast(sorted: string[], text: string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (sorted[middle] < text) low = middle + 1;
-    else high = middle;
+/** How well a name fits, or -Infinity when a typed word is missing from it. Never above `LEADING_BONUS`. */
+function fitOf({ words, alias }: Row, typed: Span[][]): number {
+  let fit = -Math.abs(words.length - typed.length) * EXTRA_WORD_COST;
+  for (let t = 0; t < typed.length; t++) {
+    // Other names run to "Sale, Greater Manchester", so only their beginnings count.
+    const end = alias && t === 0 ? 1 : words.length;
+    let best = -Infinity;
+    for (const { from, to, slips } of typed[t]) {
+      for (let w = 0; w < end; w++) {
+        if (words[w] >= from && words[w] < to)
+          best = Math.max(best, (t + w === 0 ? LEADING_BONUS : 0) - slips * SLIP_COST);
+      }
+    }
+    fit += best;
   }
-  return low;
+  return fit;
+}
+
+function spell(places: PlaceRecord[]): { rows: Row[]; vocabulary: string[] } {
+  const met = new Map<string, number>();
+  const numberOf = (word: string): number => met.get(word) ?? met.set(word, met.size).size - 1;
+  const rows: Row[] = [];
+  for (const place of places) {
+    rows.push({ place, alias: false, words: plainWords(place.name).map(numberOf) });
+    for (const alias of place.aliases ?? [])
+      rows.push({ place, alias: true, words: plainWords(alias).map(numberOf) });
+  }
+  const vocabulary = [...met.keys()].sort();
+  const sortedAt = new Uint32Array(met.size);
+  vocabulary.forEach((word, position) => (sortedAt[numberOf(word)] = position));
+  for (const { words } of rows) words.forEach((word, w) => (words[w] = sortedAt[word]));
+  return { rows, vocabulary };
+}
+
+/** The rows that hold each word, end to end. Those of word `n` run from `starts[n]` to `starts[n + 1]`. */
+function post(rows: Row[], wordCount: number): { starts: Uint32Array; postings: Uint32Array } {
+  const starts = new Uint32Array(wordCount + 1);
+  for (const { words } of rows) for (const word of words) starts[word + 1]++;
+  for (let word = 0; word < wordCount; word++) starts[word + 1] += starts[word];
+  const postings = new Uint32Array(starts[wordCount]);
+  const next = starts.slice();
+  rows.forEach(({ words }, row) => words.forEach((word) => (postings[next[word]++] = row)));
+  return { starts, postings };
 }
 
 /**
- * Finds places whose name has a word starting with each typed word. The vocabulary is sorted and its
- * postings lie end to end, so a prefix is one slice, and the rest of the matching compares integers.
+ * Finds places whose name has a word starting with each typed word. The vocabulary is sorted, so a prefix
+ * is one slice of the postings, and most of a long slice is passed over on its rows' merit alone.
  */
 export function indexWords(places: PlaceRecord[]): WordSearch {
-  const spelled = places.flatMap((place) =>
-    [place.name, ...(place.aliases ?? [])].map((name, position) => ({
-      place,
-      alias: position > 0,
-      words: plainWords(name),
-    })),
+  const { rows, vocabulary } = spell(places);
+  const { starts, postings } = post(rows, vocabulary.length);
+  const merits = new Float32Array(rows.map(({ place, alias }) => meritOf(place) - (alias ? ALIAS_COST : 0)));
+  const lats = new Float32Array(rows.map(({ place }) => place.lat));
+  const lons = new Float32Array(rows.map(({ place }) => place.lon));
+  const spellings = lazy(
+    () => SearchableMap.from(vocabulary.map((word, id) => [word, id])) as SearchableMap<number>,
   );
-  const rowsByWord = new Map<string, number[]>();
-  spelled.forEach(({ words }, row) => {
-    for (const word of words) (rowsByWord.get(word) ?? rowsByWord.set(word, []).get(word))?.push(row);
-  });
-  const vocabulary = [...rowsByWord.keys()].sort();
-  const ids = new Map(vocabulary.map((word, id) => [word, id]));
-  const rows = spelled.map(({ place, alias, words }) => ({
-    place,
-    alias,
-    ids: words.map((word) => ids.get(word) ?? 0),
-  }));
-  const postings = Uint32Array.from(vocabulary.flatMap((word) => rowsByWord.get(word) ?? []));
-  const starts = new Uint32Array(vocabulary.length + 1);
-  vocabulary.forEach((word, id) => (starts[id + 1] = starts[id] + (rowsByWord.get(word)?.length ?? 0)));
-  const spellings = lazy(() => SearchableMap.from(ids) as SearchableMap<number>);
-  const longForms = { st: ['saint', 'street'], rd: ['road'] } as Record<string, string[]>;
-
-  const only = (id: number, slips: number): Span => ({ from: id, to: id + 1, slips });
 
   function spansOf(word: string, forgiving: boolean): Span[] {
-    const spans = [
-      { from: firstAtLeast(vocabulary, word), to: firstAtLeast(vocabulary, `${word}\uffff`), slips: 0 },
-    ];
-    const short = shortForm(word);
-    for (const form of [short, ...(Object.hasOwn(longForms, short) ? longForms[short] : [])]) {
-      const id = form === word ? undefined : ids.get(form);
-      if (id !== undefined) spans.push(only(id, 0));
-    }
+    const between = (first: string, end: string): Span => ({
+      from: firstAtLeast(vocabulary, first),
+      to: firstAtLeast(vocabulary, end),
+      slips: 0,
+    });
+    const spans = [between(word, `${word}\uffff`), ...formsOf(word).map((form) => between(form, `${form} `))];
     if (!forgiving || word.length < 4) return spans;
     // Two slips, which is what a swap of letters costs, are tried only under the right first letter.
-    const near = word.length > 4 ? spellings().atPrefix(word[0]).fuzzyGet(word.slice(1), 2) : new Map();
-    const close: Map<string, [number, number]> = near.size > 0 ? near : spellings().fuzzyGet(word, 1);
-    return [
-      ...spans,
-      ...[...close.values()].sort((a, b) => a[1] - b[1]).map(([id, slips]) => only(id, slips)),
-    ];
+    const near = word.length > 4 ? spellings().atPrefix(word[0]).fuzzyGet(word.slice(1), 2) : null;
+    const close = near?.size ? near : spellings().fuzzyGet(word, 1);
+    return [...spans, ...[...close.values()].map(([id, slips]) => ({ from: id, to: id + 1, slips }))];
   }
 
-  const sizeOf = (spans: Span[]): number =>
+  const lengthOf = (spans: Span[]): number =>
     spans.reduce((sum, { from, to }) => sum + starts[to] - starts[from], 0);
 
-  /** How well a name fits, or -Infinity when a typed word is missing from it. */
-  function fitOf({ ids: wordIds, alias }: (typeof rows)[number], typed: Span[][]): number {
-    let fit = (alias ? -ALIAS_COST : 0) - Math.abs(wordIds.length - typed.length) * EXTRA_WORD_COST;
-    for (let t = 0; t < typed.length; t++) {
-      let best = -Infinity;
-      for (const { from, to, slips } of typed[t]) {
-        for (let w = 0; w < wordIds.length; w++) {
-          const leading = t === 0 && w === 0;
-          if (wordIds[w] < from || wordIds[w] >= to) continue;
-          // Other names run to "Sale, Greater Manchester", so only their beginnings count.
-          if (alias && t === 0 && !leading) continue;
-          best = Math.max(best, (leading ? LEADING_BONUS : 0) - slips * SLIP_COST);
-        }
-      }
-      fit += best;
-    }
-    return fit;
-  }
-
-  return ({ words, limit, forgiving, merit }) => {
+  return ({ words, limit, forgiving, favoured: [west, south, east, north] = NOWHERE }) => {
     if (words.length === 0 || words.length > MAX_WORDS) return [];
     const typed = words.map((word) => spansOf(word, forgiving));
-    const rarest = typed.reduce((a, b) => (sizeOf(b) < sizeOf(a) ? b : a));
     const top: { place: PlaceRecord; score: number }[] = [];
-    for (const { from, to } of rarest) {
+    let least = -Infinity;
+    for (const { from, to } of typed.reduce((a, b) => (lengthOf(b) < lengthOf(a) ? b : a))) {
       for (let at = starts[from]; at < starts[to]; at++) {
-        const row = rows[postings[at]];
-        const score = fitOf(row, typed) + merit(row.place);
-        if (score <= (top[limit - 1]?.score ?? -Infinity)) continue;
-        const held = top.find(({ place }) => place === row.place);
+        const row = postings[at];
+        const local = lats[row] >= south && lats[row] <= north && lons[row] >= west && lons[row] <= east;
+        const merit = merits[row] + (local ? FAVOURED_BONUS : 0);
+        if (merit + LEADING_BONUS <= least) continue;
+        const score = merit + fitOf(rows[row], typed);
+        if (score <= least) continue;
+        const { place } = rows[row];
+        const held = top.find((one) => one.place === place);
         if (held) held.score = Math.max(held.score, score);
-        else top[Math.min(top.length, limit - 1)] = { place: row.place, score };
+        else top[Math.min(top.length, limit - 1)] = { place, score };
         top.sort((a, b) => b.score - a.score);
+        least = top[limit - 1]?.score ?? -Infinity;
       }
     }
     return top.map(({ place }) => place);

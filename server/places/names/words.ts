@@ -17,7 +17,13 @@ export function plainWords(text: string): string[] {
   );
 }
 
-export const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word;
+const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word;
+
+/** The other ways of writing a word: "saint" for "st", and "st" for "saint". */
+export const formsOf = (word: string): string[] =>
+  [...SHORT_FORMS].flatMap(([long, short]) =>
+    word === long ? [short] : word === short && !long.startsWith(word) ? [long] : [],
+  );
 
 /** Spaces and "the" go too, so that "U.C.L." meets "UCL" and "St.Albans" meets "Saint Albans". */
 export const keyOfWords = (words: string[]): string =>

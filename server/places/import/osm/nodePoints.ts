@@ -1,5 +1,6 @@
 import { roundTo } from '../../geometry/paths';
 import type { Path } from '../../records';
+import { firstAtLeast } from '../../sorted';
 
 /** The positions of just the nodes that some ways need, at 24 bytes each. */
 export interface NodePoints {
@@ -10,26 +11,20 @@ export interface NodePoints {
 
 export function awaitNodes(ways: number[][]): NodePoints {
   const ids = new Float64Array(ways.reduce((sum, nodeIds) => sum + nodeIds.length, 0));
-  ways.reduce((at, nodeIds) => (ids.set(nodeIds, at), at + nodeIds.length), 0);
+  let filled = 0;
+  for (const nodeIds of ways) {
+    ids.set(nodeIds, filled);
+    filled += nodeIds.length;
+  }
   ids.sort();
   const points = new Float64Array(2 * ids.length).fill(NaN);
-
-  function slotOf(id: number): number {
-    let [low, high] = [0, ids.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (ids[middle] < id) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
 
   let next = 0;
   let lastId = -Infinity;
   return {
     offer(id, lat, lon) {
       // Files are nearly always sorted by id, so one cursor serves, and a search only when they go back.
-      if (id < lastId) next = slotOf(id);
+      if (id < lastId) next = firstAtLeast(ids, id);
       lastId = id;
       while (next < ids.length && ids[next] < id) next++;
       if (ids[next] !== id) return;
@@ -39,7 +34,7 @@ export function awaitNodes(ways: number[][]): NodePoints {
     trace(nodeIds) {
       const pieces: Path[] = [[]];
       for (const id of nodeIds) {
-        const at = 2 * slotOf(id);
+        const at = 2 * firstAtLeast(ids, id);
         if (Number.isNaN(points[at])) pieces.push([]);
         else pieces[pieces.length - 1].push(points[at], points[at + 1]);
       }
