@@ -44,6 +44,7 @@ export const hireWords = {
   title: 'Concierge',
   subtitle: 'A relocation expert on your side',
   pitch: (city: string): string => `Let an expert find your ${city} home`,
+  anyCity: 'next',
   pitchDetail: 'They search, deal with the agents and go to viewings, even while you are abroad.',
   choosePackage: 'Choose a package',
   oneOff: 'One payment, refunded in full if you cancel before work starts.',
@@ -185,7 +186,7 @@ export const paymentWords = {
   notes: {
     declined: 'Your last card was declined and nothing was charged.',
     unconfirmed: "We're still checking your last try. Paying again is safe: you won't be charged twice.",
-    pending: 'Waiting for the payment provider. This updates by itself once it confirms.',
+    pending: "The payment isn't finished yet. This updates by itself once the provider confirms it.",
     refunding: 'Your refund is on its way.',
     refund_declined:
       "The payment provider refused your refund. It is still owed to you, and the service's operator can send it again.",

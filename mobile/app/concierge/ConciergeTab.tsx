@@ -5,7 +5,7 @@ import { useStack } from '@/app/navigation/actions';
 import { CityQuestion } from '@/components/concierge/CityQuestion';
 import { CityRequestPanel, CityThanks } from '@/components/concierge/CityRequestPanel';
 import { OtherRequests } from '@/components/concierge/OtherRequests';
-import { PackageOffer } from '@/components/concierge/PackageOffer';
+import { ConciergePitch, PackageOffer } from '@/components/concierge/PackageOffer';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +28,12 @@ function CityOffer({
 }): ReactElement {
   const { place, forget } = city;
   if (!terms.city || !place)
-    return <CityQuestion servedCities={terms.servedCities} error={city.error} onAnswer={city.name} />;
+    return (
+      <>
+        <ConciergePitch />
+        <CityQuestion servedCities={terms.servedCities} error={city.error} onAnswer={city.name} />
+      </>
+    );
   const { name, served, requested } = terms.city;
   return (
     <>

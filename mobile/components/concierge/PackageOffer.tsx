@@ -17,15 +17,19 @@ interface Props {
   onChoose: (chosen: ConciergePackage) => void;
 }
 
+export const ConciergePitch = ({ city = hireWords.anyCity }: { city?: string }): ReactElement => (
+  <Column gap="xs">
+    <AppText variant="title" level={2}>
+      {hireWords.pitch(city)}
+    </AppText>
+    <AppText tone="quiet">{hireWords.pitchDetail}</AppText>
+  </Column>
+);
+
 export function PackageOffer({ city, pricesPence, chosen, onChoose }: Props): ReactElement {
   return (
     <>
-      <Column gap="xs">
-        <AppText variant="title" level={2}>
-          {hireWords.pitch(city)}
-        </AppText>
-        <AppText tone="quiet">{hireWords.pitchDetail}</AppText>
-      </Column>
+      <ConciergePitch city={city} />
       <Column role="radiogroup" aria-label={hireWords.choosePackage}>
         {PACKAGES.map((one) => {
           const { name, summary, includes } = packageWords[one];

@@ -96,9 +96,11 @@ export async function payOnce(till: Till, payer: Payer): Promise<void> {
     if (step.next === 'done') return;
     if (step.next === 'charge') return sendCharge(till, step.charge, payer);
     if (Date.now() > giveUpAt) throw unconfirmed();
-    const { status } = await lookUp(till, step.charge);
+    const heard = await lookUp(till, step.charge);
     const waited = await waitForTurn(till, step.charge.key);
-    if (status === 'pending' && !waited) return;
+    // If the answer that held the gateway's page was lost, sending the same key again fetches it.
+    if (heard.status === 'pending' && !waited && (payer.paymentMethod || heard.url || step.charge.url))
+      return;
     lookedUp = waited ? undefined : step.charge.key;
   }
 }

@@ -164,6 +164,15 @@ describe('charging', () => {
     );
   });
 
+  test('a gateway page whose address was lost is asked for again under the same key', async () => {
+    const { pay, charges } = await order();
+    await pay('lost', hasty.url);
+    const [{ key }] = charges();
+    gateway.decide(key, 'pending');
+    expect((await pay()).body.payment.url).toBe(`https://pay.example/${key}`);
+    expect(charges().map((charge) => charge.key)).toEqual([key, key]);
+  });
+
   test("an error that quotes the card doesn't carry it into the answer or the log", async () => {
     const { pay } = await order();
     const { status, bytes } = await pay('throw 4111111111111111');

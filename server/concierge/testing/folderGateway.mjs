@@ -7,6 +7,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 const file = (name) => new URL(name, import.meta.url);
 /** @param {string} name */
 const read = (name) => (existsSync(file(name)) ? readFileSync(file(name), 'utf8') : null);
+/** @param {string} key @param {{status: string}} answer */
+const withPage = (key, answer) =>
+  answer.status === 'pending' ? { ...answer, url: `https://pay.example/${key}` } : answer;
 const never = () => new Promise(() => undefined);
 
 /** @param {string} key */
@@ -19,7 +22,7 @@ export async function lookup(key) {
 async function move(call, key, behaviour, amountPence) {
   appendFileSync(file('calls'), `${JSON.stringify({ call, key, amountPence })}\n`);
   const known = await lookup(key);
-  if (known) return known;
+  if (known) return withPage(key, known);
   if (behaviour === 'lost') return never();
   if (behaviour.startsWith('throw')) throw new Error(`Could not charge ${behaviour}`);
   while (behaviour === 'held' && !read(`${key}.released`)) await pause(10);
@@ -32,7 +35,7 @@ async function move(call, key, behaviour, amountPence) {
   if (behaviour === 'blackout') writeFileSync(file('down'), 'yes');
   if (behaviour === 'hang' || behaviour === 'blackout') return never();
   if (behaviour === 'slow') await pause(150);
-  return behaviour === 'page' ? { ...answer, url: `https://pay.example/${key}` } : answer;
+  return withPage(key, answer);
 }
 
 /** @param {{key: string, amountPence: number, paymentMethod?: string}} order */

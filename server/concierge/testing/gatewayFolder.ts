@@ -14,7 +14,7 @@ export interface GatewayFolder {
   /** Every charge or refund that was sent for a request, repeats included. */
   calls(requestId: string, call: GatewayCall['call']): GatewayCall[];
   /** Decides a key, as a customer on the gateway's page would. */
-  decide(key: string, status: 'succeeded' | 'declined'): void;
+  decide(key: string, status: 'succeeded' | 'declined' | 'pending'): void;
   /** Writes one of the module's switches, or with null removes it. */
   set(name: string, value: string | null): void;
   remove(): void;
