@@ -18,7 +18,7 @@ interface Draft {
   note: string;
 }
 
-export interface Booking {
+export interface ViewingForm {
   draft: Draft;
   change: (changes: Partial<Draft>) => void;
   offered: string[];
@@ -34,7 +34,7 @@ export function useBooking(
   ids: { searchId: string; propertyId: string },
   offered: string[],
   onBooked: () => void,
-): Booking {
+): ViewingForm {
   const { id: myId } = useAccount();
   const blank: Draft = { ownTimes: false, slot: null, times: [NO_TIME], attendeeIds: [myId], note: '' };
   const [draft, setDraft] = useState(blank);

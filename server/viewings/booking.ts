@@ -13,7 +13,7 @@ import type { HomeFacts } from './homes';
 import { isOfferedAndTaken } from './slots';
 import { viewings } from './tables';
 
-export interface Booking extends Omit<ViewingRequest, 'propertyId' | 'slots'> {
+export interface ViewingOrder extends Omit<ViewingRequest, 'propertyId' | 'slots'> {
   stops: Pick<ViewingRequest, 'propertyId' | 'slots'>[];
   travelMode?: TravelMode;
 }
@@ -49,7 +49,11 @@ async function insertRequest(
 }
 
 /** Requests a viewing of each stop: all of them, or none. */
-export async function bookViewings(work: Work, caller: Caller, booking: Booking): Promise<ViewingChange[]> {
+export async function bookViewings(
+  work: Work,
+  caller: Caller,
+  booking: ViewingOrder,
+): Promise<ViewingChange[]> {
   const { searchId, stops, travelMode } = booking;
   await lockSearch(work.tx, searchId, caller.id);
   const attendeeIds = await checkAttendees(work.tx, searchId, booking.attendeeIds ?? [caller.id]);

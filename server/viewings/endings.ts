@@ -5,7 +5,7 @@ import { NOW } from '../platform/database/columns';
 import type { Work } from '../platform/work';
 import { searchReaders } from '../tribes/access';
 import { announceViewing, postViewingCard, type ViewingRow } from './announce';
-import { homeFacts } from './homes';
+import { CONCIERGE_GONE, homeFacts } from './homes';
 import { isOpen } from './shape';
 import { viewings, viewingSlots } from './tables';
 
@@ -65,6 +65,15 @@ export async function dropAttendee(work: Work, userId: string): Promise<void> {
     .update(viewings)
     .set({ attendeeIds: sql`array_remove(${viewings.attendeeIds}, ${userId}::uuid)` })
     .where(theirs);
+}
+
+/** Requests for homes found elsewhere, in searches that no longer have a concierge to record the answer. */
+export function cancelUnanswerable(work: Work): Promise<void> {
+  const orphaned = sql`exists (select from ${properties}
+      where ${properties.id} = ${viewings.propertyId} and ${properties.privateSearchId} is not null)
+    and not exists (select from ${searchReaders}
+      where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.access} = 'concierge')`;
+  return cancelViewings(work, and(eq(viewings.status, 'pending'), orphaned), CONCIERGE_GONE);
 }
 
 /** Removes what someone wrote: their notes to agents, or their reasons for declining. */

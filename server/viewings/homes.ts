@@ -17,3 +17,4 @@ export const withdrawalReason = (status: 'let' | 'removed'): string =>
   status === 'let' ? 'The home has been let' : 'The home is no longer available';
 
 export const NO_LONGER_LOOKING = 'The seeker is no longer looking';
+export const CONCIERGE_GONE = 'The concierge is no longer acting';

@@ -4,7 +4,7 @@ import { leaseTopic } from '../concierge/lease/module';
 import { conciergeRequests } from '../concierge/tables';
 import type { Topic } from '../context';
 import { diaryRoutes } from './diary';
-import { cancelViewings, catchUpWithClock, dropAttendee, forgetNotesOf } from './endings';
+import { cancelUnanswerable, cancelViewings, catchUpWithClock, dropAttendee, forgetNotesOf } from './endings';
 import { NO_LONGER_LOOKING, withdrawalReason } from './homes';
 import { offersTopic } from './offers/module';
 import { viewingRoutes } from './routes';
@@ -33,7 +33,9 @@ export const viewingsTopic: Topic = async (context, route, app) => {
       .select()
       .from(conciergeRequests)
       .where(eq(conciergeRequests.id, requestId));
-    if (conciergeId) await dropAttendee(work, conciergeId);
+    if (!conciergeId) return;
+    await dropAttendee(work, conciergeId);
+    await cancelUnanswerable(work);
   });
 
   on('account.deleted', async (work, { userId }) => {

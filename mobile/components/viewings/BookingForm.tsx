@@ -9,12 +9,12 @@ import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { bookingWords, timeWords } from '@/constants/viewingWords';
-import type { Booking } from '@/hooks/useBooking';
+import type { ViewingForm } from '@/hooks/useBooking';
 import { groupByDay } from '@/utils/groupByDay';
 import { AttendeeChips } from './AttendeeChips';
 import { NO_TIME, UkTimeField } from './UkTimeField';
 
-function SlotChoice({ booking: { offered, draft, change, errors } }: { booking: Booking }): ReactElement {
+function SlotChoice({ booking: { offered, draft, change, errors } }: { booking: ViewingForm }): ReactElement {
   const days = groupByDay(offered, (slot) => slot);
   const [picked, setPicked] = useState<string>();
   const [day, slots] = days.find(([each]) => each === picked) ?? days[0];
@@ -40,7 +40,7 @@ function SlotChoice({ booking: { offered, draft, change, errors } }: { booking: 
   );
 }
 
-function Proposals({ booking: { offered, draft, change, errors } }: { booking: Booking }): ReactElement {
+function Proposals({ booking: { offered, draft, change, errors } }: { booking: ViewingForm }): ReactElement {
   const { times } = draft;
   return (
     <>
@@ -83,7 +83,7 @@ const WAYS = [
   { value: true, label: bookingWords.propose },
 ];
 
-export function BookingForm({ booking, searchId }: { booking: Booking; searchId: string }): ReactElement {
+export function BookingForm({ booking, searchId }: { booking: ViewingForm; searchId: string }): ReactElement {
   const { draft, change, errors, offered, proposing } = booking;
   return (
     <>

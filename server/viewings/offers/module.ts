@@ -6,7 +6,7 @@ import { conciergeRequests } from '../../concierge/tables';
 import type { Topic } from '../../context';
 import { properties } from '../../listings/tables';
 import type { Work } from '../../platform/work';
-import { NO_LONGER_LOOKING, withdrawalReason } from '../homes';
+import { CONCIERGE_GONE, NO_LONGER_LOOKING, withdrawalReason } from '../homes';
 import { offers } from '../tables';
 import { cancelOffers, draftOffer, makeMove, offerIsOpen } from './negotiate';
 import { offerFor, pageOffers } from './shape';
@@ -77,11 +77,7 @@ export const offersTopic: Topic = ({ db, write, on }, route) => {
   );
 
   on('concierge.ended', (work, { requestId }) =>
-    cancelOffers(
-      work,
-      and(eq(offers.requestId, requestId), offerIsOpen),
-      'The concierge is no longer acting',
-    ),
+    cancelOffers(work, and(eq(offers.requestId, requestId), offerIsOpen), CONCIERGE_GONE),
   );
 
   on('account.deleted', async (work, { userId, role }) => {
