@@ -5,7 +5,7 @@ import type { Page } from '#domain/fields';
 import { leaseApi } from '#domain/lease/api';
 import { MAX_LEASE_BYTES, type LeaseDocument, type LeaseReview } from '#domain/lease/review';
 import { leaseEditorWords } from '@/constants/leaseWords';
-import { ApiError, call, useRead, useWrite, type Write, type WriteOptions } from './api';
+import { CallError, call, useRead, useWrite, type Write, type WriteOptions } from './api';
 import { appendFile } from './api/filePart';
 import { openPrivateFile } from './documents/openPrivateFile';
 
@@ -22,7 +22,7 @@ export async function attachLease(requestId: string, onPicked: () => void): Prom
   const file = (await getDocumentAsync({ type: PDF, base64: false })).assets?.[0];
   if (!file) return null;
   if ((file.size ?? 0) > MAX_LEASE_BYTES)
-    throw new ApiError({ code: 'too_large', message: leaseEditorWords.tooLarge(MAX_LEASE_BYTES) });
+    throw new CallError({ code: 'too_large', message: leaseEditorWords.tooLarge(MAX_LEASE_BYTES) });
   onPicked();
   const body = new FormData();
   await appendFile(body, 'file', { uri: file.uri, name: 'lease.pdf', type: PDF });

@@ -55,10 +55,14 @@ export async function catchUpWithClock(work: Work): Promise<void> {
 }
 
 /** Someone has lost access. The agent is spared any of their viewings that nobody else is going to. */
-export async function dropAttendee(work: Work, userId: string): Promise<void> {
+export async function dropAttendee(work: Work, userId: string, within: SQL): Promise<void> {
   const reads = (who: SQL): SQL => sql`exists (select from ${searchReaders}
     where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.userId} = ${who})`;
-  const theirs = and(isOpen, sql`${userId} = any(${viewings.attendeeIds}) and not ${reads(sql`${userId}`)}`);
+  const theirs = and(
+    isOpen,
+    within,
+    sql`${userId} = any(${viewings.attendeeIds}) and not ${reads(sql`${userId}`)}`,
+  );
   const alone = sql`not ${reads(sql`any(${viewings.attendeeIds})`)}`;
   await cancelViewings(work, and(theirs, alone), 'Nobody was left to go');
   await work.tx
@@ -68,12 +72,12 @@ export async function dropAttendee(work: Work, userId: string): Promise<void> {
 }
 
 /** Requests for homes found elsewhere, in searches that no longer have a concierge to record the answer. */
-export function cancelUnanswerable(work: Work): Promise<void> {
+export function cancelUnanswerable(work: Work, within: SQL): Promise<void> {
   const orphaned = sql`exists (select from ${properties}
       where ${properties.id} = ${viewings.propertyId} and ${properties.privateSearchId} is not null)
     and not exists (select from ${searchReaders}
       where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.access} = 'concierge')`;
-  return cancelViewings(work, and(eq(viewings.status, 'pending'), orphaned), CONCIERGE_GONE);
+  return cancelViewings(work, and(within, eq(viewings.status, 'pending'), orphaned), CONCIERGE_GONE);
 }
 
 /** Removes what someone wrote: their notes to agents, or their reasons for declining. */

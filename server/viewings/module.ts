@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { MINUTE_MS } from '#domain/viewings/viewing';
 import { leaseTopic } from '../concierge/lease/module';
-import { conciergeRequests } from '../concierge/tables';
+import { conciergeRequests, conciergeShares } from '../concierge/tables';
 import type { Topic } from '../context';
 import { diaryRoutes } from './diary';
 import { cancelUnanswerable, cancelViewings, catchUpWithClock, dropAttendee, forgetNotesOf } from './endings';
@@ -26,7 +26,9 @@ export const viewingsTopic: Topic = async (context, route, app) => {
     cancelViewings(work, eq(viewings.searchId, searchId), NO_LONGER_LOOKING),
   );
 
-  on('member.left', (work, { userId }) => dropAttendee(work, userId));
+  on('member.left', (work, { searchId, userId }) =>
+    dropAttendee(work, userId, eq(viewings.searchId, searchId)),
+  );
 
   on('concierge.ended', async (work, { requestId }) => {
     const [{ conciergeId }] = await work.tx
@@ -34,8 +36,12 @@ export const viewingsTopic: Topic = async (context, route, app) => {
       .from(conciergeRequests)
       .where(eq(conciergeRequests.id, requestId));
     if (!conciergeId) return;
-    await dropAttendee(work, conciergeId);
-    await cancelUnanswerable(work);
+    const shared = work.tx
+      .select({ id: conciergeShares.searchId })
+      .from(conciergeShares)
+      .where(eq(conciergeShares.requestId, requestId));
+    await dropAttendee(work, conciergeId, inArray(viewings.searchId, shared));
+    await cancelUnanswerable(work, inArray(viewings.searchId, shared));
   });
 
   on('account.deleted', async (work, { userId }) => {

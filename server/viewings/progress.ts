@@ -10,20 +10,11 @@ import { searchReaders } from '../tribes/access';
  */
 type Id = string | PgColumn | SQL | SQL.Aliased;
 
-const bestViewing = (column: 'status' | 'slot', searchId: Id, propertyId: Id): SQL =>
-  sql`select best.${sql.raw(column)} from viewings best
-    where best.search_id = ${searchId} and best.property_id = ${propertyId}
-    order by array_position(array['confirmed', 'pending', 'done'], best.status), best.updated_at desc limit 1`;
-
 /** The status of the viewing that matters most (confirmed, pending, done, else the latest), or null. */
 export const viewingStatusColumn = (searchId: Id, propertyId: Id): SQL<ViewingStatus | null> =>
-  subquery(bestViewing('status', searchId, propertyId));
-
-/** That viewing's time as an ISO string, or null. */
-export const viewingSlotColumn = (searchId: Id, propertyId: Id): SQL<string | null> =>
-  subquery(
-    sql`to_char((${bestViewing('slot', searchId, propertyId)}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  );
+  subquery(sql`select best.status from viewings best
+    where best.search_id = ${searchId} and best.property_id = ${propertyId}
+    order by array_position(array['confirmed', 'pending', 'done'], best.status), best.updated_at desc limit 1`);
 
 const accepted = (propertyId: Id): SQL =>
   sql`select won.search_id from offers won where won.property_id = ${propertyId} and won.status = 'accepted'`;

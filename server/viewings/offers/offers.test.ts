@@ -4,7 +4,7 @@ import { sharingApi } from '#domain/concierge/api';
 import { moveInApi } from '#domain/concierge/moveIn';
 import { threadApi } from '#domain/concierge/thread';
 import { leaseApi } from '#domain/lease/api';
-import { activityApi } from '#domain/notifications/api';
+import { notificationsApi } from '#domain/notifications/api';
 import { offersApi } from '#domain/offers/api';
 import type { OfferMoveInput } from '#domain/offers/offer';
 import { addDays, ukDay } from '#domain/time';
@@ -79,7 +79,7 @@ describe('negotiation', () => {
       'approve',
       'accept',
     ]);
-    expect(JSON.stringify([await inbox(), await agent.call(activityApi.list)])).not.toMatch(
+    expect(JSON.stringify([await inbox(), await agent.call(notificationsApi.activity)])).not.toMatch(
       /SECRET|"rentPcm":1611/,
     );
     expect(await latest()).toMatchObject({
