@@ -27,7 +27,7 @@ export const outcomeWords: Record<LeaseOutcome, string> = {
   breach: 'Breach',
   query: 'Query',
   unknown: 'Not given',
-  ok: 'Nothing found',
+  ok: 'No issue found',
   out_of_scope: 'Not covered',
 };
 

@@ -78,7 +78,7 @@ export const offerWords = {
   },
   stepTerms: ({ startDate, requests }: OfferTerms): string =>
     `From ${formatDay(startDate)}${requests ? `. ${requests}` : ''}`,
-  noteFrom: { client: 'The client says', concierge: "The concierge's advice", agent: 'The agent says' },
+  noteFrom: { client: "The client's note", concierge: "The concierge's note", agent: "The agent's note" },
   /** A concierge who answers for an agent elsewhere is recording what they were told. */
   move: (move: OfferMove, recording: boolean): string => (recording && RECORDED[move]) || MOVES[move],
   callOff: 'Call it off',

@@ -1,5 +1,13 @@
 import type { TravelMode } from '#domain/searches/search';
-import { exactUkClock, exactUkTime, formatDay, formatUkTime, localClock, ukMidnight } from '#domain/time';
+import {
+  exactUkClock,
+  exactUkTime,
+  formatDay,
+  formatUkTime,
+  localClock,
+  ukDay,
+  ukMidnight,
+} from '#domain/time';
 import { VIEWING_LIMITS, VIEWING_MINUTES, type ViewingStatus } from '#domain/viewings/viewing';
 import { countOf, listOf } from '#domain/words';
 import { modeWords } from './searchWords';
@@ -164,8 +172,15 @@ export const dayWords = {
   none: 'Nothing to view yet',
   noneAdvice: "Propose homes from the client's results. Available homes on the shortlist appear here.",
   homes: 'Homes',
-  homeHint: (slots: number, status: string | null): string =>
-    `${slots > 0 ? countOf(slots, 'slot') : 'No slots'} that day${status ? ` · Last viewing: ${status.toLowerCase()}` : ''}`,
+  homeHint(slots: string[], day: string | null, status: ViewingStatus | null): string {
+    const thatDay = slots.filter((slot) => ukDay(slot) === day).length;
+    const otherwise =
+      slots.length > 0
+        ? `No slots that day. The first is on ${timeWords.shortDay(ukDay(slots[0]))}`
+        : 'No slots offered';
+    const seen = status === 'done' ? ' · Already viewed' : status === 'confirmed' ? ' · Already booked' : '';
+    return (thatDay > 0 ? `${countOf(thatDay, 'slot')} that day` : otherwise) + seen;
+  },
   alreadyAsked: 'Already requested',
   date: 'Date',
   from: 'Start (UK time)',
@@ -209,6 +224,7 @@ export const diaryWords = {
   due: (client: string, day: string): string => `${client} · due ${formatDay(day)}`,
   none: 'Nothing in these two weeks',
   noneAdvice: "Plan a viewing day from a client's page. Move-in dates appear here too.",
+  where: (home: string, detail: string): string => `${home} · ${detail}`,
   clash: 'Clash',
   local: (clock: string): string => `${clock} your time`,
   youGo: "You're going",

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { MAX_PAGE_SIZE } from '#domain/fields';
 import { screenLinks } from '#domain/links';
 import { addDays, formatLongDay, ukDay, ukMidnight } from '#domain/time';
@@ -19,10 +19,12 @@ import { bookViewings } from './booking';
 import { viewingStatusColumn, yoursColumn } from './progress';
 import { selectViewings } from './shape';
 import { slotsOf } from './slots';
-import { viewings } from './tables';
+import { viewingReports, viewings } from './tables';
 
 /** More than anyone could attend in the longest span, so it bounds the answer without cutting a real diary short. */
 const MAX_DIARY_VIEWINGS = 1000;
+/** How long a viewing that the concierge went to stays in view while it has no report. */
+const REPORT_DAYS = 7;
 const LONG_AGO = '2000-01-01';
 
 async function diaryOf(db: Db, conciergeId: string, from: string, days: number): Promise<Diary> {
@@ -46,17 +48,20 @@ async function diaryOf(db: Db, conciergeId: string, from: string, days: number):
   const lastDay = addDays(from, days - 1);
   const latestTime = sql`case when ${viewings.status} = 'pending'
     then (${viewings.slots} ->> -1)::timestamptz else ${viewings.slot} end`;
+  const holdsToday = from <= ukDay() && ukDay() <= lastDay;
+  const reportOwed = sql`${viewings.status} = 'done' and ${conciergeId} = any(${viewings.attendeeIds})
+    and ${viewings.slot} >= ${ukMidnight(addDays(ukDay(), -REPORT_DAYS))}
+    and not exists (select from ${viewingReports} where ${viewingReports.viewingId} = ${viewings.id})`;
   const found = await selectViewings(db, 'tribe', {
     where: and(
       inArray(viewings.searchId, [...clientOf.keys()]),
       inArray(viewings.status, ['pending', 'confirmed', 'done']),
       lt(viewings.slot, ukMidnight(addDays(from, days))),
-      sql`${latestTime} >= ${ukMidnight(from)}`,
+      or(sql`${latestTime} >= ${ukMidnight(from)}`, holdsToday ? reportOwed : undefined),
     ),
     orderBy: [asc(viewings.slot), asc(viewings.id)],
     limit: MAX_DIARY_VIEWINGS,
   });
-  const holdsToday = from <= ukDay() && ukDay() <= lastDay;
   return {
     viewings: found.map((viewing) => ({ ...viewing, ...clientOf.get(viewing.searchId)! })),
     dueDates: await dueDatesFor(db, conciergeId, holdsToday ? LONG_AGO : from, lastDay),

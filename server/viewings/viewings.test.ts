@@ -280,8 +280,13 @@ describe('with a concierge', () => {
     const photo = await server.uploadPhoto(concierge);
     const report = { ...on(viewing), body: { text: 'Mould behind the sofa', photoIds: [photo.id] } };
     expect((await concierge.attempt(viewingsApi.report, report)).body.error.code).toBe('too_early');
-    await movePast(viewing, 5);
+    await movePast(viewing, 48 * 60);
+    await concierge.call(viewingsApi.finish, on(viewing));
+    const inDiary = async () =>
+      (await concierge.call(diaryApi.read)).viewings.some(({ id }) => id === viewing.id);
+    expect(await inDiary()).toBe(true);
     await concierge.call(viewingsApi.report, report);
+    expect(await inDiary()).toBe(false);
 
     expect(await read(viewing)).toMatchObject({
       status: 'done',

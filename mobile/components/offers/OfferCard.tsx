@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { homeLabel } from '#domain/listings/home';
 import { formatPounds } from '#domain/money';
-import type { Offer, OfferStatus, OfferStep } from '#domain/offers/offer';
+import type { Offer, OfferStatus } from '#domain/offers/offer';
 import { formatDay } from '#domain/time';
 import { HomeRow } from '@/components/homes/HomeRow';
 import { AppText } from '@/components/ui/AppText';
@@ -39,8 +39,10 @@ function againstAsking({ savingPcm, status }: Offer, isAgent: boolean): string {
   return status === 'accepted' && !isAgent ? offerWords.saving(savingPcm) : offerWords.below(savingPcm);
 }
 
-function timelineStep(step: OfferStep, clientName: string): TimelineStep {
-  const setsTerms = ['draft', 'approve', 'counter'].includes(step.kind);
+function timelineStep({ steps, clientName }: Offer, index: number): TimelineStep {
+  const step = steps[index];
+  const setsTerms =
+    index === 0 || offerWords.stepTerms(step.terms) !== offerWords.stepTerms(steps[index - 1].terms);
   const lines = [
     timeWords.full(step.at),
     setsTerms && offerWords.stepTerms(step.terms),
@@ -101,7 +103,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
           onPress={() => setShowHistory(!showHistory)}
         />
       )}
-      {showHistory && <Timeline steps={steps.map((step) => timelineStep(step, clientName))} />}
+      {showHistory && <Timeline steps={steps.map((_, index) => timelineStep(offer, index))} />}
       <OfferMoves offer={offer} />
     </Panel>
   );

@@ -11,7 +11,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Column } from '@/components/ui/Stack';
 import { TickBox } from '@/components/ui/Toggles';
 import { modeWords } from '@/constants/searchWords';
-import { dayWords, timeWords, viewingStatusWords } from '@/constants/viewingWords';
+import { dayWords, timeWords } from '@/constants/viewingWords';
 import type { ViewingDay } from '@/hooks/useViewingDay';
 import { AttendeeChips } from './AttendeeChips';
 
@@ -52,10 +52,7 @@ export function DayChoices({
               hint={
                 viewingStatus === 'pending'
                   ? dayWords.alreadyAsked
-                  : dayWords.homeHint(
-                      slots.filter((slot) => ukDay(slot) === day).length,
-                      viewingStatus && viewingStatusWords[viewingStatus],
-                    )
+                  : dayWords.homeHint(slots, day, viewingStatus)
               }
               disabled={viewingStatus === 'pending' && !homeIds.includes(property.id)}
               value={homeIds.includes(property.id)}

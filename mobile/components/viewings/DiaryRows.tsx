@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { homeLabel } from '#domain/listings/home';
+import { formatPounds } from '#domain/money';
 import { exactUkClock, localClock, ukDay } from '#domain/time';
 import { appointmentOf, clash } from '#domain/viewings/dayPlan';
 import type { DiaryDueDate, DiaryViewing } from '#domain/viewings/deskApi';
@@ -57,7 +58,7 @@ export function DiaryViewingRow({ viewing, sameDay, divided }: Props): ReactElem
         <Column gap="none">
           <AppText variant="strong">{clientName}</AppText>
           <AppText variant="small" tone="quiet">
-            {homeLabel(property)}
+            {diaryWords.where(homeLabel(property), viewing.address ?? formatPounds(property.rentPcm))}
           </AppText>
         </Column>
         <Row wrap gap="xs">
