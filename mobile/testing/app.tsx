@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { SignedIn } from '#domain/accounts/api';
 import { AppRoot } from '@/app/AppRoot';
 import { navigationRef } from '@/app/navigation/actions';
@@ -18,7 +18,7 @@ export async function openApp(person: SignedIn | null, path?: string): Promise<v
 
 /** Quits the app and starts it again. Only what it stored on the device is left. */
 export async function restartApp(path?: string): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   useSession.setState(useSession.getInitialState());
   usePendingLink.setState({ path: null });

@@ -1,11 +1,11 @@
 import './mocks/native';
 import './mocks/network';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '@/services/api/cache';
 import { resetDevice } from './mocks/device';
 import { toast } from './mocks/toasts';
 
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 45_000) });
 
 // A timer for dropping unused answers would keep Jest running.
 const defaults = queryClient.getDefaultOptions();
@@ -20,8 +20,8 @@ console.error = (message, ...rest) => {
   if (!String(message).includes('not wrapped in act(')) logError(message, ...rest);
 };
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   queryClient.clear();
   toast.dismiss();
   resetDevice();
