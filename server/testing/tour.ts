@@ -96,7 +96,12 @@ export function tourOf(world: World, { anonymous, admin }: Scenes): Stop[] {
     `/me /me/taste /activity /searches /concierge/requests /concierge/terms?city=London
     ${home} ${home}/questions ${home}/slots`,
   );
-  reads('anyone', agent, '/agent', '/listings /questions /viewings /viewings?tray=past /offers');
+  reads(
+    'anyone',
+    agent,
+    '/agent',
+    '/listings /questions /questions/unanswered /viewings /viewings?tray=past /offers',
+  );
   reads('anyone', agent, '/properties', '/import/template.csv');
   reads('anyone', concierge, '/concierge', '/diary /queue /clients');
   reads(
