@@ -2,48 +2,64 @@ import { HOME_TYPES } from '#domain/listings/home';
 import { countedPreferences, keyScale, type KeyScale } from '#domain/matching/formula';
 import { bedroomBand, clampFit, NEUTRAL_FIT, SCALES, type Taste } from '#domain/matching/taste';
 import { FACILITY_CATEGORIES } from '#domain/places/facilities';
+import { BLOCK } from './blocks';
 import { FEATURE_BITS, KINDS, STYLES, type Columns } from './columns';
 import type { Selection } from './sift';
 
 /** A taste as look-up tables, so that a home's personalFit costs the same whatever has been learned. */
 interface TasteTables {
-  /** The base is folded in. */
-  style: Int32Array;
-  bedrooms: Int32Array;
-  rentBand: Int32Array;
-  /** 256 entries for each byte of the features column. */
-  features: Int32Array;
+  /** Seven tables of 256: style (with the base), bedrooms, rent band, and each byte of the features column. */
+  weights: Int32Array;
   rare: Taste['features'];
+  mostFromRare: number;
 }
 
+const sumOfGains = (features: Taste['features']): number =>
+  features.reduce((sum, [, weight]) => sum + Math.max(0, weight), 0);
+
 function tabulate(taste: Taste): TasteTables {
-  const features = new Int32Array(4 * 256);
+  const weights = new Int32Array(7 * 256);
+  STYLES.forEach(({ type, furnished }, style) => {
+    weights[style] = taste.base + taste.type[HOME_TYPES.indexOf(type)] + taste.furnished[Number(furnished)];
+  });
+  for (let rooms = 0; rooms < 256; rooms++) weights[256 + rooms] = taste.bedrooms[bedroomBand(rooms)];
+  weights.set(taste.rent, 512);
   for (const [feature, weight] of taste.features) {
     const bit = FEATURE_BITS.get(feature);
     if (!bit) continue;
     const byte = (31 - Math.clz32(bit)) >> 3;
     for (let bits = 0; bits < 256; bits++)
-      if ((bits << (8 * byte)) & bit) features[byte * 256 + bits] += weight;
+      if ((bits << (8 * byte)) & bit) weights[768 + byte * 256 + bits] += weight;
   }
-  const style = STYLES.map(
-    ({ type, furnished }) =>
-      taste.base + taste.type[HOME_TYPES.indexOf(type)] + taste.furnished[Number(furnished)],
-  );
-  const bedrooms = new Int32Array(256);
-  for (let rooms = 0; rooms < bedrooms.length; rooms++) bedrooms[rooms] = taste.bedrooms[bedroomBand(rooms)];
   const rare = taste.features.filter(([feature]) => !FEATURE_BITS.has(feature));
-  return { style: new Int32Array(style), bedrooms, rentBand: new Int32Array(taste.rent), features, rare };
+  return { weights, rare, mostFromRare: sumOfGains(rare) };
 }
+
+const weigh = (
+  weights: Int32Array,
+  style: number,
+  bedrooms: number,
+  rentBand: number,
+  features: number,
+): number =>
+  (weights[style] +
+    weights[256 + bedrooms] +
+    weights[512 + rentBand] +
+    weights[768 + (features & 255)] +
+    weights[1024 + ((features >> 8) & 255)] +
+    weights[1280 + ((features >> 16) & 255)] +
+    weights[1536 + (features >>> 24)]) |
+  0;
 
 const bestFit = (taste: Taste): number =>
   clampFit(
-    SCALES.reduce((sum, scale) => sum + Math.max(...taste[scale]), taste.base) +
-      taste.features.reduce((sum, [, weight]) => sum + Math.max(0, weight), 0),
+    SCALES.reduce((sum, scale) => sum + Math.max(...taste[scale]), taste.base) + sumOfGains(taste.features),
   );
 
 /** Works out order keys from the columns, and bounds on them from the blocks. */
 export class Scorer {
   readonly scale: KeyScale;
+  readonly hopefuls = new Int32Array(BLOCK);
   private readonly columns: Columns;
   private readonly rareFeatures: string[][];
   private readonly tables: TasteTables | null;
@@ -79,11 +95,35 @@ export class Scorer {
     return this.placePoints(fewestOver[block], store.blocks.nearest, block) + this.bestPersonal;
   }
 
-  /** The key of the selection's `i`th home, or -1 as soon as it is sure to be below `floor`. */
-  keyAt(i: number, floor = 0): number {
+  /**
+   * Puts in `hopefuls` those of the selection's `from` to `to` that appeal enough to reach `floor`, in a block whose
+   * best key is `best`. Returns how many. Taste varies from door to door, so no bound on the block can do this.
+   */
+  findHopefuls(from: number, to: number, best: number, floor: number): number {
+    const { tables, hopefuls, columns } = this;
+    const { slots } = this.selection;
+    const needed = Math.ceil((floor - best + this.bestPersonal) / this.scale.perThousandth);
+    let count = 0;
+    if (!tables || needed <= 0) {
+      for (let i = from; i < to; i++) hopefuls[count++] = i;
+      return count;
+    }
+    const bar = (needed - tables.mostFromRare) | 0;
+    const { style, bedrooms, rentBand, features } = columns;
+    const { weights } = tables;
+    for (let i = from; i < to; i++) {
+      const slot = slots[i];
+      hopefuls[count] = i;
+      count +=
+        1 + ((weigh(weights, style[slot], bedrooms[slot], rentBand[slot], features[slot]) - bar) >> 31);
+    }
+    return count;
+  }
+
+  /** The key of the selection's `i`th home. */
+  keyAt(i: number): number {
     const slot = this.selection.slots[i];
     const points = this.placePoints(this.selection.over[i], this.columns.nearest, slot);
-    if (points + this.bestPersonal < floor) return -1;
     return (
       points + (this.tables ? this.scale.perThousandth * this.personal(this.tables, slot) : this.bestPersonal)
     );
@@ -99,16 +139,14 @@ export class Scorer {
 
   private personal(tables: TasteTables, slot: number): number {
     const { columns } = this;
-    const { features, rare } = tables;
-    const bits = columns.features[slot];
-    let sum =
-      tables.style[columns.style[slot]] +
-      tables.bedrooms[columns.bedrooms[slot]] +
-      tables.rentBand[columns.rentBand[slot]] +
-      features[bits & 255] +
-      features[256 + ((bits >> 8) & 255)] +
-      features[512 + ((bits >> 16) & 255)] +
-      features[768 + (bits >>> 24)];
+    const { weights, rare } = tables;
+    let sum = weigh(
+      weights,
+      columns.style[slot],
+      columns.bedrooms[slot],
+      columns.rentBand[slot],
+      columns.features[slot],
+    );
     if (rare.length > 0 && columns.rareFeatures[slot] !== 0) {
       const own = this.rareFeatures[columns.rareFeatures[slot]];
       for (const [feature, weight] of rare) if (own.includes(feature)) sum += weight;

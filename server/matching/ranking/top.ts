@@ -115,13 +115,20 @@ export function topOf(selection: Selection, { sort, taste, after }: Order, size:
     const lowestRent = blocks.lowestRent[block];
     const bestLead = leadOf(sort, lowestRent, blocks.latestMs[block]);
     if (podium.shutsOut(bestLead, bestKeys[block], leastStrains[block], lowestRent)) continue;
-    for (let i = block === 0 ? 0 : ends[block - 1], to = ends[block]; i < to; i++) {
+    const floor = bestLead === podium.lead ? podium.key : 0;
+    const hopefuls = scorer.findHopefuls(
+      block === 0 ? 0 : ends[block - 1],
+      ends[block],
+      bestKeys[block],
+      floor,
+    );
+    for (let hopeful = 0; hopeful < hopefuls; hopeful++) {
+      const i = scorer.hopefuls[hopeful];
       const slot = slots[i];
       const lead = leadOf(sort, rent[slot], publishedMs[slot]);
       if (lead > podium.lead || lead < afterLead) continue;
-      const floor = lead === podium.lead ? podium.key : 0;
-      const key = scorer.keyAt(i, floor);
-      if (key < floor || (lead === afterLead && key > afterKey)) continue;
+      const key = scorer.keyAt(i);
+      if (lead === afterLead && key > afterKey) continue;
       if (podium.shutsOut(lead, key, leastStrains[block], rent[slot])) continue;
       const strain = strainAt(
         selection,
