@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { HomeFacts } from '#domain/matching/formula';
 import { listingsRevision, properties } from '../listings/tables';
 import { subquery } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
@@ -30,6 +31,30 @@ export const isRanked = and(
 const BATCH = 2000;
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
+interface Position {
+  revision: number;
+  id: string;
+}
+type Change = HomeFacts & Position & { ranked: boolean };
+
+const changeColumns = sql.join(
+  Object.entries({ ...factColumns, revision, ranked: isRanked }).map(
+    ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+  ),
+  sql`, `,
+);
+
+/** The next batch of writes. It comes as one JSON value, which is read twice as fast as rows are. */
+async function readChanges(db: Db, after: Position, startedAt: number): Promise<Change[]> {
+  const { rows } = await db.execute<{ changes: Change[] | null }>(sql`
+    select json_agg(batch order by revision, id) as changes from (
+      select ${changeColumns} from ${properties}
+      where (${revision}, ${id}) > (${after.revision}, ${after.id}::uuid) and (${isRanked} or ${revision} > ${startedAt})
+      order by ${revision}, ${id} limit ${BATCH}
+    ) batch`);
+  return rows[0].changes ?? [];
+}
+
 /** This server's columns, following the database. Never use it inside a transaction. */
 export class Catalogue {
   private readonly store = new HomeStore();
@@ -37,7 +62,7 @@ export class Catalogue {
   private reached = -1;
   /** Homes that were already off the market at this revision never need reading. */
   private startedAt = -1;
-  private position = { revision: -1, id: NO_ID };
+  private position: Position = { revision: -1, id: NO_ID };
   private reading: Promise<void> | null = null;
 
   constructor(private readonly db: Db) {}
@@ -57,17 +82,7 @@ export class Catalogue {
   }
 
   private async readBatch(wanted: number): Promise<void> {
-    const rows = await this.db
-      .select({ ...factColumns, revision, ranked: isRanked })
-      .from(properties)
-      .where(
-        and(
-          sql`(${revision}, ${id}) > (${this.position.revision}, ${this.position.id}::uuid)`,
-          or(isRanked, gt(revision, this.startedAt)),
-        ),
-      )
-      .orderBy(revision, id)
-      .limit(BATCH);
+    const rows = await readChanges(this.db, this.position, this.startedAt);
     if (rows.length === BATCH) await nextTurn();
     for (const row of rows) {
       if (row.ranked) this.store.put(row);
