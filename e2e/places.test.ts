@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { checkScreen, fill, see, siteForThisFile, tap } from './support';
 
 const site = siteForThisFile();
@@ -23,11 +23,8 @@ test('a city is chosen from suggestions, and an address that cannot be placed ge
   await see(page, "We can't place a street address without its postcode");
   await tap(page, 'Drop a pin instead');
   await page.getByLabel('Map for placing a pin').click({ position: { x: 150, y: 110 } });
-  await expect
-    .poll(() => page.getByRole('button', { name: 'Use this pin' }).isEnabled(), { timeout: 30_000 })
-    .toBe(true);
+  await page.getByLabel('Your pin').waitFor();
   await checkScreen(page, 'destination-pin');
-  await tap(page, 'Use this pin');
   await tap(page, 'Save commute');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await see(page, '10 Downing Street');

@@ -16,8 +16,7 @@ export const placeWords = {
   approximateHint: 'Placed only roughly. Drop a pin for better estimates.',
   dropPin: 'Drop a pin instead',
   movePin: 'Adjust on the map',
-  usePin: 'Use this pin',
-  cancelPin: 'Cancel',
+  closeMap: 'Close the map',
   pinOutside: 'That pin is outside England, Wales and Scotland.',
   pinNear: (area: string): string => `Pin near ${area}`,
 } as const;

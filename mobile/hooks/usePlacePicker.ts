@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Place, PlaceKind } from '#domain/places/api';
 import type { Point } from '#domain/places/geo';
 import { placeWords } from '@/constants/placeWords';
-import { type NearCity, usePlaceSuggestions } from '@/services/places';
+import { messageOf } from '@/services/api/CallError';
+import { areaOfPin, type NearCity, usePlaceSuggestions } from '@/services/places';
 import { useSettled } from './useSettled';
 
 export interface PlaceChoice {
@@ -25,7 +26,9 @@ interface PlacePicking {
   pick: (place: Place) => void;
   /** Picks the first suggestion, if it answers the text as it stands. */
   pickFirst: () => void;
-  pickPin: (point: Point, area: string) => void;
+  /** Picks the point at once, so that nothing is lost by saving with the map still open. */
+  dropPin: (point: Point) => void;
+  pinProblem: string | undefined;
   openMap: () => void;
   closeMap: () => void;
 }
@@ -36,6 +39,8 @@ const LEAST_LETTERS = 2;
 export function usePlacePicker({ kind, text, onChangeText, onPick, city }: PlaceChoice): PlacePicking {
   const [mode, setMode] = useState<PlacePicking['mode']>('resting');
   const [lastPick, setLastPick] = useState<Place>();
+  const [pinProblem, setPinProblem] = useState<string>();
+  const latestTap = useRef<Point>(null);
   const typed = mode === 'typing' && text.trim().length >= LEAST_LETTERS ? text.trim() : '';
   const asked = useSettled(typed, TYPING_PAUSE_MS);
   const suggestions = usePlaceSuggestions(asked, kind, city);
@@ -46,12 +51,27 @@ export function usePlacePicker({ kind, text, onChangeText, onPick, city }: Place
     onPick(place);
   };
 
+  async function dropPin(point: Point): Promise<void> {
+    latestTap.current = point;
+    const area = await areaOfPin(point);
+    if (latestTap.current !== point) return;
+    setPinProblem(area ? undefined : placeWords.pinOutside);
+    if (!area) return;
+    // What was typed stays as the pin's label.
+    const unlabelled = !text.trim() || text === placeWords.pinNear(lastPick?.detail ?? '');
+    const name = unlabelled ? placeWords.pinNear(area) : text;
+    const pin: Place = { id: 'pin', name, detail: area, type: 'landmark', approximate: false, ...point };
+    setLastPick(pin);
+    onPick(pin);
+  }
+
   return {
     mode: mode === 'typing' && !typed ? 'resting' : mode,
     suggestions,
     picked: lastPick?.name === text ? lastPick : undefined,
     pick,
     type(next) {
+      latestTap.current = null;
       setMode('typing');
       setLastPick(undefined);
       onChangeText(next);
@@ -60,14 +80,12 @@ export function usePlacePicker({ kind, text, onChangeText, onPick, city }: Place
       const first = suggestions.data?.items[0];
       if (first && typed && asked === typed && !suggestions.isPlaceholderData) pick(first);
     },
-    pickPin(point, area) {
-      // What was typed stays as the pin's label.
-      const ownLabel =
-        lastPick?.id === 'pin' && lastPick.name === placeWords.pinNear(lastPick.detail) ? '' : text.trim();
-      const name = ownLabel || placeWords.pinNear(area);
-      pick({ id: 'pin', name, detail: area, type: 'landmark', approximate: false, ...point });
+    pinProblem,
+    dropPin: (point) => void dropPin(point).catch((error) => setPinProblem(messageOf(error))),
+    openMap() {
+      setPinProblem(undefined);
+      setMode('pinning');
     },
-    openMap: () => setMode('pinning'),
     closeMap: () => setMode('resting'),
   };
 }

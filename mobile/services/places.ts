@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { AnswerOf } from '#domain/endpoint';
 import { type Coverage, type PlaceKind, placesApi } from '#domain/places/api';
 import type { Bbox, Point } from '#domain/places/geo';
-import { useRead } from './api';
+import { call, useRead } from './api';
 
 /** Place data changes only when the server restarts. */
 const LASTING = { staleTime: 600_000 };
@@ -35,8 +35,9 @@ export const usePlaceSuggestions = (typed: string, kind: PlaceKind, city?: NearC
     { ...LASTING, keepPrevious: typed !== '' },
   );
 
-export const usePinPlace = (pin: Point | null): Read<'pin'> =>
-  useRead(placesApi.pin, pin && { query: pin }, LASTING);
+/** Null outside Great Britain. */
+export const areaOfPin = async (pin: Point): Promise<string | null> =>
+  (await call(placesApi.pin, { query: pin })).area;
 
 export const useCoverage = (bbox: Bbox | undefined): UseQueryResult<Coverage> =>
   useRead(placesApi.coverage, bbox ? { query: { bbox: bbox.join() } } : null, LASTING);

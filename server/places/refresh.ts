@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, gt, ne, sql } from 'drizzle-orm';
+import { and, gt, max, min, ne, sql } from 'drizzle-orm';
 import { countOf } from '#domain/words';
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
@@ -15,6 +15,11 @@ export async function refreshListings(
   signal: AbortSignal,
 ): Promise<void> {
   const { id, lat, lon, placesVersion } = properties;
+  // The index answers this at once, where looking for a stale home would read them all.
+  const [versions] = await db
+    .select({ first: min(placesVersion), last: max(placesVersion) })
+    .from(properties);
+  if (Object.values(versions).every((version) => version === null || version === places.version)) return;
   let after: string | undefined;
   let count = 0;
   while (!signal.aborted) {

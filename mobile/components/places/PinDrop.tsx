@@ -3,25 +3,24 @@ import { centreOf, distanceKm, type Point } from '#domain/places/geo';
 import { PinPicker } from '@/components/map/PinPicker';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { placeWords } from '@/constants/placeWords';
-import { messageOf } from '@/services/api/CallError';
-import { type NearCity, usePinPlace, usePlaceSuggestions } from '@/services/places';
+import { type NearCity, usePlaceSuggestions } from '@/services/places';
 
 interface Props {
-  /** Where the place is thought to be, if one was picked. */
-  start?: Point;
+  pin?: Point;
   city?: NearCity;
-  onDrop: (point: Point, area: string) => void;
-  onCancel: () => void;
+  /** Why the last tap placed no pin. */
+  problem?: string;
+  onDrop: (point: Point) => void;
+  onDone: () => void;
 }
 
 const GREAT_BRITAIN = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };
 
 /** A map in line with the form, because the form may itself be in a sheet. */
-export function PinDrop({ start, city, onDrop, onCancel }: Props): ReactElement {
-  const [pin, setPin] = useState<Point | null>(start ? { lat: start.lat, lon: start.lon } : null);
-  const { data: found, error, isFetching, refetch } = usePinPlace(pin);
+export function PinDrop({ pin, city, problem, onDrop, onDone }: Props): ReactElement {
+  const [start] = useState(pin);
   const namesakes = usePlaceSuggestions(start || city?.bbox ? '' : (city?.name ?? ''), 'city');
   const bbox = city?.bbox ?? namesakes.data?.items[0]?.bbox;
   const cityView = bbox && {
@@ -33,29 +32,11 @@ export function PinDrop({ start, city, onDrop, onCancel }: Props): ReactElement 
     <Column gap="sm">
       <PinPicker
         value={pin}
-        onChange={setPin}
+        onChange={onDrop}
         {...(start ? { centre: start } : (cityView ?? GREAT_BRITAIN))}
       />
-      {found?.area === null && <Notice tone="error" message={placeWords.pinOutside} />}
-      {error && (
-        <Notice
-          tone="error"
-          message={messageOf(error)}
-          action={{ label: placeWords.retry, onPress: refetch }}
-        />
-      )}
-      <Row>
-        <ActionButton variant="secondary" compact label={placeWords.cancelPin} onPress={onCancel} />
-        <ActionButton
-          variant="navy"
-          compact
-          grow
-          label={placeWords.usePin}
-          busy={isFetching}
-          disabled={!found?.area}
-          onPress={() => pin && found?.area && onDrop(pin, found.area)}
-        />
-      </Row>
+      <Notice tone="error" message={problem} />
+      <ActionButton variant="secondary" compact label={placeWords.closeMap} onPress={onDone} />
     </Column>
   );
 }

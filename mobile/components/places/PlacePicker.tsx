@@ -17,7 +17,10 @@ interface Props extends PlaceChoice {
 /** A field for a city or a destination, with suggestions under it. A destination may also be a pin. */
 export function PlacePicker({ label, error, placeholder, ...choice }: Props): ReactElement {
   const { kind, text, city } = choice;
-  const { mode, picked, suggestions, ...act } = usePlacePicker(choice);
+  const { mode, picked, suggestions, pinProblem, ...act } = usePlacePicker(choice);
+  const whereabouts = picked?.approximate
+    ? `${picked.detail}. ${placeWords.approximateHint}`
+    : picked?.detail;
 
   return (
     <Column gap="sm">
@@ -26,7 +29,7 @@ export function PlacePicker({ label, error, placeholder, ...choice }: Props): Re
         icon={picked ? 'map-pin' : 'search'}
         value={text}
         error={error}
-        hint={picked?.approximate ? `${picked.detail}. ${placeWords.approximateHint}` : picked?.detail}
+        hint={mode === 'pinning' ? undefined : whereabouts}
         placeholder={placeholder ?? placeWords.placeholder[kind]}
         autoCapitalize="words"
         autoComplete="off"
@@ -40,7 +43,7 @@ export function PlacePicker({ label, error, placeholder, ...choice }: Props): Re
       />
       {mode === 'typing' && <PlaceSuggestions query={suggestions} shownError={error} onPick={act.pick} />}
       {mode === 'pinning' ? (
-        <PinDrop start={picked} city={city} onDrop={act.pickPin} onCancel={act.closeMap} />
+        <PinDrop pin={picked} city={city} problem={pinProblem} onDrop={act.dropPin} onDone={act.closeMap} />
       ) : (
         kind === 'destination' && (
           <TextLink

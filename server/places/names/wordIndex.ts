@@ -31,6 +31,11 @@ interface Row {
   words: number[];
 }
 
+interface Scored {
+  place: PlaceRecord;
+  score: number;
+}
+
 const LEADING_BONUS = 3;
 const ALIAS_COST = 3.5;
 const EXTRA_WORD_COST = 0.2;
@@ -54,6 +59,15 @@ function fitOf({ words, alias }: Row, typed: Span[][]): number {
     fit += best;
   }
   return fit;
+}
+
+/** Enters a place among the best, once whatever its names, and gives the score that the next must beat. */
+function rank(top: Scored[], entry: Scored, limit: number): number {
+  const held = top.find(({ place }) => place === entry.place);
+  if (held) held.score = Math.max(held.score, entry.score);
+  else top[Math.min(top.length, limit - 1)] = entry;
+  top.sort((a, b) => b.score - a.score);
+  return top[limit - 1]?.score ?? -Infinity;
 }
 
 function spell(places: PlaceRecord[]): { rows: Row[]; vocabulary: string[] } {
@@ -117,7 +131,7 @@ export function indexWords(places: PlaceRecord[]): WordSearch {
   return ({ words, limit, forgiving, favoured: [west, south, east, north] = NOWHERE }) => {
     if (words.length === 0 || words.length > MAX_WORDS) return [];
     const typed = words.map((word) => spansOf(word, forgiving));
-    const top: { place: PlaceRecord; score: number }[] = [];
+    const top: Scored[] = [];
     let least = -Infinity;
     for (const { from, to } of typed.reduce((a, b) => (lengthOf(b) < lengthOf(a) ? b : a))) {
       for (let at = starts[from]; at < starts[to]; at++) {
@@ -126,13 +140,7 @@ export function indexWords(places: PlaceRecord[]): WordSearch {
         const merit = merits[row] + (local ? FAVOURED_BONUS : 0);
         if (merit + LEADING_BONUS <= least) continue;
         const score = merit + fitOf(rows[row], typed);
-        if (score <= least) continue;
-        const { place } = rows[row];
-        const held = top.find((one) => one.place === place);
-        if (held) held.score = Math.max(held.score, score);
-        else top[Math.min(top.length, limit - 1)] = { place, score };
-        top.sort((a, b) => b.score - a.score);
-        least = top[limit - 1]?.score ?? -Infinity;
+        if (score > least) least = rank(top, { place: rows[row].place, score }, limit);
       }
     }
     return top.map(({ place }) => place);
