@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { RENTS_OUT_OF_ORDER } from '#domain/searches/search';
-import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '../mobile/testing/seekerScenes';
+import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '../server/testing/seekerScenes';
 import { checkScreen, fill, see, seeNo, siteForThisFile, tap } from './support';
 
 const site = siteForThisFile();

@@ -4,7 +4,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { UNKNOWN_CITY } from '#domain/places/api';
 import { RENTS_OUT_OF_ORDER } from '#domain/searches/search';
 import { fill, goOffline, goOnline, openApp, openTab, restartApp, serverForThisFile, tap } from '@/testing';
-import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '@/testing/seekerScenes';
+import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '../../../server/testing/seekerScenes';
 
 const server = serverForThisFile();
 

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { palette } from '@/constants/palette';
-import { photoSource } from '@/services/api/files';
+import { absoluteUrl } from '@/services/api/files';
+import { Picture } from './Picture';
 
 interface Props {
   url: string | undefined;
@@ -13,20 +13,14 @@ interface Props {
 }
 
 /** A listing's photo, over a house outline that shows while it loads or if it cannot. */
-export function HomePhoto({ url, label = '', style }: Props): ReactElement {
+export function HomePhoto({ url, label, style }: Props): ReactElement {
   return (
-    <View aria-hidden={!label} style={[styles.frame, style]}>
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      style={[styles.frame, style]}
+    >
       <Icon name="home" size={28} colour={palette.outline} />
-      {!!url && (
-        <Image
-          source={photoSource(url)}
-          recyclingKey={url}
-          accessibilityLabel={label}
-          contentFit="cover"
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!!url && <Picture uri={absoluteUrl(url)} />}
     </View>
   );
 }

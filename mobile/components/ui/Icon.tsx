@@ -1,11 +1,11 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { palette } from '@/constants/palette';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   colour = palette.ink,
@@ -15,4 +15,4 @@ export function Icon({
   colour?: string;
 }): ReactElement {
   return <Feather name={name} size={size} color={colour} aria-hidden />;
-}
+});

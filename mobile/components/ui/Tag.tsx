@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners } from '@/constants/corners';
 import { palette, tones } from '@/constants/palette';
@@ -14,7 +14,7 @@ const LOOKS = {
 export type TagTone = keyof typeof LOOKS;
 
 /** A badge: a status or a short fact. In a Column, wrap it in a Row so that it keeps its own width. */
-export function Tag({
+export const Tag = memo(function Tag({
   label,
   tone = 'neutral',
   icon,
@@ -32,7 +32,7 @@ export function Tag({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
