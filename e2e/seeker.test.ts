@@ -76,7 +76,7 @@ test('Acceptance check 4 and Acceptance check 3: rents out of order are blocked,
 test('Acceptance check 12: after hiding three flats and shortlisting five houses, houses rank first', async () => {
   await publishHomes(site, flatsThenHouses(2000));
   const seeker = await site.signUp();
-  await site.createSearch(seeker, { rentMin: 2000, rentMax: 2099 });
+  const search = await site.createSearch(seeker, { rentMin: 2000, rentMax: 2099 });
   const page = await site.open(seeker, 'results', { viewport: { width: 390, height: 5200 } });
 
   await swipe(page, 2000, -150);
@@ -90,6 +90,9 @@ test('Acceptance check 12: after hiding three flats and shortlisting five houses
       .click();
   await expectRents(page, [2003, 2004, 2005, 2006, 2007, 2008, 2009, 2010, 2011]);
 
+  const shortlisted = async () =>
+    (await seeker.send('GET', `/searches/${search.id}/shortlist`)).body.items.length;
+  await expect.poll(shortlisted, { timeout: 30_000 }).toBe(5);
   await tap(page, 'Show updated ranking');
   await expect.poll(async () => (await rents(page)).slice(-2), { timeout: 30_000 }).toEqual([2003, 2004]);
   await see(page, /Like homes you shortlisted: .*house/);

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { MAX_PAGE_SIZE } from '#domain/fields';
 import { matchingApi } from '#domain/matching/api';
 import { searchesApi, type SearchSummary } from '#domain/searches/api';
@@ -30,8 +31,11 @@ export function useCurrentSearch(): {
   const pickedId = useCurrentSearchId();
   const { items } = searches;
   const picked = items.find(({ id }) => id === pickedId);
-  // A search that was just made or joined is picked before the list knows of it.
-  if (pickedId && !picked && searches.isFetching) return { search: undefined, searches };
+  // A search that was just made or joined is picked before the list knows of it, so one answer is waited for.
+  const [pick, setPick] = useState({ id: pickedId, listedAt: searches.dataUpdatedAt });
+  if (pick.id !== pickedId) setPick({ id: pickedId, listedAt: searches.dataUpdatedAt });
+  const awaited = searches.isFetching && searches.dataUpdatedAt === pick.listedAt;
+  if (pickedId && !picked && awaited) return { search: undefined, searches };
   return { search: picked ?? items.find(({ status }) => status === 'active') ?? items[0], searches };
 }
 

@@ -195,6 +195,21 @@ test('an empty search offers a change in one tap, and the home then explains its
   expect(open).toHaveBeenCalledWith(expect.stringContaining('51.5133,-0.0886'));
 });
 
+test('editing the budget brings in new homes, and a hidden home stays hidden', async () => {
+  await publishHomes(server, [{ rentPcm: 7501 }, { rentPcm: 7502 }, { rentPcm: 7650 }]);
+  await openResults({ rentMin: 7500, rentMax: 7599, commuters: [toBank('Ana', 60)] });
+  await expectRents([7501, 7502]);
+  pressOn(7501, /^Hide/);
+  await see('Hidden from this search');
+
+  await tap('Edit search');
+  await tap(/Budget and home/);
+  await fill('Highest rent', '7700');
+  await see('2 homes match');
+  await tap('Save changes');
+  await expectRents([7502, 7650]);
+});
+
 test('Home counts new matches until they are seen', async () => {
   const seeker = await server.signUp();
   await server.createSearch(seeker, { rentMin: 8000, rentMax: 8099 });

@@ -50,6 +50,7 @@ export function MapCanvas({
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       userInterfaceStyle="light"
+      pointerEvents={still ? 'none' : 'auto'}
       scrollEnabled={!still}
       zoomEnabled={!still}
       rotateEnabled={false}

@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -7,10 +15,19 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button unless `role` says otherwise, dimmed while pressed or disabled. */
 export function Tappable({ style, disabled, ...rest }: TappableProps): ReactElement {
+  // Browsers press only buttons with the space bar, but people expect it of tick boxes and radios too.
+  const onKeyDown = (event: GestureResponderEvent & { key: string }): void => {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    rest.onPress?.(event);
+  };
+  const takesSpace = Platform.OS === 'web' && (rest.role === 'checkbox' || rest.role === 'radio');
+
   return (
     <Pressable
       role="button"
       {...rest}
+      {...(takesSpace && ({ onKeyDown } as object))}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />

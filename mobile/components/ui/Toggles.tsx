@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
 import { AppText } from './AppText';
@@ -59,7 +59,15 @@ const SWITCH_COLOURS = {
 export function SwitchRow({ value, onChange, disabled, ...caption }: ToggleProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Caption {...caption} />
+      {/* The words toggle it too, since a browser's switch is too small for a thumb. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!value)}
+        style={[styles.row, styles.words]}
+      >
+        <Caption {...caption} />
+      </Pressable>{' '}
       <Switch
         {...SWITCH_COLOURS}
         aria-label={caption.label}
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingVertical: space.xs,
   },
+  words: { flex: 1, paddingVertical: 0 },
   box: {
     width: 24,
     height: 24,
