@@ -6,7 +6,6 @@ export const homeWords = {
   perMonth: 'a month',
   match: 'match',
   sample: 'Sample home',
-  noPhoto: 'No photo',
   furnishing: (furnished: boolean): string => (furnished ? 'Furnished' : 'Unfurnished'),
   where: ({ area, district }: Pick<Home, 'area' | 'district'>): string => `${area}, ${district}`,
   summary: (home: Home): string =>

@@ -133,7 +133,7 @@ export const setupWords = {
   facilitiesFull: `A search takes up to ${SEARCH_LIMITS.facilityPrefs} facilities.`,
   nothing: 'None',
   coverage: {
-    full: () => undefined,
+    full: (): undefined => undefined,
     thin: (kind: string): string =>
       `Our ${kind} data here is thin. Where we know of none nearby, a home says so and earns nothing for it.`,
     none: (kind: string): string => `We have no ${kind} data here, so this won't affect scores.`,
