@@ -31,13 +31,13 @@ const documentTitle = {
 
 /** The screens of one visitor. It is mounted afresh at each sign-in and sign-out. */
 export function Navigator({ visitor }: { visitor: Visitor }): ReactElement {
-  const [initialState] = useState(() => firstState(visitor));
+  const [link] = useState(() => firstLink(visitor));
   const [ready, setReady] = useState(false);
   const linking = useMemo(() => addressBarFor(visitor), [visitor]);
   useOpenPendingLink(visitor, ready);
 
   function onReady(): void {
-    if (initialState.fromLink === usePendingLink.getState().path) usePendingLink.setState({ path: null });
+    if (link?.path === usePendingLink.getState().path) usePendingLink.setState({ path: null });
     setReady(true);
   }
 
@@ -46,7 +46,7 @@ export function Navigator({ visitor }: { visitor: Visitor }): ReactElement {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      initialState={initialState.state}
+      initialState={link?.state}
       documentTitle={documentTitle}
       onReady={onReady}
     >
@@ -72,12 +72,11 @@ const addressBarFor = (visitor: Visitor): LinkingOptions<StackRoutes> => ({
   config: { ...linkConfigFor(visitor), path: WEB_BASE },
 });
 
-function firstState(visitor: Visitor) {
+/** The link that is waiting, if this visitor can open it. */
+function firstLink(visitor: Visitor) {
   const { path } = usePendingLink.getState();
-  const linked = path ? stateForLink(visitor, path) : undefined;
-  return linked
-    ? { state: linked, fromLink: path }
-    : { state: { routes: [{ name: visitor === 'signedOut' ? 'SignIn' : 'Tabs' }] } };
+  const state = path ? stateForLink(visitor, path) : undefined;
+  return state && { path, state };
 }
 
 function useOpenPendingLink(visitor: Visitor, ready: boolean): void {
