@@ -87,6 +87,20 @@ test('signing in is refused offline and with a wrong password, and keeps what wa
   await reach('Home');
 });
 
+test("one tap signs in as one of the demo's sample accounts", async () => {
+  const { email, password } = await server.signUp('concierge');
+  const sampleAccounts = [
+    { displayName: 'Imogen', role: 'concierge', about: 'Has clients', email, password },
+  ];
+  const rewrite = http.interceptors.response.use((response) =>
+    response.config.url === '/about' ? { ...response, data: { ...response.data, sampleAccounts } } : response,
+  );
+  await openApp(null);
+  await tap('Sign in as Imogen');
+  await reach('Clients');
+  http.interceptors.response.eject(rewrite);
+});
+
 test('a link waits through sign-up, and opens with a way back', async () => {
   await openApp(null, 'join/ABCD2345');
   await screen.findByText(/You've been invited to a tribe/);
