@@ -90,8 +90,8 @@ test('Acceptance check 3: a home 40 minutes from someone whose limit is 20 is ab
   await addCommute('Ben', 'Canary Wharf', 60);
   await see('2 homes match');
   await tap('Next');
-  await tap('Park', 'checkbox');
-  await see(/park data here/);
+  await tap('Gym', 'checkbox');
+  await see(/We have no gym data here/);
   await tap('Next');
   await tap('Show homes');
 
