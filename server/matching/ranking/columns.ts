@@ -58,17 +58,24 @@ export const allocateColumns = (capacity: number): Columns => ({
   nearest: new Uint16Array(capacity * KINDS),
 });
 
+type Cells = Uint32Array | Uint16Array | Uint8Array;
+
+/** The same bytes as one of three array types. Code that meets more than four is compiled to run several times slower. */
+const cellsOf = (column: Columns[keyof Columns]): Cells =>
+  column instanceof Uint8Array || column instanceof Uint16Array ? column : new Uint32Array(column.buffer);
+
+function reorder(source: Cells, target: Cells, width: number, order: Int32Array): void {
+  for (let slot = 0, to = 0; slot < order.length; slot++)
+    for (let from = order[slot] * width, end = from + width; from < end;) target[to++] = source[from++];
+}
+
 /** A copy with room for `capacity` homes. With `order`, it holds only those slots, in that order. */
 export function copyColumns(from: Columns, capacity: number, order?: Int32Array): Columns {
   const to = allocateColumns(capacity);
   for (const name of Object.keys(to) as (keyof Columns)[]) {
-    const [source, target] = [from[name], to[name]];
-    const width = target.length / capacity;
-    if (!order) target.set(source);
-    else
-      for (let slot = 0; slot < order.length; slot++)
-        for (let part = 0; part < width; part++)
-          target[slot * width + part] = source[order[slot] * width + part];
+    const [source, target] = [cellsOf(from[name]), cellsOf(to[name])];
+    if (order) reorder(source, target, (target.length / capacity) | 0, order);
+    else target.set(source);
   }
   return to;
 }
