@@ -5,3 +5,6 @@ export const countOf = (count: number, singular: string, plural = `${singular}s`
 /** "Ana", "Ana and Ben", "Ana, Ben and Cy". */
 export const listOf = (words: readonly string[]): string =>
   words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
+
+/** "Pets allowed", from "pets allowed". */
+export const sentenceCase = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);

@@ -1,6 +1,6 @@
 import { FACILITY_CATEGORIES, formatDistance, type FacilityCategory } from '../places/facilities';
 import { formatDay } from '../time';
-import { countOf } from '../words';
+import { countOf, sentenceCase } from '../words';
 import { toleratedMinutes } from './commute';
 import {
   assess,
@@ -15,8 +15,6 @@ import type { Match, Reason } from './match';
 import { leaningsOf, NEUTRAL_FIT, personalFit, traitsOf, type Leaning, type Taste } from './taste';
 
 const TASTE_TRAITS_NAMED = 3;
-
-export const sentenceCase = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
 function commuteReasons({ commuters }: Criteria, { minutes, withinLimits }: Assessment): Reason[] {
   if (commuters.length === 0) return [];

@@ -1,3 +1,5 @@
+import { sentenceCase } from '../words';
+
 /**
  * The features that people pick from, each with other ways in which agents write it.
  * Anything else that an agent types is still a feature, under its own tidied name.
@@ -44,7 +46,7 @@ const FLATTERY =
 export function featureKey(written: string): string {
   const tidy = written
     .normalize('NFKD')
-    .replace(/['’\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f]|['’]/g, '')
     .toLowerCase()
     .replace(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g, ' ')
     .trim();
@@ -65,5 +67,4 @@ const HYPHENATED = new Map([
 export const featureWords = (key: string): string => HYPHENATED.get(key) ?? key;
 
 /** A key as it reads on a chip: "Pets allowed". */
-export const featureLabel = (key: string): string =>
-  featureWords(key).replace(/^./, (first) => first.toUpperCase());
+export const featureLabel = (key: string): string => sentenceCase(featureWords(key));

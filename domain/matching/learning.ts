@@ -58,6 +58,9 @@ function shareWanted({ from, to, outside }: Guess, below: number[]): number {
   return outside ? 1 - inside : inside;
 }
 
+/** Few people seek out what nearly every home has, so such a guess needs more evidence. */
+const choosiness = (share: number): number => Math.min(1, 2 * (1 - share));
+
 /** The log of how much likelier the choices are under a guess than if they were draws from the offer. */
 function evidenceFor(guess: Guess, attitude: (typeof ATTITUDES)[number], choices: Choice[]): number {
   let log = 0;
@@ -90,7 +93,9 @@ function appealOf(size: number, guesses: Guess[], choices: Choice[]): number[] {
       ATTITUDES.map((attitude) => ({
         guess,
         strength: Math.max(attitude.likes, attitude.hides),
-        log: Math.log(guess.odds * attitude.prior) + evidenceFor(guess, attitude, choices),
+        log:
+          Math.log(guess.odds * attitude.prior * choosiness(shareWanted(guess, usual))) +
+          evidenceFor(guess, attitude, choices),
       })),
     );
   const highest = Math.max(0, ...tried.map(({ log }) => log));

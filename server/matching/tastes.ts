@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull, lt, ne, sql } from 'drizzle-orm';
-import { sentenceCase } from '#domain/matching/explain';
 import type { TasteSummary } from '#domain/matching/insights';
 import { learnTaste, type Lesson } from '#domain/matching/learning';
 import {
@@ -10,6 +9,7 @@ import {
   UNLIKED_STARS,
   type Taste,
 } from '#domain/matching/taste';
+import { sentenceCase } from '#domain/words';
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import type { Db } from '../platform/database/types';

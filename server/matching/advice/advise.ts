@@ -1,10 +1,9 @@
 import { findConflict } from '#domain/matching/commonGround';
-import { sentenceCase } from '#domain/matching/explain';
 import type { Criteria } from '#domain/matching/formula';
 import type { Advice, FunnelStep, Suggestion } from '#domain/matching/insights';
 import { formatPounds } from '#domain/money';
 import { formatDay } from '#domain/time';
-import { countOf } from '#domain/words';
+import { countOf, sentenceCase } from '#domain/words';
 import type { Outlook } from '../outlook';
 import { takeCommuteCensus, type Toll } from '../ranking/commuteCensus';
 import { sift } from '../ranking/sift';

@@ -1,7 +1,7 @@
 import { toleratedMinutes, type Journey } from '#domain/matching/commute';
 import { SEARCH_LIMITS } from '#domain/searches/search';
 import { BLOCK, blockCount } from './blocks';
-import { chordToBlock, minutesAt, reachOf } from './reach';
+import { judgeBlock, minutesAt, reachOf } from './reach';
 import type { Selection } from './sift';
 
 /** What one person's limit does to the candidates. The arrays count homes by that person's minutes. */
@@ -44,13 +44,10 @@ export function takeCommuteCensus(candidates: Selection, journeys: Journey[]): T
     tooFar.fill(0);
     for (let person = 0; person < reaches.length; person++) {
       const reach = reaches[person];
-      const middle = chordToBlock(blocks, block, reach);
-      const nearest = middle - blocks.radius[block];
-      const furthest = middle + blocks.radius[block];
-      if (furthest < reach.within) continue;
-      if (nearest > reach.tolerated) allTooFar |= 1 << person;
-      else if (nearest > reach.within && furthest < reach.tolerated) allOver |= 1 << person;
-      else {
+      const verdict = judgeBlock(blocks, block, reach);
+      if (verdict === 'tooFar') allTooFar |= 1 << person;
+      else if (verdict === 'over') allOver |= 1 << person;
+      else if (verdict === 'mixed') {
         const limit = reach.journey.maxMinutes;
         const tolerated = toleratedMinutes(limit);
         for (let i = 0; i < homes; i++) {

@@ -36,11 +36,25 @@ export function reachOf(journey: Journey): Reach {
 }
 
 /** The chord from a destination to the middle of a block. */
-export function chordToBlock(blocks: Blocks, block: number, reach: Reach): number {
+function chordToBlock(blocks: Blocks, block: number, reach: Reach): number {
   const dx = blocks.x[block] - reach.x;
   const dy = blocks.y[block] - reach.y;
   const dz = blocks.z[block] - reach.z;
   return Math.sqrt(dx * dx + dy * dy + dz * dz);
+}
+
+/** How all of a block's homes stand with one person, or `mixed` when that takes a closer look. */
+export function judgeBlock(
+  blocks: Blocks,
+  block: number,
+  reach: Reach,
+): 'within' | 'over' | 'tooFar' | 'mixed' {
+  const middle = chordToBlock(blocks, block, reach);
+  const nearest = middle - blocks.radius[block];
+  const furthest = middle + blocks.radius[block];
+  if (furthest < reach.within) return 'within';
+  if (nearest > reach.tolerated) return 'tooFar';
+  return nearest > reach.within && furthest < reach.tolerated ? 'over' : 'mixed';
 }
 
 /** No home in the block has a shorter commute, since an arc is never shorter than its chord. */
