@@ -70,6 +70,9 @@ export async function removeMember(
 ): Promise<void> {
   const search = await lockSearch(work.tx, searchId, caller.id, { as: 'owner' });
   if (!(await depart(work, search, userId))) throw notFound('that member');
+  // Not tied to the search, which they can no longer read.
+  const text = `You were removed from a ${search.city} search`;
+  await recordActivity(work, { kind: 'tribe', userIds: [userId], text, link: 'home' });
   await recordNews(
     work,
     searchId,

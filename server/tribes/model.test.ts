@@ -146,10 +146,9 @@ async function expectSameView(tribe: TribeModel, viewer: number): Promise<void> 
 async function expectHeardByMembersOnly(tribe: TribeModel, rated: boolean): Promise<void> {
   await Promise.all(sockets.map((live) => live.settle()));
   sockets.forEach(({ events }, listener) => {
-    const heard = events
-      .splice(0)
-      .filter(({ type }) => type !== 'access.lost')
-      .map(({ type }) => type);
+    const heard = events.splice(0).map(({ type }) => type);
+    // Someone who has just gone is told so, and nothing else.
+    if (heard[0] === 'access.lost') heard.splice(0, heard[1] === 'activity.new' ? 2 : 1);
     if (!tribe.members.has(listener)) expect(heard).toEqual([]);
     else expect(heard.includes('rating.saved')).toBe(rated);
   });

@@ -128,7 +128,10 @@ describe('departures', () => {
     await rate(ana, itemId, 4);
     await live.next('access.lost');
     await live.settle();
-    expect(live.events.map(({ type }) => type)).toEqual(['access.lost']);
+    expect(live.events.map(({ type }) => type)).toEqual(['access.lost', 'activity.new']);
+    expect((await ben.send('GET', '/activity')).body.items).toMatchObject([
+      { text: 'You were removed from a London search' },
+    ]);
     expect(refusal(await ben.attempt(shortlistApi.list, { params: { id } }))).toEqual([403, 'outside_tribe']);
     expect((await ben.send('GET', anas.url)).status).toBe(403);
     expect((await ana.send('GET', bens.url)).status).toBe(404);
