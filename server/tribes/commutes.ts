@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { SEARCH_LIMITS } from '#domain/searches/search';
 import { tribesApi } from '#domain/tribes/api';
 import type { Topic } from '../context';
