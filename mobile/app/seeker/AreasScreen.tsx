@@ -25,7 +25,7 @@ import { space } from '@/constants/space';
 import { useAreas } from '@/services/results';
 
 const PINNED = 5;
-const CLOSE_UP_KM = 1.2;
+const CLOSE_UP_KM = 2;
 
 export const AreasScreen = ({ route }: ScreenProps<'Areas'>): ReactElement => (
   <WithSearch searchId={route.params.searchId} title={areaWords.title}>

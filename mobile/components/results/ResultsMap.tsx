@@ -56,7 +56,7 @@ export function ResultsMap({ search, ask, choices, onOpen }: Props): ReactElemen
 
   function press(cluster: HomeCluster): void {
     const corners = cornersOf(cluster.bbox);
-    const closer = frameAround(corners, 0.05);
+    const closer = frameAround(corners, 0.3);
     const hasZoomedThere = closer.join() === frame?.join();
     if (distanceKm(...corners) < SAME_SPOT_KM || hasZoomedThere) setSpot(cluster);
     else setFrame(closer);

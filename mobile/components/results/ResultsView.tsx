@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Search } from '#domain/searches/search';
 import { useStack } from '@/app/navigation/actions';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -24,6 +24,9 @@ import { SearchMenu } from './SearchMenu';
 import { SortSheet } from './SortSheet';
 import { VariationSheet } from './VariationSheet';
 
+/** On narrower phones the toolbar fits one line only without its icons. */
+const ICONS_FROM_WIDTH = 360;
+
 const VIEWS = [
   { value: 'list', label: resultWords.list },
   { value: 'map', label: resultWords.map },
@@ -42,6 +45,7 @@ export function ResultsView({
   const { search, ask, change, sheet, showSheet } = state;
   const [view, setView] = useState<'list' | 'map'>('list');
   const applied = appliedFilters(ask.filters);
+  const roomy = useWindowDimensions().width >= ICONS_FROM_WIDTH;
   const close = (): void => showSheet(undefined);
 
   const actions = (
@@ -83,14 +87,14 @@ export function ResultsView({
         <ActionButton
           compact
           variant={applied.length > 0 ? 'navy' : 'secondary'}
-          icon="sliders"
+          icon={roomy ? 'sliders' : undefined}
           label={filterWords.title}
           onPress={() => showSheet('filters')}
         />
         <ActionButton
           compact
           variant="secondary"
-          icon="compass"
+          icon={roomy ? 'compass' : undefined}
           label={areaWords.title}
           onPress={state.openAreas}
         />
