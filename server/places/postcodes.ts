@@ -1,4 +1,5 @@
 import { toDistrict } from 'postcode';
+import { tidyPostcode } from '#domain/listings/listing';
 import type { Point } from '#domain/places/geo';
 import { fromNationalGrid } from './geometry/nationalGrid';
 import type { PlaceRecord, PostcodeColumns } from './records';
@@ -20,12 +21,11 @@ export interface Postcodes {
 
 const OUTCODE = '[A-Z]{1,2}\\d[A-Z\\d]?';
 const INCODE = '\\d[ABD-HJLNP-UW-Z]{2}';
-const WHOLE = new RegExp(`^(${OUTCODE})(\\d[A-Z]{2})$`);
 const WITHIN = new RegExp(`\\b(${OUTCODE})[\\s-]*(${INCODE})\\b`, 'g');
 const DISTRICT_AT_END = new RegExp(`(?:^|[\\s,])(${OUTCODE})[\\s,.]*$`);
 
 export function parsePostcode(text: string): Postcode | null {
-  const [, outcode, incode] = WHOLE.exec(text.toUpperCase().replace(/[\s.-]/g, '')) ?? [];
+  const [outcode, incode] = tidyPostcode(text.replace(/[.-]/g, ''))?.split(' ') ?? [];
   return outcode ? { outcode, incode } : null;
 }
 
