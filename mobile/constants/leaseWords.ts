@@ -5,6 +5,7 @@ import { formatPence } from '#domain/money';
 import type { Nation } from '#domain/places/geo';
 import { formatDay, ukDay } from '#domain/time';
 import { countOf } from '#domain/words';
+import type { Question } from './offerWords';
 
 const NATION_NAMES: Record<Nation, string> = { england: 'England', wales: 'Wales', scotland: 'Scotland' };
 
@@ -198,7 +199,7 @@ export const leaseEditorWords = {
   saved: 'Draft saved',
   publish: 'Publish',
   published: 'Review published',
-  publishPrompt: (hasPdf: boolean) => ({
+  publishPrompt: (hasPdf: boolean): Question => ({
     title: 'Publish to your client?',
     message: `${hasPdf ? '' : 'No PDF is attached. '}A published version can't be changed, only followed by another.`,
     confirmLabel: 'Publish review',

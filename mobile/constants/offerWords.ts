@@ -1,6 +1,9 @@
 import { formatPounds } from '#domain/money';
 import type { OfferMove, OfferParty, OfferStatus, OfferStep, OfferTerms } from '#domain/offers/offer';
 import { formatDay } from '#domain/time';
+import type { askToConfirm } from '@/components/ui/confirm';
+
+export type Question = Parameters<typeof askToConfirm>[0];
 
 export const offerStatusWords: Record<OfferStatus, string> = {
   draft: 'Waiting for approval',
@@ -83,17 +86,17 @@ export const offerWords = {
   move: (move: OfferMove, recording: boolean): string => (recording && RECORDED[move]) || MOVES[move],
   callOff: 'Call it off',
   confirm: {
-    approve: (terms: OfferTerms) => ({
+    approve: (terms: OfferTerms): Question => ({
       title: 'Send this offer to the agent?',
       message: `${termsLine(terms)}.`,
       confirmLabel: 'Send offer',
     }),
-    accept: (terms: OfferTerms) => ({
+    accept: (terms: OfferTerms): Question => ({
       title: 'Accept these terms?',
       message: `${termsLine(terms)}. References and the lease come next.`,
       confirmLabel: 'Accept offer',
     }),
-    withdraw: () => ({
+    withdraw: (): Question => ({
       title: 'Withdraw this offer?',
       message: "This can't be undone.",
       confirmLabel: 'Withdraw offer',

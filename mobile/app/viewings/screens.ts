@@ -18,7 +18,7 @@ export const viewingsTopic: Topic = {
       title: 'Viewings',
       icon: 'calendar',
       roles: ['agent'],
-      useBadge: function useAnswersOwed() {
+      useBadge: function useAnswersOwed(): number | undefined {
         const { requests, offers } = useWaitingForAgent();
         return requests + offers || undefined;
       },
