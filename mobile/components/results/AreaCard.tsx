@@ -47,13 +47,13 @@ export function AreaCard({ area, rank, search, selected, onHomes, onMap }: Props
   const reasons = facilityReasons(area);
   return (
     <Panel variant={selected ? 'highlight' : 'plain'} style={styles.endsInLink}>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <View style={styles.rank}>
           <AppText variant="label" tone="onNavy">
             {rank}
           </AppText>
         </View>
-        <Column gap="none" grow>
+        <Column gap="none" style={styles.name}>
           <AppText variant="heading" level={2}>
             {area.name}
           </AppText>
@@ -89,6 +89,7 @@ export function AreaCard({ area, rank, search, selected, onHomes, onMap }: Props
 
 const styles = StyleSheet.create({
   links: { rowGap: 0 },
+  name: { flex: 1, minWidth: 150 },
   endsInLink: { paddingBottom: space.xs },
   rank: {
     minWidth: 32,
