@@ -1,11 +1,9 @@
-import { isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
-import { parse as parseAll } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import { MAX_IMPORT_ROWS } from '#domain/listings/importing';
 import { countOf, listOf } from '#domain/words';
+import { asUtf8, delimiterOf, LENIENT_CSV } from '../../platform/csv';
 import { invalid, Refusal } from '../../platform/refusal';
 import { COLUMN_NAMES, columnOf, COLUMNS, type Column } from './columns';
 
@@ -23,39 +21,20 @@ export interface Sheet {
 }
 
 const CHUNK_BYTES = 32 * 1024;
-const DELIMITERS = [',', ';', '\t', '|'];
 /** So many known headings make a row the header, and not a title. */
 const HEADINGS_NEEDED = 3;
 /** All that a spreadsheet holds, empty rows included. */
 const MAX_LINES = 1_048_576;
-const OPTIONS = {
-  bom: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_quotes: true,
-  relax_column_count: true,
-  ltrim: true,
-  max_record_size: 200_000,
-  ignore_last_delimiters: 300,
-};
-
-/** Excel saves "CSV" as Windows-1252 and "Unicode text" as UTF-16. */
-function asUtf8(bytes: Buffer): Buffer {
-  if (isUtf8(bytes)) return bytes;
-  return Buffer.from(iconv.decode(bytes, bytes[0] >= 0xfe ? 'utf-16' : 'windows-1252'));
-}
 
 const isHeader = (cells: string[]): boolean =>
   new Set(cells.map(columnOf).filter(Boolean)).size >= HEADINGS_NEEDED;
 
 function findDelimiter(bytes: Buffer): string {
-  const opening = bytes.subarray(0, CHUNK_BYTES);
-  const found = DELIMITERS.find((delimiter) =>
-    parseAll(opening, { ...OPTIONS, delimiter, quote: false, to: 50 }).some(isHeader),
-  );
+  const found = delimiterOf(bytes, isHeader);
   if (found) return found;
   throw invalid(
     'file',
-    opening.toString('latin1', 0, 2) === 'PK'
+    bytes.toString('latin1', 0, 2) === 'PK'
       ? 'That is a workbook. Save it as CSV and send that'
       : "We can't find the header row. It should name columns such as reference, address and postcode",
   );
@@ -98,7 +77,7 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
       );
     return null;
   };
-  const parser = parse({ ...OPTIONS, delimiter: findDelimiter(bytes), on_record: take });
+  const parser = parse({ ...LENIENT_CSV, delimiter: findDelimiter(bytes), on_record: take });
   await pipeline(inChunks(bytes), parser.resume()).catch((error: unknown) => {
     if (!(error instanceof CsvError)) throw error;
     throw invalid('file', `Row ${number + 1} has a quotation mark that is never closed, or is far too long`);
