@@ -6,9 +6,14 @@ import { properties, type HomeRow } from './tables';
 type Written = Omit<HomeRow, 'agentId' | 'privateSearchId' | 'takenDown' | 'revision'>;
 
 /** A whole listing, new or not. `photoLinks` are added to its photos. */
-export interface HomeWrite extends Written {
+export interface HomeWrite extends Omit<Written, 'referenceKey'> {
+  reference: string;
   photoLinks: string[];
 }
+
+/** References are each agent's own, and are matched without case. */
+export const referenceKeyOf = (agentId: string, reference: string): string =>
+  `${agentId} ${reference.toLowerCase()}`;
 
 const FIELDS = [
   ...[
@@ -60,7 +65,13 @@ const REPLACED = sql.raw(
 /** Writes many of one agent's listings in two statements. One JSON parameter costs far less than one for each value. */
 export async function writeHomes(tx: Db, agentId: string, homes: HomeWrite[]): Promise<void> {
   if (homes.length === 0) return;
-  const rows = JSON.stringify(homes.map((home) => ({ ...home, photoLinks: undefined })));
+  const rows = JSON.stringify(
+    homes.map((home) => ({
+      ...home,
+      referenceKey: referenceKeyOf(agentId, home.reference),
+      photoLinks: undefined,
+    })),
+  );
   await tx.execute(sql`insert into ${properties} (agent_id, ${COLUMNS})
     select ${agentId}::uuid, given.* from json_to_recordset(${rows}::json) as given (${GIVEN})
     on conflict (id) do update set ${REPLACED}`);

@@ -30,7 +30,7 @@ export const properties = pgTable(
       .references(() => users.id),
     /** The agent's own reference, by which an import finds the home again. */
     reference: text(),
-    /** The reference in lower case. */
+    /** From `referenceKeyOf`. One column, so that its index is chosen even before the table has statistics. */
     referenceKey: text(),
     /** Set on a home that a concierge found elsewhere for this tribe alone. It is never ranked or public. */
     privateSearchId: uuid().references(() => searches.id),
@@ -70,7 +70,7 @@ export const properties = pgTable(
     index().on(table.revision, table.id),
     index().on(table.agentId, table.createdAt, table.id),
     index().on(table.placesVersion),
-    uniqueIndex('properties_agent_reference').on(table.agentId, table.referenceKey),
+    uniqueIndex('properties_reference_key').on(table.referenceKey),
   ],
 );
 

@@ -67,6 +67,8 @@ const SPREADSHEET_DAY_ZERO = new Date(1899, 11, 30);
 
 export function readDay(cell: string): string {
   if (/^\d{4}-\d\d-\d\d$/.test(cell) || cell.length > 40) return cell;
+  const figures = /^(\d\d)\/(\d\d)\/(\d{4})$/.exec(cell);
+  if (figures) return figures.slice(1).reverse().join('-');
   if (/^(now|today|immediately)$/i.test(cell)) return ukDay();
   if (/^[45]\d{4}$/.test(cell)) return format(addDays(SPREADSHEET_DAY_ZERO, Number(cell)), 'yyyy-MM-dd');
   const words = cell

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { and, eq, gt } from 'drizzle-orm';
+import { gt } from 'drizzle-orm';
 import type { Db } from '../../platform/database/types';
+import { referenceKeyOf } from '../bulk';
 import { properties } from '../tables';
 
 const AT_ONCE = 500;
@@ -12,18 +13,20 @@ export async function missingHomes(
   listedKeys: Set<string>,
 ): Promise<{ id: string; reference: string }[]> {
   const { id, reference, referenceKey, status } = properties;
+  const prefix = referenceKeyOf(agentId, '');
   const missing: { id: string; reference: string }[] = [];
-  for (let last = ''; ; await setImmediate()) {
+  for (let last = prefix; ; await setImmediate()) {
     const homes = await db
       .select({ id, reference, referenceKey, status })
       .from(properties)
-      .where(and(eq(properties.agentId, agentId), gt(referenceKey, last)))
+      .where(gt(referenceKey, last))
       .orderBy(referenceKey)
       .limit(AT_ONCE);
     for (const home of homes) {
       last = home.referenceKey ?? '';
+      if (!last.startsWith(prefix)) return missing;
       if (home.status === 'live' && !listedKeys.has(last))
-        missing.push({ id: home.id, reference: home.reference ?? last });
+        missing.push({ id: home.id, reference: home.reference ?? '' });
     }
     if (homes.length < AT_ONCE) return missing;
   }

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 import { importApi, MAX_IMPORT_BYTES, type ImportReport } from '#domain/listings/importing';
 import type { AppContext, Topic } from '../../context';
 import { invalid } from '../../platform/refusal';
+import { referenceKeyOf } from '../bulk';
 import { properties } from '../tables';
 import { withdrawHomes } from '../withdrawing';
 import { TEMPLATE } from './columns';
 import { missingHomes } from './missing';
-import { inPacedBatches } from './pacing';
-import { digestOf, referenceKeyOf } from './rows';
+import { pacedBeside, type Paced } from './pacing';
+import { digestOf, referenceIn } from './rows';
 import { saveRows, withKeys, type KeyedRow, type Run } from './saveRows';
 import { readSheet } from './sheet';
 
@@ -21,14 +23,19 @@ function withoutRepeats(rows: KeyedRow[]): KeyedRow[][] {
   const parts: KeyedRow[][] = [];
   const seen = new Map<string, number>();
   for (const row of rows) {
-    const part = (row.key && seen.get(row.key)) || 0;
+    const part = seen.get(row.key) ?? 0;
     seen.set(row.key, part + 1);
     (parts[part] ??= []).push(row);
   }
   return parts;
 }
 
-async function importRows(context: AppContext, run: Run, report: ImportReport): Promise<Set<string>> {
+async function importRows(
+  context: AppContext,
+  inPacedBatches: Paced,
+  run: Run,
+  report: ImportReport,
+): Promise<Set<string>> {
   const { agentId, sheet } = run;
   const listedKeys = new Set<string>();
   // The first pass only reads, so that unchanged rows cost no validation, no lock and no write.
@@ -36,13 +43,13 @@ async function importRows(context: AppContext, run: Run, report: ImportReport): 
   await inPacedBatches(sheet.rows, async (batch) => {
     const rows = batch.map((row) => ({
       ...row,
-      key: referenceKeyOf(sheet, row.cells),
+      key: referenceKeyOf(agentId, referenceIn(sheet, row.cells)),
       digest: digestOf(sheet, row.cells),
     }));
     const stored = await context.db
       .select({ digest: properties.importDigest })
       .from(properties)
-      .where(withKeys(agentId, rows));
+      .where(withKeys(rows));
     const digests = new Set(stored.map(({ digest }) => digest));
     for (const row of rows) {
       if (digests.has(row.digest) && !listedKeys.has(row.key)) report.unchanged++;
@@ -53,7 +60,8 @@ async function importRows(context: AppContext, run: Run, report: ImportReport): 
   report.updated = report.unchanged;
 
   await inPacedBatches(changed, async (batch) => {
-    for (const rows of withoutRepeats(batch)) {
+    for (const [index, rows] of withoutRepeats(batch).entries()) {
+      if (index > 0) await setImmediate();
       const { created, updated, rejections } = await context.write((work) =>
         saveRows(context, work, run, rows),
       );
@@ -68,8 +76,9 @@ async function importRows(context: AppContext, run: Run, report: ImportReport): 
   return listedKeys;
 }
 
-export const serveImport: Topic = (context, route) => {
+export const serveImport: Topic = (context, route, app) => {
   const { db, write, throttle } = context;
+  const inPacedBatches = pacedBeside(app.server);
 
   route(importApi.template, ({ reply }) => {
     reply.header('content-disposition', 'attachment; filename="listings-template.csv"');
@@ -87,7 +96,12 @@ export const serveImport: Topic = (context, route) => {
         ignoredColumns: sheet.ignoredColumns,
         missing: { count: 0, references: [] },
       };
-      const listedKeys = await importRows(context, { agentId, sheet, batchId: randomUUID() }, report);
+      const listedKeys = await importRows(
+        context,
+        inPacedBatches,
+        { agentId, sheet, batchId: randomUUID() },
+        report,
+      );
       // A file that lists nothing is far more likely a failed export than an agent with no homes.
       if (report.created + report.updated === 0) return report;
 

@@ -56,9 +56,8 @@ const READERS: Partial<Record<Column, (cell: string) => unknown>> = {
   status: orBlank(undefined, readStatus),
 };
 
-/** References are matched without case. */
-export const referenceKeyOf = ({ columns }: Sheet, cells: string[]): string =>
-  (cells[columns.indexOf('reference')] ?? '').toLowerCase();
+export const referenceIn = ({ columns }: Sheet, cells: string[]): string =>
+  cells[columns.indexOf('reference')] ?? '';
 
 /** The same for a row that says the same. Columns that we ignore do not count. */
 export const digestOf = ({ columns }: Sheet, cells: string[]): string =>

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { RowError } from '#domain/listings/importing';
 import { PHOTO_NEEDED } from '#domain/listings/listing';
 import type { AppContext } from '../../context';
@@ -28,14 +28,19 @@ export interface Run {
   sheet: Sheet;
 }
 
+const { id, referenceKey, postcode, lat, lon, status, rentPcm, takenDown, sample, createdAt, publishedAt } =
+  properties;
+const { description, features, councilTaxBand, energyRating } = properties;
+/** What is compared with a row, or kept where a row is silent. */
+const knownColumns = {
+  ...{ id, referenceKey, postcode, lat, lon, status, rentPcm, takenDown, sample, createdAt, publishedAt },
+  ...{ description, features, councilTaxBand, energyRating },
+};
 /** `links` has a null for each uploaded photo. */
-type Known = HomeRow & { links: (string | null)[] };
+type Known = Pick<HomeRow, keyof typeof knownColumns> & { links: (string | null)[] };
 
-/** One index probe for each key, which the planner can't turn into a scan of all the agent's homes. */
-export const withKeys = (agentId: string, rows: KeyedRow[]): SQL =>
-  sql`${properties.id} = any(array(
-    select (select found.id from properties found where found.agent_id = ${agentId} and found.reference_key = wanted)
-    from json_array_elements_text(${JSON.stringify(rows.map(({ key }) => key))}::json) as wanted))`;
+export const withKeys = (rows: KeyedRow[]): SQL =>
+  sql`${referenceKey} = any(${sql.param(rows.map(({ key }) => key))}::text[])`;
 
 const BLANK = { description: '', features: [], councilTaxBand: null, energyRating: null, sample: false };
 
@@ -61,7 +66,6 @@ function homeFrom(
   return {
     ...home,
     bedrooms: bedroomsOf(listed),
-    referenceKey: row.key,
     importDigest: row.digest,
     publishedAt: isFirstPublishing({ before, after: home }) ? now : (before?.publishedAt ?? null),
     photoLinks: photoUrls.join('|') === before?.links.join('|') ? [] : photoUrls,
@@ -88,9 +92,9 @@ export async function saveRows(
   >(sql`select coalesce(json_agg(${photos.link} order by ${photos.position}), '[]')
     from ${photos} where ${eq(photos.ownerId, properties.id)}`);
   const found = await work.tx
-    .select({ ...getTableColumns(properties), links })
+    .select({ ...knownColumns, links })
     .from(properties)
-    .where(withKeys(agentId, rows));
+    .where(withKeys(rows));
   const known = new Map(found.map((home) => [home.referenceKey, home]));
 
   const rejections: RowError[][] = [];
