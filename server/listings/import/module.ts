@@ -23,7 +23,7 @@ function withoutRepeats(rows: KeyedRow[]): KeyedRow[][] {
   const parts: KeyedRow[][] = [];
   const seen = new Map<string, number>();
   for (const row of rows) {
-    const part = seen.get(row.key) ?? 0;
+    const part = (row.key && seen.get(row.key)) || 0;
     seen.set(row.key, part + 1);
     (parts[part] ??= []).push(row);
   }
@@ -37,13 +37,14 @@ async function importRows(
   report: ImportReport,
 ): Promise<Set<string>> {
   const { agentId, sheet } = run;
+  const keyOf = (reference: string): string => reference && referenceKeyOf(agentId, reference);
   const listedKeys = new Set<string>();
   // The first pass only reads, so that unchanged rows cost no validation, no lock and no write.
   const changed: KeyedRow[] = [];
   await inPacedBatches(sheet.rows, async (batch) => {
     const rows = batch.map((row) => ({
       ...row,
-      key: referenceKeyOf(agentId, referenceIn(sheet, row.cells)),
+      key: keyOf(referenceIn(sheet, row.cells)),
       digest: digestOf(sheet, row.cells),
     }));
     const stored = await context.db

@@ -13,7 +13,8 @@ import type { ListingEditor } from '@/hooks/listings/useListingEditor';
 
 const WHOLE_COUNTRY = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };
 /** Beyond these a pin is probably a slip, by how well the postcode is known. */
-const FAR_KM = { exact: 1, near: 8 };
+const FAR_KM = { postcode: 1, district: 8, town: Infinity };
+const TOWN_RADIUS_KM = 12;
 
 export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
   const { form, values, located, isPrivate } = editor;
@@ -21,6 +22,8 @@ export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
   const pin = lat != null && lon != null ? { lat, lon } : null;
   const [opening] = useState(pin && { pin, postcode });
   const centre = opening?.postcode === postcode ? opening.pin : located?.near;
+  const precision = located?.near?.precision ?? 'town';
+  const radiusKm = precision === 'town' && centre !== opening?.pin ? TOWN_RADIUS_KM : undefined;
   const apartKm = pin && located?.near ? distanceKm(pin, located.near) : 0;
   const pinError = form.formState.errors.lat?.message;
 
@@ -52,9 +55,9 @@ export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
           <PinPicker
             value={pin ?? located?.exact}
             onChange={setPin}
-            {...(centre ? { centre } : WHOLE_COUNTRY)}
+            {...(centre ? { centre, radiusKm } : WHOLE_COUNTRY)}
           />
-          {apartKm > FAR_KM[located?.exact ? 'exact' : 'near'] && (
+          {apartKm > FAR_KM[precision] && (
             <Notice
               tone="warning"
               message={words.pinFar(formatDistance(Math.round(apartKm * 1000)))}
