@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { importApi, MAX_IMPORT_BYTES, type ImportReport } from '#domain/listings/importing';
 import { importWords } from '@/constants/listingWords';
-import { ApiError, requireOnline } from '@/services/api';
+import { CallError, requireOnline } from '@/services/api';
 import { openPrivateFile } from '@/services/documents/openPrivateFile';
 import { readPicked } from '@/services/listings/readPicked';
 import { useImportFile } from '@/services/listings/stock';
@@ -30,7 +30,7 @@ export function useCsvImport(): CsvImport {
   async function attempt(job: () => Promise<unknown>, otherwise: string): Promise<void> {
     if (!requireOnline()) return;
     setFailure(undefined);
-    await job().catch((error: unknown) => setFailure(error instanceof ApiError ? error.message : otherwise));
+    await job().catch((error: unknown) => setFailure(error instanceof CallError ? error.message : otherwise));
   }
 
   async function choose(): Promise<void> {

@@ -12,7 +12,7 @@ import { useStack } from '@/app/navigation/actions';
 import { announce } from '@/components/ui/toasts';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { listingEditorWords as words, stockWords } from '@/constants/listingWords';
-import { ApiError, showFailure } from '@/services/api';
+import { CallError, showFailure } from '@/services/api';
 import { useAddFoundHome, useListingWrite } from '@/services/listings/stock';
 import { usePostcodeLookup } from '@/services/places';
 
@@ -127,7 +127,7 @@ export function useListingEditor(
       stack.goBack();
     } catch (error) {
       showFailure(form, error);
-      showStepOf(Object.keys(error instanceof ApiError ? error.fields : {}));
+      showStepOf(Object.keys(error instanceof CallError ? error.fields : {}));
     }
   }
 

@@ -1,4 +1,4 @@
-export { CallError, CallError as ApiError, messageOf } from './CallError';
+export { CallError, messageOf } from './CallError';
 export { queryClient, readKey, readsOf, refresh, refreshEverything } from './cache';
 export { call } from './call';
 export type { LocalFile } from './filePart';
