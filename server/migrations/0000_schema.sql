@@ -575,7 +575,7 @@ CREATE INDEX "listing_reports_reporter_id_index" ON "listing_reports" USING btre
 CREATE INDEX "properties_revision_id_index" ON "properties" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "properties_agent_id_created_at_id_index" ON "properties" USING btree ("agent_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "properties_places_version_index" ON "properties" USING btree ("places_version");--> statement-breakpoint
-CREATE UNIQUE INDEX "properties_agent_reference" ON "properties" USING btree ("agent_id","reference_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "properties_reference_key" ON "properties" USING btree ("reference_key");--> statement-breakpoint
 CREATE INDEX "questions_property_id_created_at_id_index" ON "questions" USING btree ("property_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_agent_id_created_at_id_index" ON "questions" USING btree ("agent_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_asker_id_index" ON "questions" USING btree ("asker_id");--> statement-breakpoint
