@@ -33,8 +33,12 @@ export async function addComment(
 ): Promise<TribeComment> {
   const place = await lockItem(work.tx, input.shortlistItemId, caller.id);
   const { shortlistItemId } = place;
-  // Sent again, perhaps reworded, because the first answer was lost.
-  const resent = and(eq(comments.userId, caller.id), eq(comments.shortlistItemId, shortlistItemId));
+  // Sent again because the first answer was lost.
+  const resent = and(
+    eq(comments.userId, caller.id),
+    eq(comments.shortlistItemId, shortlistItemId),
+    eq(comments.text, text),
+  );
   const [comment] = await work.tx
     .insert(comments)
     .values({ id, shortlistItemId, userId: caller.id, byConcierge: place.access === 'concierge', text })

@@ -81,8 +81,8 @@ export async function removeMember(
   );
 }
 
-/** For an account that is deleted or stops being a seeker. Searches that it owns are archived. */
-export async function leaveEveryTribe(work: Work, { id: userId }: { id: string }): Promise<void> {
+/** For an account that is being deleted. Searches that it owns are archived. */
+export async function leaveEveryTribe(work: Work, userId: string): Promise<void> {
   // Joining takes the same lock, so no membership can appear behind this.
   await work.tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
   const theirs = work.tx

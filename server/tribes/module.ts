@@ -74,7 +74,7 @@ export const tribesTopic: Topic = async (context, route, app) => {
   );
   on('account.deleted', async (work, { userId }) => {
     // Leaving first takes each search's lock, so a rating that is being saved is deleted too.
-    await leaveEveryTribe(work, { id: userId });
+    await leaveEveryTribe(work, userId);
     await work.tx.delete(ratings).where(eq(ratings.userId, userId));
     await work.tx.delete(comments).where(eq(comments.userId, userId));
     await work.tx.update(shortlistItems).set({ reason: null }).where(eq(shortlistItems.addedBy, userId));

@@ -27,10 +27,10 @@ import { TextField } from '@/components/ui/TextField';
 
 import { HomeViewings } from '@/components/viewings/HomeViewings';
 import { commentWords, ratingWords, shortlistWords } from '@/constants/shortlistWords';
-import { useCommentDraft } from '@/hooks/useCommentDraft';
+import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useShortlistMoves } from '@/hooks/useShortlistMoves';
 import { refresh } from '@/services/api';
-import { useShortlistItem } from '@/services/shortlist';
+import { useAddComment, useShortlistItem } from '@/services/shortlist';
 import { useTribe } from '@/services/tribes';
 
 /** Keyed, so that a draft never follows a link to another home. */
@@ -42,7 +42,10 @@ function Discussion({ searchId, itemId }: { searchId: string; itemId: string }):
   const itemRead = useShortlistItem(searchId, itemId);
   const tribeRead = useTribe(searchId);
   const scroller = useRef<ScrollView>(null);
-  const draft = useCommentDraft(itemId, () => scroller.current?.scrollToEnd());
+  const addComment = useAddComment({ inlineErrors: true, onSuccess: () => scroller.current?.scrollToEnd() });
+  const draft = useMessageDraft((message) =>
+    addComment.mutateAsync({ body: { ...message, shortlistItemId: itemId } }),
+  );
   const item = itemRead.data;
   const tribe = tribeRead.data;
   const refetch = (): Promise<unknown> =>
@@ -63,16 +66,16 @@ function Discussion({ searchId, itemId }: { searchId: string; itemId: string }):
             label={commentWords.field}
             placeholder={commentWords.field}
             value={draft.text}
-            onChangeText={draft.type}
+            onChangeText={draft.setText}
             onSubmitEditing={draft.send}
             returnKeyType="send"
             countTo={draft.text.length > MAX_COMMENT_LENGTH * 0.8 ? MAX_COMMENT_LENGTH : undefined}
-            error={draft.error}
+            error={draft.failure}
             trailing={
               <IconButton
                 icon="send"
                 label={commentWords.send}
-                disabled={draft.sending || !draft.text.trim()}
+                disabled={draft.busy || !draft.text.trim()}
                 onPress={draft.send}
               />
             }

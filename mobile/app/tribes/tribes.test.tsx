@@ -17,7 +17,7 @@ import {
 import { TINY_PNG } from '../../../server/testing/scenes';
 import { rate, readItem, tribeOfTwo } from '../../../server/testing/tribeScenes';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
