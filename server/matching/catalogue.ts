@@ -44,15 +44,24 @@ const changeColumns = sql.join(
   sql`, `,
 );
 
-/** The next batch of writes. It comes as one JSON value, which is read twice as fast as rows are. */
-async function readChanges(db: Db, after: Position, startedAt: number): Promise<Change[]> {
-  const { rows } = await db.execute<{ changes: Change[] | null }>(sql`
-    select json_agg(batch order by revision, id) as changes from (
+type Batch = { changes: Change[]; full: boolean; last: Position | null };
+
+/**
+ * The next writes, as one JSON value, which is read twice as fast as rows are. The inner query has no other
+ * condition: without statistics, one would make the planner sort all that remains for every batch.
+ */
+async function readChanges(db: Db, after: Position, startedAt: number): Promise<Batch> {
+  const { rows } = await db.execute<Batch>(sql`
+    with batch as (
       select ${changeColumns} from ${properties}
-      where (${revision}, ${id}) > (${after.revision}, ${after.id}::uuid) and (${isRanked} or ${revision} > ${startedAt})
+      where (${revision}, ${id}) > (${after.revision}, ${after.id}::uuid)
       order by ${revision}, ${id} limit ${BATCH}
-    ) batch`);
-  return rows[0].changes ?? [];
+    )
+    select coalesce(json_agg(batch) filter (where ranked or revision > ${startedAt}), '[]') as changes,
+      count(*) = ${BATCH} as full,
+      (select to_json(edge) from (select revision, id from batch order by revision desc, id desc limit 1) edge) as last
+    from batch`);
+  return rows[0];
 }
 
 /** This server's columns, following the database. Never use it inside a transaction. */
@@ -82,17 +91,15 @@ export class Catalogue {
   }
 
   private async readBatch(wanted: number): Promise<void> {
-    const rows = await readChanges(this.db, this.position, this.startedAt);
-    if (rows.length === BATCH) await nextTurn();
-    for (const row of rows) {
-      if (row.ranked) this.store.put(row);
-      else this.store.remove(row.id);
+    const { changes, full, last } = await readChanges(this.db, this.position, this.startedAt);
+    if (full) await nextTurn();
+    for (const change of changes) {
+      if (change.ranked) this.store.put(change);
+      else this.store.remove(change.id);
     }
-    const last = rows.at(-1);
-    if (last) this.position = { revision: last.revision, id: last.id };
+    this.position = last ?? this.position;
     // Revisions commit in order, so a full batch has finished every revision before its last.
-    this.reached =
-      rows.length < BATCH ? Math.max(wanted, this.position.revision) : this.position.revision - 1;
+    this.reached = full ? this.position.revision - 1 : Math.max(wanted, this.position.revision);
   }
 }
 
