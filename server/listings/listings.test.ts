@@ -6,6 +6,7 @@ import { monthlyFromWeekly } from '#domain/listings/listing';
 import { questionsApi } from '#domain/listings/questions';
 import { reportsApi } from '#domain/listings/reports';
 import type { ApiClient, Outcome } from '../platform/apiClient';
+import { runCommand } from '../testing/process';
 import { CAMDEN, type TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
 import { properties } from './tables';
@@ -229,7 +230,15 @@ describe('scams', () => {
       { note: 'Wants money up front', property: { id }, agent: { email: own.email } },
     ]);
 
-    await server.admin.call(reportsApi.takeDown, { params: { id } });
+    const operator = {
+      PORT: new URL(server.url).port,
+      ADMIN_TOKEN: server.adminToken,
+      DATA_DIR: server.dataDir,
+    };
+    expect((await runCommand(['listings', 'reports'], operator)).output).toContain(
+      'scam: Wants money up front',
+    );
+    expect((await runCommand(['listings', 'remove', id], operator)).code).toBe(0);
     expect((await server.admin.call(reportsApi.open)).items).toEqual([]);
     expect((await patch(id, { status: 'live' }, own)).body.error.code).toBe('taken_down');
     expect((await own.call(importApi.importFile, { body: file })).errors).toMatchObject([

@@ -39,6 +39,7 @@ describe('reading what spreadsheets save', () => {
     ['headings in any case', `${HEADER.replace('rentPcm', 'Rent (pcm)').toUpperCase()}\n${lineOf()}`],
     ['Windows-1252', iconv.encode(fileOf({ rentPcm: '£1800' }), 'windows-1252')],
     ['UTF-16 with tabs and an empty column', iconv.encode(fileOf({}).replaceAll(',', '\t\t'), 'utf-16')],
+    ['no-break spaces', fileOf({ address: '1\u00a0Elm Row' })],
     ['money as written', fileOf({ rentPcm: '"£1,800 pcm"', deposit: '2000.00' })],
     ['a weekly rent', fileOf({ rentPcm: '£415.38 pw' })],
     [

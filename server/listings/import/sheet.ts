@@ -65,7 +65,7 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
   let number = 0;
   const take = (record: string[]): null => {
     number++;
-    const cells = record.map((cell) => cell.replaceAll('\0', '').trim());
+    const cells = record.map((cell) => cell.replaceAll('\0', '').replaceAll('\u00a0', ' ').trim());
     // An export in pages repeats its header.
     if (!header) header = isHeader(cells) ? readHeader(cells) : undefined;
     else if (cells.some(Boolean) && !(columnOf(cells[0]) && isHeader(cells))) rows.push({ number, cells });
