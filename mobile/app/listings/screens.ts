@@ -25,7 +25,7 @@ export const listingsTopic: Topic = {
       title: 'Questions',
       icon: 'message-circle',
       roles: ['agent'],
-      useBadge: function useUnansweredCount() {
+      useBadge: function useUnansweredCount(): number | undefined {
         return useRead(questionsApi.unanswered).data?.count;
       },
       load: () => import('./QuestionsScreen').then((file) => file.QuestionsScreen),
