@@ -67,6 +67,8 @@ export function OutlineMap({
       minZoom: 5,
       maxZoom: 18,
       maxBounds: GREAT_BRITAIN,
+      // The observer below follows resizes. Leaflet's own handler is delayed, and throws after the map is removed.
+      trackResize: false,
       boxZoom: false,
       dragging: moves,
       touchZoom: moves,
