@@ -1,10 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { serviceApi } from '#domain/service';
 import type { Topic } from '../context';
+import { vacuumWhereDue } from '../platform/database/upkeep';
 import { Refusal } from '../platform/refusal';
 import { VERSION } from '../platform/version';
 
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 export const operationsTopic: Topic = ({ db, demo, chores, throttle, settings }, route, app) => {
   route(serviceApi.health, async () => {
@@ -21,4 +23,5 @@ export const operationsTopic: Topic = ({ db, demo, chores, throttle, settings },
   }));
   route(serviceApi.backup, async () => (await import('./backup')).makeBackup(db, settings.DATA_DIR));
   chores.every(HOUR_MS, throttle.sweep);
+  if (!settings.DATABASE_URL) chores.every(MINUTE_MS, () => vacuumWhereDue(db));
 };
