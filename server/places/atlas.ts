@@ -61,7 +61,7 @@ export interface Places {
 }
 
 /** Raise it when `areaAt`, `nationAt` or `surroundingsOf` change their answers, so that listings are refreshed. */
-const RULES_REVISION = 1;
+const RULES_REVISION = 2;
 
 /** Puts the bundled data and `added` (newest first) behind one interface. Indexes are built on first use. */
 export function assemblePlaces(bundle: Bundle, added: Layer[]): Places {

@@ -4,6 +4,7 @@ import { parse } from 'csv-parse/sync';
 import type { PlaceType } from '#domain/places/api';
 import type { Bbox, Nation } from '#domain/places/geo';
 import { packagePath } from '../platform/paths';
+import { metresBetween } from './geometry/spatialIndex';
 import { lazy } from './lazy';
 import { nameKey } from './names/words';
 import {
@@ -88,6 +89,18 @@ function outlineCities(towns: PlaceRecord[], rows: Row[]): void {
   }
 }
 
+/** Homes are named after the nearest area, so a point that is a kilometre out misnames whole streets. */
+function correctAreas(published: PlaceRecord[], rows: Row[]): void {
+  for (const row of rows) {
+    const point = pointOf(row);
+    const [area] = published
+      .filter(({ name, type }) => type === 'neighbourhood' && name === (row.was ?? row.name))
+      .sort((a, b) => metresBetween(a, point) - metresBetween(b, point));
+    if (!area) throw new Error(`No bundled area is called ${row.was ?? row.name}`);
+    Object.assign(area, { ...point, name: row.name, council: undefined });
+  }
+}
+
 function readBundle(): Bundle {
   const hash = createHash('sha256');
   const text = (file: string): string => {
@@ -108,6 +121,7 @@ function readBundle(): Bundle {
   const stations = json<BundledStation[]>('stations');
   const published = json<PlaceRecord[]>('places');
   outlineCities(published, compiled('cities'));
+  correctAreas(published, compiled('london-areas'));
   const listed = compiled('places');
   // Listed stations become destinations through the facilities, like any other.
   const places = [...published, ...listed.filter(({ type }) => type !== 'station').map(compiledPlace)];

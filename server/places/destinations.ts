@@ -1,14 +1,15 @@
 import type { Place } from '#domain/places/api';
 import { inBbox, type Bbox, type Point } from '#domain/places/geo';
-import { invalid } from '../platform/refusal';
+import { invalid, type Refusal } from '../platform/refusal';
 import { askWhich } from './cities';
 import { metresBetween } from './geometry/spatialIndex';
 import { lazy } from './lazy';
 import { openGazetteer } from './names/gazetteer';
 import { dominant } from './names/merit';
 import { tabulateNames } from './names/nameTable';
+import { nameKey } from './names/words';
 import { districtIn, isOffshorePostcode, postcodeIn, writePostcode, type Postcodes } from './postcodes';
-import type { Facility, PlaceRecord } from './records';
+import { isSettlement, type Facility, type PlaceRecord } from './records';
 import type { Settlements } from './settlements';
 
 export interface Located extends Point {
@@ -35,6 +36,9 @@ const OUTSIDE =
   'That is outside England, Wales and Scotland. Choose a place in them, or drop a pin on the map';
 /** Namesakes this close, such as an area and its station, are one destination. */
 const SAME_DESTINATION_M = 2000;
+
+const STREET_ADDRESS = /\d|\b(street|st|road|rd|lane|avenue|close|square|way)\b/i;
+const CENTRE_KEYS = ['centre', 'city centre', 'town centre', 'city center'].map(nameKey);
 
 const TERMINUS_PREFIX =
   /^London (?=Blackfriars|Cannon|Charing|Euston|Fenchurch|King|Liverpool|Marylebone|Paddington|St P|Victoria|Waterloo)/;
@@ -85,17 +89,39 @@ export function openDestinations({
         ? `We can't find the postcode ${shown}. Check it, choose a nearby station or area, or drop a pin on the map`
         : `We don't have the postcodes around ${shown}. ${WAY_OUT}`;
     }
-    return /\d|\b(street|st|road|rd|lane|avenue|close|square|way)\b/i.test(text)
+    return STREET_ADDRESS.test(text)
       ? "We can't place a street address without its postcode. Add it, choose a nearby station or area, or drop a pin on the map"
       : `We can't find that place. ${WAY_OUT}`;
   }
 
+  /** What locals mean when they leave their city's name out: "city centre", or "Piccadilly" in Manchester. */
+  function asLocalsSay(text: string, city?: Bbox): PlaceRecord[] {
+    const town = city && settlements.mainTownIn(city);
+    if (!town || nameKey(text) === '') return [];
+    if ([...CENTRE_KEYS, nameKey(`central ${town.name}`)].includes(nameKey(text))) return [town];
+    const within = (typed: string): PlaceRecord[] =>
+      gazetteer()
+        .exactly(typed, city)
+        .filter((place) => inBbox(city, place));
+    return within(text).length > 0
+      ? []
+      : within(`${town.name} ${text}`).filter((place) => !isSettlement(place));
+  }
+
+  /** Saving never guesses, but it can name what the text is close to. */
+  function refuse(text: string, city: Bbox, field: string): Refusal {
+    const [close] = isElsewhere(text) || STREET_ADDRESS.test(text) ? [] : candidates(text, 1, city);
+    const hint = close && `Did you mean ${close.name}? Choose a suggestion, or drop a pin on the map`;
+    return invalid(field, hint ?? explain(text), 'unknown_place');
+  }
+
   function byName(text: string, city: Bbox, field: string): PlaceRecord {
-    const everywhere = gazetteer().exactly(text, city);
+    const implied = asLocalsSay(text, city);
+    const everywhere = implied.length > 0 ? implied : gazetteer().exactly(text, city);
     const local = everywhere.filter((place) => inBbox(city, place));
     // A hamlet called Paris is not what someone means who is searching far from it.
     const fitting = local.length > 0 ? local : everywhere.filter(({ minor }) => !minor || !isElsewhere(text));
-    if (fitting.length === 0) throw invalid(field, explain(text), 'unknown_place');
+    if (fitting.length === 0) throw refuse(text, city, field);
     const distinct = fitting.filter((place, position) =>
       fitting.slice(0, position).every((likelier) => metresBetween(likelier, place) > SAME_DESTINATION_M),
     );
@@ -109,7 +135,7 @@ export function openDestinations({
     if (begun.length > 0) return begun;
     const coded = byPostcode(text) ?? byPostcode(text.replace(/\s+\d[a-z]?$/i, ''));
     if (coded?.type === 'postcode') return [coded];
-    const named = gazetteer().suggest(text, limit, city);
+    const named = [...asLocalsSay(text, city), ...gazetteer().suggest(text, limit, city)];
     // For an address that can't be placed as a whole, offer the places that its parts name.
     const parts = named.length > 0 ? [] : text.split(',').slice(0, 6);
     const mentioned = parts.flatMap((part) => gazetteer().exactly(part, city).slice(0, 2));

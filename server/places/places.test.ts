@@ -129,9 +129,21 @@ describe('destinations', () => {
     ['TR1 2AB', /don't have the postcodes around TR1 2AB.*area.*pin/],
     ['BT1 5GS', /outside England, Wales and Scotland/],
     ['Belfast', /outside England, Wales and Scotland/],
+    ['canary warf', /Did you mean Canary Wharf\?/],
     ['Zzyzx', /can't find that place.*pin/],
     ['Victoria Park Cardiff Bay', /can't find that place/],
   ])('says why %s cannot be placed', (text, message) => expect(() => destination(text)).toThrow(message));
+
+  it.each([
+    ['city centre', 'Manchester', at(53.481, -2.238)],
+    ['central london', 'London', at(51.509, -0.126)],
+    ['victoria', 'Manchester', at(53.487, -2.242)],
+    ['Piccadilly station', 'Manchester', at(53.477, -2.231)],
+    ['waverley', 'Edinburgh', at(55.952, -3.19)],
+  ])('takes %s as people in %s mean it', (text, within, point) => {
+    expect(distanceKm(destination(text, within), point)).toBeLessThan(0.5);
+    expect(distanceKm(suggest(text, 'destination', within).items[0], point)).toBeLessThan(0.5);
+  });
 
   it('lists the choices when namesakes are far apart, and offers the area named in an address', () => {
     expect(() => destination('Alexandra Park', 'Cardiff')).toThrow(
@@ -212,6 +224,14 @@ describe('surroundings', () => {
       'Leith',
     ]);
   });
+
+  it.each([
+    ['Bromley-by-Bow', at(51.523, -0.014)],
+    ['Walthamstow', at(51.584, -0.022)],
+    ['Central Leeds', at(53.797, -1.546)],
+    ['Angel', at(51.532, -0.106)],
+    ['Borough', at(51.5055, -0.086)],
+  ])('calls a home in %s by that name', (name, point) => expect(places.areaAt(point)).toBe(name));
 
   it('knows main parks and hospitals, but claims coverage only for stations', () => {
     const { facilities, uncovered } = places.surroundingsOf(CAMDEN);

@@ -14,6 +14,8 @@ export interface PlacesOptions {
   announce(line: string): void;
 }
 
+const MANY_NAMES = 10_000;
+
 /** With nothing imported, every server in a process shares one set of indexes. By whether it is a demo. */
 const bundledOnly = new Map<boolean, Places>();
 
@@ -24,6 +26,9 @@ export async function openPlaces({ settings, demo, announce }: PlacesOptions): P
     assemblePlaces(bundle, demo ? [...imported, sampleLayer([bundle.layer, ...imported], bundle)] : imported);
   const places = imported.length > 0 ? assemble() : (bundledOnly.get(demo) ?? assemble());
   if (imported.length === 0) bundledOnly.set(demo, places);
+  // Indexing the whole country takes a second or two, which the first person to type should not wait for.
+  if (imported.some((layer) => layer.places.length + layer.facilities.length > MANY_NAMES))
+    for (const kind of ['city', 'destination'] as const) places.suggest({ q: 'Lodnon', kind, limit: 1 });
   for (const line of places.summary()) announce(line);
   return places;
 }
