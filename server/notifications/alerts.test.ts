@@ -76,7 +76,7 @@ test('a large import is one entry for each search, and so are its rent changes',
   expect(await unread(seeker, 'rent')).toEqual(['3 rent changes on your shortlist']);
 });
 
-test('a rent change on a shortlisted home gives both figures, and only to tribes that have it', async () => {
+test('a change of rent, and a letting, are told only to tribes that shortlisted the home', async () => {
   const [keen, other] = [await server.signUp(), await server.signUp()];
   const home = await server.publishHome(agent);
   await server.createSearch(other);
@@ -86,4 +86,8 @@ test('a rent change on a shortlisted home gives both figures, and only to tribes
     `2-bed flat in ${home.area}: the rent went down from £1,800 to £1,750`,
   ]);
   expect(await unread(other, 'rent')).toEqual([]);
+
+  succeeded(await agent.send('PATCH', `/properties/${home.id}`, { status: 'let' }));
+  expect(await unread(keen, 'tribe')).toEqual([`2-bed flat in ${home.area} is no longer available`]);
+  expect(await unread(other, 'tribe')).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { serveActivity } from './activityList';
 import { serveLiveSocket } from './liveSocket';
 import { watchForMatches } from './matchAlerts';
 import { servePush } from './push';
-import { announceRentChanges } from './rentAlerts';
+import { announceRentChanges, announceWithdrawals } from './shortlistAlerts';
 
 export const notificationsTopic: Topic = (context, route, app) => {
   serveLiveSocket(context, app);
@@ -11,4 +11,5 @@ export const notificationsTopic: Topic = (context, route, app) => {
   servePush(context, route);
   watchForMatches(context);
   context.on('homes.repriced', announceRentChanges);
+  context.on('homes.withdrawn', announceWithdrawals);
 };

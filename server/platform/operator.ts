@@ -41,5 +41,11 @@ export function operatorAccess(env: Environment): OperatorAccess {
 /** The running server, as the operator. Commands go through it because the embedded database takes one process. */
 export function operatorClient(env: Environment = process.env): ApiClient {
   const { origin, token, unreachable } = operatorAccess(env);
-  return createApiClient((request) => httpTransport(origin)(request).catch(unreachable), token);
+  return createApiClient(async (request) => {
+    const answer = await httpTransport(origin)(request).catch(unreachable);
+    if (answer.status !== 401) return answer;
+    throw new OperatorError(
+      `The server at ${origin} refused the admin token. Set ADMIN_TOKEN, or DATA_DIR to its folder.`,
+    );
+  }, token);
 }

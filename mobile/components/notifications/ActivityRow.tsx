@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ActivityEntry, ActivityKind } from '#domain/notifications/activity';
 import { formatUkTime } from '#domain/time';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
-import { Tag } from '@/components/ui/Tag';
 import { activityWords } from '@/constants/activityWords';
+import { corners } from '@/constants/corners';
+import { palette } from '@/constants/palette';
 
 const ICONS: Record<ActivityKind, IconName> = {
   tribe: 'users',
@@ -23,9 +25,15 @@ export function ActivityRow({ entry, onOpen }: { entry: ActivityEntry; onOpen: (
         icon={ICONS[entry.kind]}
         title={entry.text}
         subtitle={formatUkTime(entry.createdAt)}
-        trailing={!entry.read && <Tag label={activityWords.new} tone="solid" />}
+        trailing={
+          !entry.read && <View accessible role="img" aria-label={activityWords.new} style={styles.dot} />
+        }
         onPress={onOpen}
       />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: corners.pill, backgroundColor: palette.goldInk },
+});
