@@ -37,8 +37,12 @@ test('Acceptance check 1: a new account sees "Create your first search"', async 
   console.log(`First download: ${Math.round(firstDownload / 1000)} KB`);
   expect(firstDownload).toBeLessThan(FIRST_DOWNLOAD_LIMIT);
 
+  await fill(page, 'Email address', 'ana@test.example');
   await tap(page, 'Forgot your password?');
   await see(page, 'Reset code');
+  expect(await page.getByLabel('Email address').filter({ visible: true }).inputValue()).toBe(
+    'ana@test.example',
+  );
   await checkScreen(page, 'reset-password');
   await tap(page, 'Back');
 

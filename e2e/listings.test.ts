@@ -5,7 +5,7 @@ import { listingsApi, publicPagePath } from '#domain/listings/api';
 import { importApi } from '#domain/listings/importing';
 import { renderScene } from '../server/demo/illustrations/module';
 import { succeeded } from '../server/platform/apiClient';
-import { checkScreen, fill, openTab, see, siteForThisFile, tap } from './support';
+import { checkScreen, fill, openTab, see, seeNo, siteForThisFile, tap } from './support';
 
 const site = siteForThisFile();
 const picture = renderScene({ view: 'living', building: 'victorian', city: 'london', seed: 1 });
@@ -52,6 +52,14 @@ test('Acceptance check 2: an agent with no listings publishes one in Camden, and
   const results = await site.open(seeker, screenLinks.results(search.id));
   await see(results, '£1,800');
   await see(results, /, NW1$/);
+  await tap(results, /^Hide/);
+  await seeNo(results, '£1,800');
+  await results.goto('');
+  await see(results, 'London');
+  await checkScreen(results, 'home');
+  await results.goto(`searches/${search.id}/hidden`);
+  await see(results, '£1,800');
+  await checkScreen(results, 'hidden-homes');
 
   await tap(page, 'Manage 12 Canal Walk');
   await checkScreen(page, 'listing-sheet');
@@ -68,6 +76,13 @@ test('Acceptance check 2: an agent with no listings publishes one in Camden, and
   await expect
     .poll(async () => (await agent.call(listingsApi.mine)).items)
     .toMatchObject([{ rentPcm: 1950, status: 'live' }]);
+
+  await tap(page, 'Manage 12 Canal Walk');
+  await tap(page, 'Delete');
+  await see(page, 'Delete this listing?');
+  await page.getByRole('button', { name: 'Delete', exact: true }).last().click();
+  await page.getByText('Show deleted listings').click();
+  await page.getByLabel('Manage 12 Canal Walk').waitFor();
 });
 
 test('Acceptance check 7: a seeker asks, the agent answers from the inbox, and the seeker sees it', async () => {
@@ -88,6 +103,10 @@ test('Acceptance check 7: a seeker asks, the agent answers from the inbox, and t
   await fill(desk, 'Your answer', 'Yes, one.');
   await tap(desk, 'Send answer');
   await see(page, 'Yes, one.');
+  await openTab(desk, 'Listings');
+  await tap(desk, /^Activity/);
+  await see(desk, /^(\d+ unread|All read)$/);
+  await checkScreen(desk, 'activity');
 
   await tap(page, 'Report listing');
   await checkScreen(page, 'listing-report');

@@ -33,6 +33,7 @@ export const entryWords = {
   signUpTitle: 'Create your account',
   offline: "You're offline. Connect to the internet to sign in.",
   invited: "You've been invited to a tribe. Sign in or create an account to join it.",
+  homeWaits: 'Sign in or create an account to ask about this home or book a viewing.',
   ended: {
     signedOut: null,
     expired: 'Your session has ended. Sign in again.',

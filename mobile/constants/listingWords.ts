@@ -23,11 +23,12 @@ export const stockWords = {
   noneFound: 'No listings match',
   noneFoundAdvice: 'Try other words, or another status.',
   showAll: 'Show all listings',
+  showDeleted: 'Show deleted listings',
   takenDown: 'Removed by the operator',
   takenDownAdvice: "This listing can't be changed or published again.",
   manage: (address: string): string => `Manage ${address}`,
   edit: 'Edit',
-  preview: 'See it as seekers do',
+  preview: 'View its page',
   slots: 'Viewing times',
   moves: {
     live: { label: 'Publish', done: 'Published' },

@@ -24,7 +24,11 @@ function pointOf(places: Places, { postcode, lat, lon }: Whereabouts, before?: B
     throw invalid(lat == null ? 'lat' : 'lon', 'A pin needs both a latitude and a longitude');
   const point = before?.postcode === postcode ? before : places.locatePostcode(postcode);
   if (point) return point;
-  throw invalid('postcode', `We can't place ${postcode} exactly. Check it, or set the pin`, 'pin_needed');
+  throw invalid(
+    'postcode',
+    `We can't place ${postcode} exactly. Check it, or give the pin's lat and lon`,
+    'pin_needed',
+  );
 }
 
 /** Places a home at its pin, or where it stood `before` if its postcode is the same, or at its postcode. */

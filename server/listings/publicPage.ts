@@ -11,7 +11,7 @@ import type { Db } from '../platform/database/types';
 import { homeColumns } from './homeShape';
 import { properties } from './tables';
 
-const SITE = 'Rental Property Search';
+const SITE = 'Rental Search';
 
 class Markup {
   constructor(readonly text: string) {}

@@ -89,6 +89,13 @@ test('a cut-off backup is refused', async () => {
   );
 });
 
+test('a restore under a running server, or into a file, is refused in plain words', async () => {
+  await expect(restoreBackup(backup, loadSettings(env, false))).rejects.toThrow('nothing was restored');
+  await expect(restoreBackup(backup, loadSettings({ DATA_DIR: backup }, false))).rejects.toThrow(
+    'DATA_DIR must be a folder',
+  );
+});
+
 test('SIGTERM stops the server cleanly', async () => {
   expect(await server.stop()).toBe(0);
   expect(server.output()).not.toContain('"level":50');

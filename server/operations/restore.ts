@@ -6,12 +6,15 @@ import { extract } from 'tar';
 import { users } from '../accounts/tables';
 import { openDatabase } from '../platform/database/open';
 import { MIGRATIONS, type Db } from '../platform/database/types';
-import { OperatorError } from '../platform/refusal';
+import { FolderInUse, OperatorError } from '../platform/refusal';
 import type { Settings } from '../platform/settings';
 import { linkKeptFiles, MANIFEST, manifestSchema, scratchFolder, tableFile, type Manifest } from './archive';
 import { emptyTables, formatVersion, tableNames } from './catalogue';
+import { prepareDataFolder } from './dataFolder';
 
 const ROWS_A_STATEMENT = 1000;
+const IN_USE =
+  'This database is in use, so nothing was restored. Restore into a new DATA_DIR or an empty database.';
 
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {
@@ -70,15 +73,14 @@ async function loadDatabase(tx: Db, folder: string, { tables, sequences }: Manif
 
 /** Loads a backup into a database that has no accounts, and its files into `DATA_DIR`. */
 export async function restoreBackup(file: string, settings: Settings): Promise<Manifest> {
+  await prepareDataFolder(settings.DATA_DIR);
   const folder = await scratchFolder(settings.DATA_DIR);
   try {
     const manifest = await unpack(file, folder);
     const { db, close } = await openDatabase(settings, await migrationsUpTo(manifest.format, folder));
     try {
       if ((await db.$count(users)) > 0 || (await formatVersion(db)) !== manifest.format) {
-        throw new OperatorError(
-          'This database is in use, so nothing was restored. Restore into a new DATA_DIR or an empty database.',
-        );
+        throw new OperatorError(IN_USE);
       }
       await linkKeptFiles(folder, settings.DATA_DIR);
       await db.transaction((tx) => loadDatabase(tx, folder, manifest));
@@ -86,6 +88,8 @@ export async function restoreBackup(file: string, settings: Settings): Promise<M
       await close();
     }
     return manifest;
+  } catch (error) {
+    throw error instanceof FolderInUse ? new OperatorError(IN_USE) : error;
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -2,11 +2,14 @@ import type { AddressInfo } from 'node:net';
 import { buildService } from '../app';
 import { localOrigin } from '../platform/operator';
 import { OperatorError } from '../platform/refusal';
+import { loadSettings } from '../platform/settings';
+import { prepareDataFolder } from './dataFolder';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
 /** Runs the server until it is told to stop, then finishes the requests under way. */
 export async function serve(demo: boolean): Promise<void> {
+  await prepareDataFolder(loadSettings(process.env, demo).DATA_DIR);
   const { app, context } = await buildService({ env: process.env, demo, announce: console.log });
   const { HOST, PORT, DATA_DIR } = context.settings;
   try {

@@ -19,7 +19,7 @@ import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { importWords, listingStatusWords, stockWords } from '@/constants/listingWords';
 import { useSettled } from '@/hooks/useSettled';
-import { useStock } from '@/services/listings/stock';
+import { useHasDeleted, useStock } from '@/services/listings/stock';
 import { useAccount } from '@/stores/session';
 
 const FILTERS = [
@@ -37,6 +37,7 @@ export function StockScreen(): ReactElement {
   const add = (): void => stack.navigate('ListingEditor');
   const toImport = (): void => stack.navigate('ImportListings');
   const hasNone = !status && !typed && !stock.isPlaceholderData && stock.items.length === 0;
+  const hasDeleted = useHasDeleted(hasNone && stock.isSuccess);
 
   function showAll(): void {
     setStatus(undefined);
@@ -112,6 +113,9 @@ export function StockScreen(): ReactElement {
               action={{ label: stockWords.add, onPress: add }}
             >
               <TextLink centred label={importWords.intro} onPress={toImport} />
+              {hasDeleted && (
+                <TextLink centred label={stockWords.showDeleted} onPress={() => setStatus('removed')} />
+              )}
             </EmptyState>
           ) : (
             <EmptyState icon="search" title={stockWords.noneFound} message={stockWords.noneFoundAdvice}>

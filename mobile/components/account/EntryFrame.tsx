@@ -28,6 +28,7 @@ interface Props {
 export function EntryFrame({ title, onBack, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const invited = usePendingLink(({ path }) => path?.startsWith('join'));
+  const homeWaits = usePendingLink(({ path }) => path?.startsWith('homes/'));
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <OfflineBanner />
@@ -63,6 +64,7 @@ export function EntryFrame({ title, onBack, children }: Props): ReactElement {
               {title}
             </AppText>
             {invited && <Notice tone="gold" icon="users" message={entryWords.invited} />}
+            {homeWaits && <Notice tone="gold" icon="home" message={entryWords.homeWaits} />}
             {children}
           </Column>
         </View>

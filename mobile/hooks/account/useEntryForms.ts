@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import {
   credentialsSchema,
@@ -17,12 +17,20 @@ export type FormFor<S extends z.ZodObject> = Submitting & {
   control: Control<z.input<S>, unknown, z.output<S>>;
 };
 
+/** What Sign-in holds, for the forms that open over it. A route's params would put it in the browser's history. */
+let typedEmail = '';
+
 export function useCredentials(): FormFor<typeof credentialsSchema> & { toPassword: () => void } {
   const signIn = useEmailSignIn();
   const form = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
+  const email = useWatch({ control: form.control, name: 'email' });
+  useEffect(() => {
+    typedEmail = email;
+    return () => void (typedEmail = '');
+  }, [email]);
   const submitting = useSubmit(form, (body) => signIn.mutateAsync({ body }));
   return { ...submitting, control: form.control, toPassword: () => form.setFocus('password') };
 }
@@ -33,7 +41,7 @@ export function useNewAccount(): FormFor<typeof newAccountSchema> {
   const signIn = useEmailSignIn();
   const form = useForm<z.input<typeof newAccountSchema>>({
     resolver: zodResolver(newAccountSchema),
-    defaultValues: { role: 'seeker', displayName: '', email: '', password: '' },
+    defaultValues: { role: 'seeker', displayName: '', email: typedEmail, password: '' },
   });
   const submitting = useSubmit(form, ({ email, password, ...signUp }) =>
     signIn.mutateAsync({ body: { email, password, signUp } }),
@@ -58,7 +66,7 @@ export function useRecovery(): Recovery {
   const [hasCode, setHasCode] = useState(false);
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
-    defaultValues: { email: '', code: '', password: '' },
+    defaultValues: { email: typedEmail, code: '', password: '' },
   });
 
   async function sendCode(): Promise<void> {

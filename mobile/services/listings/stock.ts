@@ -6,6 +6,7 @@ import { importApi } from '#domain/listings/importing';
 import {
   refreshEverything,
   usePagedRead,
+  useRead,
   useWrite,
   type PagedRead,
   type Write,
@@ -16,6 +17,11 @@ const refreshes = [listingsApi.mine, listingsApi.detail];
 
 export const useStock = (status: HomeStatus | undefined, q: string): PagedRead<typeof listingsApi.mine> =>
   usePagedRead(listingsApi.mine, { query: { status, q: q || undefined } }, { keepPrevious: true });
+
+export const useHasDeleted = (enabled: boolean): boolean =>
+  Boolean(
+    useRead(listingsApi.mine, { query: { status: 'removed', limit: 1 } }, { enabled }).data?.items.length,
+  );
 
 export const useListingWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
   useWrite(endpoint, { refreshes, ...options });

@@ -42,7 +42,8 @@ export const readBedrooms = (cell: string): number | string =>
   /^studio$/i.test(cell) ? 0 : readNumber(cell);
 
 export function readPounds(cell: string): number | string {
-  const pence = parsePence(cell);
+  // Excel's Accounting format writes zero as a dash.
+  const pence = parsePence(cell.replace(/^£\s*-$/, '0'));
   return pence === null ? cell : pence / 100;
 }
 

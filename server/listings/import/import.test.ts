@@ -50,6 +50,10 @@ describe('reading what spreadsheets save', () => {
     expect(await homesIn(file)).toEqual(await homesIn(fileOf({})));
   });
 
+  it("reads Excel's accounting dash as no deposit", async () => {
+    expect(await homesIn(fileOf({ deposit: ' £-   ' }))).toEqual(await homesIn(fileOf({ deposit: '0' })));
+  });
+
   it.each([
     '01/02/2027',
     '1/2/27',

@@ -18,9 +18,13 @@ import type { Column } from './columns';
 import type { Sheet } from './sheet';
 
 const HTTPS_ONLY = 'Photo links must be full https:// addresses, split by |';
+const DAY_FIRST = 'Enter a real date, day first, such as 01/02/2027 for 1 February';
 
 const rowSchema = listingFactsSchema.partial({ description: true, features: true }).extend({
   reference: requiredText('a reference', 100),
+  availableFrom: z
+    .string()
+    .refine((day) => listingFactsSchema.shape.availableFrom.safeParse(day).success, DAY_FIRST),
   photoUrls: z
     .array(z.url({ protocol: /^https$/, error: HTTPS_ONLY }).regex(/^https:\/\/\S{1,2000}$/i, HTTPS_ONLY))
     .max(LISTING_LIMITS.photos, TOO_MANY_PHOTOS)
