@@ -34,6 +34,16 @@ export default tseslint.config(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXText[value=/\\S/]',
+          'JSXExpressionContainer > :matches(Literal[value=/./], TemplateLiteral)',
+        ].map((text) => ({
+          selector: `JSXElement[openingElement.name.name=/^(View|ScrollView|Row|Column|Panel|Section|Screen|Sheet|Tappable)$/] > ${text}`,
+          message: 'A browser shows text outside <AppText>, but a phone refuses it.',
+        })),
+      ],
     },
   },
   {

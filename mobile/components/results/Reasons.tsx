@@ -19,7 +19,6 @@ export function Reasons({ reasons }: { reasons: readonly Reason[] }): ReactEleme
   const ordered = [...reasons].sort((a, b) => Number(a.tone === 'taste') - Number(b.tone === 'taste'));
   return (
     <View style={styles.list}>
-      {' '}
       {ordered.map(({ text, tone }, index) => (
         <View key={index} style={styles.reason}>
           <Icon {...MARKS[tone]} size={14} />
