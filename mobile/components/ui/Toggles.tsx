@@ -67,7 +67,7 @@ export function SwitchRow({ value, onChange, disabled, ...caption }: ToggleProps
         style={[styles.row, styles.words]}
       >
         <Caption {...caption} />
-      </Pressable>{' '}
+      </Pressable>
       <Switch
         {...SWITCH_COLOURS}
         aria-label={caption.label}
