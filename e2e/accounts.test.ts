@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { accountsApi } from '#domain/accounts/api';
+import { SAMPLE_ACCOUNTS } from '../server/demo/accounts';
 import type { TestPerson } from '../server/testing/scenes';
 import { checkScreen, fill, openTab, see, seeNo, siteForThisFile, tap } from './support';
 
@@ -75,6 +76,24 @@ test('a link survives a reload and sign-up, and its screen has a way back', asyn
   await page.waitForURL('**/join/ABCD2345');
   await tap(page, 'Back');
   await see(page, 'Create your first search');
+});
+
+test('a second tab offers sign-in while a sample account is open in the first', async () => {
+  const { email, password, displayName } = SAMPLE_ACCOUNTS.ana;
+  await fetch(`${site.url}/auth/email`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email, password, signUp: { displayName, role: 'seeker' } }),
+  });
+  const first = await site.open(null);
+  await fill(first, 'Email address', email);
+  await fill(first, 'Password', password);
+  await tap(first, 'Sign in');
+  await see(first, 'Hello, Ana');
+
+  const second = await first.context().newPage();
+  await second.goto('');
+  await see(second, 'Forgot your password?');
 });
 
 test('two tabs can be two people, and neither signs the other out', async () => {

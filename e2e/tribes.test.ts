@@ -27,9 +27,10 @@ test('Acceptance check 5: a member joins by code and rates, and the owner sees t
 
   await see(owner, 'Shortlist properties from results');
   await checkScreen(owner, 'shortlist-empty');
-  await tap(owner, 'Invite someone');
+  await owner.getByRole('button', { name: 'Invite someone' }).dblclick();
   const code = await owner.getByTestId('invite-code').innerText();
   await checkScreen(owner, 'invite');
+  expect((await ana.call(invitesApi.list, { params: { id: search.id } })).items).toHaveLength(1);
   await tap(owner, 'Close');
   await rate(ana, (await site.shortlist(ana, search.id, home.id)).id, 5);
   await image(owner, '5 out of 5 stars').waitFor();
@@ -89,6 +90,7 @@ test('Acceptance check 6: someone outside the tribe opens the same home and sees
   await see(member, 'MARKER');
   await ana.call(tribesApi.removeMember, { params: { id: searchId, userId: ben.id } });
   await see(member, /aren't in this search's tribe|no longer have access/);
+  await see(member, "You're no longer in that tribe");
   expect(await member.content()).not.toContain('MARKER');
   expect(await member.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/MARKER|averageStars/);
 });

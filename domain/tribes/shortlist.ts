@@ -44,6 +44,14 @@ export type ShortlistItem = z.output<typeof shortlistItemSchema>;
 export const SHORTLIST_SORTS = ['newest', 'rating'] as const;
 export type ShortlistSort = (typeof SHORTLIST_SORTS)[number];
 
+type Sortable = Pick<ShortlistItem, 'averageStars' | 'addedAt'>;
+
+/** The server's order, for homes that are already on the device. */
+export function sortShortlist<I extends Sortable>(items: readonly I[], sort: ShortlistSort): I[] {
+  const rank = (item: I): number => (sort === 'rating' ? (item.averageStars ?? 0) : 0);
+  return [...items].sort((a, b) => rank(b) - rank(a) || Date.parse(b.addedAt) - Date.parse(a.addedAt));
+}
+
 export const shortlistQuerySchema = pageQuery.extend({
   sort: z.enum(SHORTLIST_SORTS).default('newest'),
   show: z.enum(['shortlisted', 'ruled_out', 'all']).default('shortlisted'),

@@ -1,10 +1,21 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { formatInviteCode, INVITE_ALPHABET, readInviteCode } from './invite';
+import { sortShortlist } from './shortlist';
 import { agreementOf, countedRatings, rentPerPerson, yetToRate } from './verdict';
 
 const votes = (...stars: number[]) =>
   stars.map((given, seat) => ({ userId: `${seat}`, stage: 'before' as const, stars: given }));
+
+it('sorts by rating with unrated homes last, and newest first among equals', () => {
+  const items = [4, 5, 4, null].map((averageStars, day) => ({
+    day,
+    averageStars,
+    addedAt: `2027-01-1${day}T09:00:00Z`,
+  }));
+  expect(sortShortlist(items, 'rating').map(({ day }) => day)).toEqual([1, 2, 0, 3]);
+  expect(sortShortlist(items, 'newest').map(({ day }) => day)).toEqual([3, 2, 1, 0]);
+});
 
 it('tells a split from an agreement with the same average', () => {
   expect([votes(5, 5, 1), votes(4, 4, 3), votes(5, 3), votes(5)].map(agreementOf)).toEqual([

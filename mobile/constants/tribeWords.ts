@@ -68,7 +68,7 @@ export const tribeWords = {
       confirmLabel: 'Leave',
       danger: true,
     }) as const,
-  left: 'You left the tribe',
+  parted: "You're no longer in that tribe",
 };
 
 export const inviteWords = {
@@ -81,7 +81,8 @@ export const inviteWords = {
   sheet: 'Invite to your tribe',
   code: 'Invite code',
   expires: ({ expiresAt }: Invite): string => `Expires ${formatUkTime(expiresAt)}`,
-  terms: 'It admits one person, who will see your shortlist, ratings, comments and commutes.',
+  terms:
+    'It admits one person, so make a new one for each. They will see your shortlist, ratings, comments and commutes.',
   share: 'Share invite',
   message: ({ code, link }: Invite): string =>
     `Join my home search: ${link} (or enter the code ${formatInviteCode(code)})`,

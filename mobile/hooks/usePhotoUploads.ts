@@ -3,6 +3,7 @@ import type { Photo } from '#domain/listings/photos';
 import { announceFailure } from '@/components/ui/toasts';
 import { photoWords } from '@/constants/photoWords';
 import { messageOf, requireOnline } from '@/services/api';
+import { CallError } from '@/services/api/CallError';
 import { choosePhotos, sendPhoto } from '@/services/photos/library';
 import type { PickedPhoto } from '@/services/photos/prepareUpload';
 
@@ -23,13 +24,14 @@ interface PhotoUploads {
   trimmed: boolean;
   failure: string | undefined;
   pick: () => Promise<void>;
-  retry: () => Promise<void>;
+  /** Absent when the files themselves were turned down, since sending them again would not help. */
+  retry: (() => Promise<void>) | undefined;
 }
 
 /** Picks photos and uploads them one by one, so that they keep their order. */
 export function usePhotoUploads({ value, onChange, max, onBusyChange }: PhotoListProps): PhotoUploads {
   const [waiting, setWaiting] = useState<PickedPhoto[]>([]);
-  const [failed, setFailed] = useState<{ picked: PickedPhoto; why: string }[]>([]);
+  const [failed, setFailed] = useState<{ picked: PickedPhoto; why: string; final: boolean }[]>([]);
   const [outcome, setOutcome] = useState<'denied' | 'trimmed'>();
   const room = max - value.length - waiting.length;
 
@@ -54,19 +56,21 @@ export function usePhotoUploads({ value, onChange, max, onBusyChange }: PhotoLis
         latest.current.value = [...latest.current.value, photo];
         latest.current.onChange(latest.current.value);
       } catch (error) {
-        setFailed((earlier) => [...earlier, { picked, why: messageOf(error) }]);
+        const final = error instanceof CallError && [400, 413].includes(error.status);
+        setFailed((earlier) => [...earlier, { picked, why: messageOf(error), final }]);
       }
       setWaiting((earlier) => earlier.filter((other) => other !== picked));
     }
   }
 
+  const resendable = failed.filter(({ final }) => !final).map(({ picked }) => picked);
   return {
     waiting,
     room,
     denied: outcome === 'denied',
     trimmed: outcome === 'trimmed',
     failure: failed[0] && photoWords.failed(failed.length, failed[0].why),
-    retry: () => upload(failed.map(({ picked }) => picked)),
+    retry: resendable.length > 0 ? () => upload(resendable) : undefined,
     async pick() {
       if (!requireOnline()) return;
       const chosen = await choosePhotos(room).catch(announceFailure);

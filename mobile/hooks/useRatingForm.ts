@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { photoSchema } from '#domain/listings/photos';
@@ -9,6 +10,7 @@ import { askToConfirm, askToDiscard } from '@/components/ui/confirm';
 import { announce } from '@/components/ui/toasts';
 import { ratingWords } from '@/constants/shortlistWords';
 import { showFailure } from '@/services/api';
+import { onConnectionChange } from '@/services/offline/connection';
 import { useDeleteRating, useSaveRating } from '@/services/shortlist';
 import { useAccount } from '@/stores/session';
 
@@ -41,6 +43,9 @@ export function useRatingForm(item: ShortlistItem, firstStage: RatingStage, onDo
   const saved = savedAt(stage);
   const saving = useSaveRating({ inlineErrors: true });
   const deleting = useDeleteRating({ inlineErrors: true });
+
+  // "You're offline" must not outlast being offline.
+  useEffect(() => onConnectionChange((online) => online && form.clearErrors('root')), [form]);
 
   const finish = (write: Promise<unknown>, message: string): Promise<void> =>
     write.then(

@@ -1,8 +1,14 @@
 import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Endpoint } from '#domain/endpoint';
 import { commentsApi, ratingsApi, shortlistApi, tribesApi } from '#domain/tribes/api';
-import type { ComparedHome, ShortlistItem, ShortlistPage, ShortlistQuery } from '#domain/tribes/shortlist';
+import {
+  sortShortlist,
+  type ComparedHome,
+  type ShortlistItem,
+  type ShortlistPage,
+  type ShortlistQuery,
+} from '#domain/tribes/shortlist';
 import type { Loadable } from '@/components/ui/States';
 import {
   queryClient,
@@ -15,16 +21,34 @@ import {
   type Write,
   type WriteOptions,
 } from './api';
+import { useOnline } from './offline/connection';
 import { ITEM_READS, THREAD_READS } from './tribeEvents';
 
 export type ShortlistView = Pick<ShortlistQuery, 'sort' | 'show'>;
 
-export const useShortlist = (searchId: string, view: ShortlistView): PagedRead<typeof shortlistApi.list> =>
+export const FIRST_VIEW: ShortlistView = { sort: 'newest', show: 'shortlisted' };
+
+type ShortlistRead = PagedRead<typeof shortlistApi.list>;
+
+const useShortlistPages = (searchId: string, view: ShortlistView, enabled = true): ShortlistRead =>
   usePagedRead(
     shortlistApi.list,
     { params: { id: searchId }, query: { ...view, limit: 40 } },
-    { offline: true },
+    { offline: true, enabled },
   );
+
+/** Offline, a change of order sorts the homes in hand: the device's copy in that order may be older, or missing. */
+export function useShortlist(searchId: string, view: ShortlistView): ShortlistRead {
+  const online = useOnline();
+  const [asked, setAsked] = useState(view.sort);
+  if (online && asked !== view.sort) setAsked(view.sort);
+  const list = useShortlistPages(searchId, { ...view, sort: asked });
+  const items = useMemo(
+    () => (asked === view.sort ? list.items : sortShortlist(list.items, view.sort)),
+    [list.items, asked, view.sort],
+  );
+  return { ...list, items };
+}
 
 /** A home's place on a search's shortlist, ruled out or not. Undefined while loading, and when it has none. */
 export function useShortlistItemOf(searchId: string, propertyId: string): ShortlistItem | undefined {
@@ -43,7 +67,11 @@ function itemInLists(searchId: string, itemId: string): ShortlistItem | undefine
 /** Until its own answer comes, or offline, an item is shown as the list had it. */
 export function useShortlistItem(searchId: string, itemId: string): Loadable<ShortlistItem> {
   const { data, error, refetch } = useRead(shortlistApi.item, { params: { id: searchId, itemId } });
-  return { data: data ?? (error?.isRefusal ? undefined : itemInLists(searchId, itemId)), error, refetch };
+  const known = data ?? (error?.isRefusal ? undefined : itemInLists(searchId, itemId));
+  // After a start offline on this very screen, no list has been read from the device yet.
+  const kept = useShortlistPages(searchId, FIRST_VIEW, !known && !!error?.isOffline);
+  const copy = error?.isOffline ? kept.items.find(({ id }) => id === itemId) : undefined;
+  return { data: known ?? copy, error, refetch };
 }
 
 export const useComments = (searchId: string, itemId: string): PagedRead<typeof commentsApi.list> =>

@@ -3,7 +3,7 @@ import type { LiveEvent, LiveEventType } from '#domain/live';
 import type { Endpoint } from '#domain/endpoint';
 import { commentsApi, invitesApi, shortlistApi, tribesApi } from '#domain/tribes/api';
 import { announce } from '@/components/ui/toasts';
-import { liveWords } from '@/constants/tribeWords';
+import { liveWords, tribeWords } from '@/constants/tribeWords';
 import { refresh } from './api/cache';
 
 export const ITEM_READS = [shortlistApi.list, shortlistApi.item, shortlistApi.compare];
@@ -23,9 +23,14 @@ const OUTDATED_BY: Partial<Record<LiveEventType, Endpoint[]>> = {
   'concierge.updated': [tribesApi.read],
 };
 
+/** Someone who leaves hears it from both the answer and the socket, and the shared id makes that one toast. */
+export const announceParting = (): void => announce(tribeWords.parted, { id: 'parted' });
+
 /** Reads again what a live event changed, and says who did it. */
 export function followTribe({ type, searchId, id, actor }: LiveEvent, account: Account): void {
   for (const read of OUTDATED_BY[type] ?? []) void refresh(read, searchId ? { id: searchId } : undefined);
+  // Otherwise the screen, and anything half typed on it, would vanish without a word.
+  if (type === 'access.lost' && account.role === 'seeker') announceParting();
   const deed = liveWords[type];
   // A rating and its comment share an id, so they make one toast.
   if (deed && actor && actor.id !== account.id) announce(`${actor.displayName} ${deed}`, { id });

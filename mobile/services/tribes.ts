@@ -3,7 +3,7 @@ import type { Endpoint } from '#domain/endpoint';
 import { matchingApi } from '#domain/matching/api';
 import { searchesApi } from '#domain/searches/api';
 import { invitesApi, tribesApi } from '#domain/tribes/api';
-import type { InvitePreview } from '#domain/tribes/invite';
+import type { Invite, InvitePreview } from '#domain/tribes/invite';
 import type { Tribe } from '#domain/tribes/tribe';
 import { usePagedRead, useRead, useWrite, type PagedRead, type Write, type WriteOptions } from './api';
 
@@ -12,6 +12,12 @@ export const useTribe = (searchId: string): UseQueryResult<Tribe> =>
 
 export const useOpenInvites = (searchId: string): PagedRead<typeof invitesApi.list> =>
   usePagedRead(invitesApi.list, { params: { id: searchId } });
+
+/** True once an invite that is on screen has been used or cancelled. */
+export function useInviteSpent({ searchId, code }: Invite): boolean {
+  const { items, isSuccess, isFetchedAfterMount, hasNextPage } = useOpenInvites(searchId);
+  return isSuccess && isFetchedAfterMount && !hasNextPage && !items.some((open) => open.code === code);
+}
 
 /** Asked once for each code, since a wrong one counts as a guess. */
 export const useInvitePreview = (code: string | null): UseQueryResult<InvitePreview> =>

@@ -22,7 +22,7 @@ import { compareWords, shortlistWords } from '@/constants/shortlistWords';
 import { inviteWords, tribeWords } from '@/constants/tribeWords';
 import { useShortlistMoves } from '@/hooks/useShortlistMoves';
 import { useCurrentSearch } from '@/services/searches';
-import { useShortlist, type ShortlistView } from '@/services/shortlist';
+import { FIRST_VIEW, useShortlist, type ShortlistView } from '@/services/shortlist';
 import { useTribe } from '@/services/tribes';
 
 const SORTS = SHORTLIST_SORTS.map((value) => ({ value, label: shortlistWords.sorts[value] }));
@@ -55,7 +55,7 @@ export const SearchShortlistScreen = ({
 
 function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
   const stack = useStack();
-  const [view, setView] = useState<ShortlistView>({ sort: 'newest', show: 'shortlisted' });
+  const [view, setView] = useState(FIRST_VIEW);
   const tribeRead = useTribe(searchId);
   const list = useShortlist(searchId, view);
   const moves = useShortlistMoves();
@@ -120,6 +120,7 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
     >
       <PagedList
         query={list}
+        items={list.items}
         onRefresh={refresh}
         keyOf={({ id }: ShortlistItem) => id}
         renderItem={(item) => <ShortlistCard item={item} tribe={tribe} moves={moves} onRate={setRating} />}

@@ -92,6 +92,8 @@ test('Acceptance check 11: started offline, the shortlist is shown from the devi
   await screen.findByLabelText('Ben: 4 stars');
 
   goOffline();
+  await restartApp(screenLinks.shortlistItem(searchId, itemId));
+  await screen.findByText('Near the canal');
   await restartApp('shortlist');
   await screen.findAllByText(/^Offline/);
   await screen.findByLabelText('Ben: 4 stars');

@@ -96,7 +96,7 @@ export function PhotoPicker({
       <Notice
         tone="error"
         message={uploads.failure}
-        action={{ label: photoWords.retry, onPress: uploads.retry }}
+        action={uploads.retry && { label: photoWords.retry, onPress: uploads.retry }}
       />
     </FieldFrame>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { homeLabel } from '#domain/listings/home';
+import { formatPounds } from '#domain/money';
 import type { ComparedHome } from '#domain/tribes/shortlist';
 import { isGone } from '#domain/tribes/verdict';
 import { useStack } from '@/app/navigation/actions';
@@ -31,6 +32,9 @@ export function ComparisonHeads({ homes }: { homes: ComparedHome[] }): ReactElem
           <HomePhoto url={home.property.photos[0]?.thumbUrl} style={styles.photo} />
           <AppText variant="caption" centred numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {home.property.area}
+          </AppText>
+          <AppText variant="caption" tone="quiet" centred maxFontSizeMultiplier={1.3}>
+            {formatPounds(home.property.rentPcm)}
           </AppText>
           {isGone(home) && (
             <AppText variant="caption" tone="error" centred maxFontSizeMultiplier={1.3}>
@@ -102,8 +106,8 @@ export function ComparisonTable({ title, homes, rows, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   heads: { paddingHorizontal: space.sm },
-  head: { flex: 1, gap: space.xs },
-  photo: { height: 64, borderRadius: corners.field },
+  head: { flex: 1 },
+  photo: { height: 56, marginBottom: space.xs, borderRadius: corners.field },
   panel: { paddingHorizontal: space.sm, paddingVertical: space.md },
   label: { paddingHorizontal: space.xs },
   cell: {

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
 import { invitesApi } from '#domain/tribes/api';
 import { formatInviteCode, type Invite } from '#domain/tribes/invite';
@@ -12,10 +12,15 @@ import { Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
 import { announce } from '@/components/ui/toasts';
 import { inviteWords } from '@/constants/tribeWords';
-import { useInviteWrite } from '@/services/tribes';
+import { useInviteSpent, useInviteWrite } from '@/services/tribes';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }): ReactElement {
   const { code, link, searchId } = invite;
+  // Left open, it would offer a dead code to the next friend.
+  const spent = useInviteSpent(invite);
+  useEffect(() => {
+    if (spent) onClose();
+  }, [spent, onClose]);
   // Said in the sheet, since a phone draws toasts behind it.
   const [copied, setCopied] = useState<{ what: string; done: boolean }>();
   const revoke = useInviteWrite(invitesApi.revoke, {

@@ -5,9 +5,9 @@ import { goToTab } from '@/app/navigation/actions';
 import { askToConfirm } from '@/components/ui/confirm';
 import { ListRow } from '@/components/ui/ListRow';
 import { Panel } from '@/components/ui/Panel';
-import { announce } from '@/components/ui/toasts';
 import { tribeWords } from '@/constants/tribeWords';
 import { forgetSearch } from '@/services/offline/lostAccess';
+import { announceParting } from '@/services/tribeEvents';
 import { useTribeChange } from '@/services/tribes';
 import { useAccount } from '@/stores/session';
 
@@ -22,7 +22,7 @@ export function PartingPanel({ tribe }: { tribe: Tribe }): ReactElement {
       goToTab('Home');
       // The socket says the same, but it may be down.
       forgetSearch(id);
-      announce(tribeWords.left);
+      announceParting();
     },
   });
   return (

@@ -18,7 +18,7 @@ class FakeSocket {
 const latest = () => FakeSocket.made.at(-1)!;
 
 function start() {
-  const heard = { onEvent: jest.fn(), onReady: jest.fn(), onSessionOver: jest.fn() };
+  const heard = { onEvent: jest.fn(), onReady: jest.fn(), onDrop: jest.fn(), onSessionOver: jest.fn() };
   const channel = openChannel({ url: 'ws://server/live', token: 'secret', ...heard });
   latest().onopen?.();
   latest().say({ type: 'ready' });
@@ -47,7 +47,7 @@ test('sends the token first, passes events on, and skips what it does not know',
 });
 
 test('waits twice as long after each failure, up to 30 s, and reports the gap', () => {
-  const { onReady } = start();
+  const { onReady, onDrop } = start();
   const waits = Array.from({ length: 8 }, () => {
     latest().onclose?.({ code: 1006 });
     const before = Date.now();
@@ -55,6 +55,7 @@ test('waits twice as long after each failure, up to 30 s, and reports the gap', 
     return Date.now() - before;
   });
   expect(waits).toEqual([500, 1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]);
+  expect(onDrop).toHaveBeenCalledTimes(8);
   latest().say({ type: 'ready' });
   expect(onReady).toHaveBeenLastCalledWith(true);
 });

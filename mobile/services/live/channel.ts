@@ -15,6 +15,8 @@ export interface ChannelOptions {
   onEvent(event: LiveEvent): void;
   /** Events flow from now on. Any that were sent while there was no socket are lost. */
   onReady(afterGap: boolean): void;
+  /** The socket was lost, or could not be opened. It will be tried again. */
+  onDrop(): void;
   onSessionOver(): void;
 }
 
@@ -25,7 +27,14 @@ export interface Channel {
 }
 
 /** Keeps one socket to the server open, with a heartbeat, and reconnects with backoff. */
-export function openChannel({ url, token, onEvent, onReady, onSessionOver }: ChannelOptions): Channel {
+export function openChannel({
+  url,
+  token,
+  onEvent,
+  onReady,
+  onDrop,
+  onSessionOver,
+}: ChannelOptions): Channel {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let ready = false;
@@ -71,6 +80,7 @@ export function openChannel({ url, token, onEvent, onReady, onSessionOver }: Cha
   function retry(): void {
     hangUp();
     after(backoffMs(failures++, 500, 30_000), connect);
+    onDrop();
   }
 
   function hangUp(): void {

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { LIVE_PATH, type LiveEvent } from '#domain/live';
 import { queryClient, refreshEverything } from '@/services/api/cache';
 import { serverUrl } from '@/services/api/serverUrl';
-import { onConnectionChange } from '@/services/offline/connection';
+import { doubtConnection, onConnectionChange } from '@/services/offline/connection';
 import { forgetSearch } from '@/services/offline/lostAccess';
 import { closeSession } from '@/services/session/lifecycle';
 import { openChannel } from './channel';
@@ -39,6 +39,7 @@ export function startLive(token: string): () => void {
       if (afterGap) void refreshEverything();
       else void queryClient.invalidateQueries({ fetchStatus: 'idle' });
     },
+    onDrop: () => void doubtConnection(),
     onSessionOver: () => closeSession('expired'),
   });
 

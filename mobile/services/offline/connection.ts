@@ -15,6 +15,16 @@ export const onConnectionChange = (listener: (online: boolean) => void): (() => 
 export const reportReachable = (): void => useConnection.setState({ online: true });
 export const reportUnreachable = (): void => useConnection.setState({ online: false });
 
+async function serverAnswers(): Promise<boolean> {
+  const answer = await http.get('/health', { timeout: 5000 }).catch(() => undefined);
+  return answer?.status === 200;
+}
+
+/** For a hint that the server has gone, such as a dropped socket. A proxy may block sockets alone, so this asks. */
+export async function doubtConnection(): Promise<void> {
+  if (isOnline() && !(await serverAnswers())) reportUnreachable();
+}
+
 /**
  * Follows the device's network, and while offline keeps asking the server whether it is back.
  * The server's answer wins: a laptop with no network still reaches a server of its own.
@@ -24,9 +34,9 @@ export function watchConnection(): () => void {
   let watching = true;
 
   async function probe(failures: number): Promise<void> {
-    const answer = await http.get('/health', { timeout: 5000 }).catch(() => undefined);
+    const answers = await serverAnswers();
     if (!watching || isOnline()) return;
-    if (answer?.status === 200) return reportReachable();
+    if (answers) return reportReachable();
     clearTimeout(timer);
     timer = setTimeout(() => void probe(failures + 1), backoffMs(failures, 1000, 15_000));
   }

@@ -8,6 +8,7 @@ import type { SessionVault } from './vault';
  */
 const KEY = 'session';
 const SIGNED_OUT = '';
+const SAMPLE_ADDRESSES = '@sample.example';
 
 const tokenIn = (stored: string | null): string | undefined => parseJson(sessionSchema, stored)?.token;
 
@@ -28,9 +29,17 @@ function hold(stored: string | null): void {
   void navigator.locks.request(name, { mode: 'shared' }, () => released);
 }
 
+/** The last sign-in, unless it is a sample account open in another tab: the demo offers a second tab as a second person. */
+async function inherited(): Promise<string | null> {
+  const stored = localStorage.getItem(KEY);
+  const user = parseJson(sessionSchema, stored)?.user;
+  if (!user?.email?.endsWith(SAMPLE_ADDRESSES) || !('locks' in navigator)) return stored;
+  return (await heldLocks()).some((name) => name.startsWith(user.id)) ? null : stored;
+}
+
 export const vault: SessionVault = {
   async read() {
-    const stored = sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY);
+    const stored = sessionStorage.getItem(KEY) ?? (await inherited());
     if (stored) sessionStorage.setItem(KEY, stored);
     hold(stored);
     return stored;
