@@ -1,6 +1,7 @@
 /** Paths of the screens that the server links to, under `/app/` on the web and under the app's scheme on phones. */
 export const screenLinks = {
   results: (searchId: string): string => `searches/${searchId}/results`,
+  newestHomes: (searchId: string): string => `searches/${searchId}/homes?sort=newest`,
   shortlist: (searchId: string): string => `searches/${searchId}/shortlist`,
   shortlistItem: (searchId: string, itemId: string): string => `searches/${searchId}/shortlist/${itemId}`,
   tribe: (searchId: string): string => `searches/${searchId}/tribe`,

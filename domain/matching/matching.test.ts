@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { HOME_TYPES } from '../listings/home';
 import type { Surroundings } from '../places/facilities';
 import { distanceKm, EARTH_RADIUS_KM, RADIANS } from '../places/geo';
 import { TRAVEL_MODES, type Commuter } from '../searches/search';
@@ -186,6 +187,14 @@ describe('learning', () => {
     expect(middling).toBeGreaterThan(800);
     expect(Math.max(cheap, dear)).toBeLessThan(500);
     expect(leaningsOf(taste)[0].label).toBe('rent of £1,800 to £2,200');
+  });
+
+  it('names the favourite type, not every type that gains from passing on another', () => {
+    const learned = learnTaste(lessons(0, 28, 70), lessons(1, 51))!;
+    const type = HOME_TYPES.map((one) => ({ flat: -150, house: 300, room: 80 })[one]);
+    const labels = leaningsOf({ ...learned, type }).map(({ label }) => label);
+    expect(labels).toEqual(expect.arrayContaining(['house', 'flat']));
+    expect(labels).not.toContain('room');
   });
 
   it('learns from hides alone', () => {

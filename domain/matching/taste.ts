@@ -111,15 +111,19 @@ const LABELS: Record<Scale, (from: number, to: number) => string> = {
   rent: rentLabel,
 };
 
-/** On an ordered scale, the run of values around the favourite. On the others, each value by itself. */
+/** On an ordered scale, the run of values around the favourite. Of the types, the favourite and those avoided. */
 function leaningsOn(scale: Scale, weights: number[]): Leaning[] {
   const run = (from: number, to: number, points: number): Leaning => ({
     label: LABELS[scale](from, to),
     weight: points,
     appliesTo: (traits) => traits[scale] >= from && traits[scale] <= to,
   });
-  if (scale === 'type') return weights.map((points, value) => run(value, value, points));
   const peak = Math.max(...weights);
+  // Passing on flats lifts rooms too, but someone who shortlists houses must not be told that they like rooms.
+  if (scale === 'type')
+    return weights.flatMap((points, value) =>
+      points < 0 || points === peak ? [run(value, value, points)] : [],
+    );
   let from = weights.indexOf(peak);
   let to = from;
   while (weights[from - 1] > peak / 2) from--;

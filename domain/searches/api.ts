@@ -15,6 +15,10 @@ const searchSummarySchema = searchSchema.extend({
 export type SearchSummary = z.output<typeof searchSummarySchema>;
 
 const searchPreviewSchema = z.object({
+  /** The city's own name, however it was typed. */
+  city: z.string(),
+  /** False when no change to the other requirements could find a home there. */
+  anyListed: z.boolean(),
   total: z.number(),
   /** How many of them suit everyone's limit. */
   withinLimits: z.number(),

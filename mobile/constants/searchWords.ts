@@ -96,6 +96,7 @@ export const setupWords = {
   showHomes: 'Show homes',
   save: 'Save changes',
   matching: (count: number): string => `${countOf(count, 'home matches', 'homes match')}`,
+  noneListed: 'None is listed here yet. Save it to see the best areas',
   noneYet: 'Save it anyway, and we will show what to change',
 
   city: 'City or town',

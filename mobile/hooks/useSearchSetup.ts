@@ -37,6 +37,8 @@ const stepHolding = (paths: string[]): SetupStep | undefined =>
 export interface SearchSetup {
   form: SearchForm;
   values: SearchInput;
+  /** The city as the server knows it: "Leeds" for "leeds". */
+  cityName: string;
   step: SetupStep;
   goTo: (step: SetupStep) => void;
   /** Once the review has been reached, each step leads straight back to it. */
@@ -59,6 +61,7 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
   const values = useWatch({ control: form.control }) as SearchInput;
   const [step, goTo] = useState<SetupStep>(saved ? 'review' : 'city');
   const [reviewed, setReviewed] = useState(!!saved);
+  const [known, setKnown] = useState<{ typed: string; name: string }>();
   const [checking, setChecking] = useState(false);
   const release = useLeaveGuard(form.formState.isDirty);
   const create = useCreateSearch();
@@ -85,7 +88,10 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
   /** What the server objects to. Any other failure is left for the save to report. */
   const objections = (body: SearchInput): Promise<Record<string, string>> =>
     count(body).then(
-      () => ({}),
+      ({ city }) => {
+        setKnown({ typed: body.city, name: city });
+        return {};
+      },
       (error) => (error instanceof CallError ? error.fields : {}),
     );
 
@@ -124,6 +130,7 @@ export function useSearchSetup(saved: Search | undefined): SearchSetup {
   return {
     form,
     values,
+    cityName: known?.typed === values.city ? known.name : values.city,
     step,
     goTo,
     reviewed,

@@ -41,13 +41,20 @@ interface Judged {
   name: string;
   spot: Spot;
   assessment: Assessment;
+  hasHomes: boolean;
 }
 
-const byMerit = ({ assessment: a, name: first }: Judged, { assessment: b, name: second }: Judged): number =>
-  Number(a.tooFar) - Number(b.tooFar) ||
-  (a.tooFar ? 0 : b.key - a.key) ||
-  a.strain - b.strain ||
-  (first < second ? -1 : 1);
+/** Equal scores are common, and of two such areas the one with homes to see comes first. */
+const byMerit = (first: Judged, second: Judged): number => {
+  const [a, b] = [first.assessment, second.assessment];
+  return (
+    Number(a.tooFar) - Number(b.tooFar) ||
+    (a.tooFar ? 0 : b.key - a.key) ||
+    Number(second.hasHomes) - Number(first.hasHomes) ||
+    a.strain - b.strain ||
+    (first.name < second.name ? -1 : 1)
+  );
+};
 
 function median(rents: Uint16Array): number {
   rents.sort();
@@ -73,12 +80,17 @@ export async function readAreas(
 
   const best = new Map<string, Judged>();
   for (const spot of [...centres, ...fringes]) {
-    const judged = { name: spot.name, spot, assessment: assess(criteria, spot) };
+    const judged = {
+      name: spot.name,
+      spot,
+      assessment: assess(criteria, spot),
+      hasHomes: homes.has(spot.name),
+    };
     const namesake = best.get(spot.name);
     if (!namesake || byMerit(judged, namesake) < 0) best.set(spot.name, judged);
   }
   const all = [...best.values()];
-  const reachable = all.filter(({ name, assessment }) => !assessment.tooFar || homes.has(name));
+  const reachable = all.filter(({ assessment, hasHomes }) => !assessment.tooFar || hasHomes);
   // When the commutes rule everywhere out, the least bad places are still worth knowing.
   const ranked = (reachable.length > 0 ? reachable : all).sort(byMerit);
 

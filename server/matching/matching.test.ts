@@ -172,6 +172,8 @@ describe('searches', () => {
     expect(await summary()).toMatchObject({ total: 2, newMatches: 1 });
     await ana.call(searchesApi.markVisited, { params: { id: search.id } });
     expect((await ana.send('POST', '/searches/preview', { ...valid, rentMax: 3000 })).body.total).toBe(3);
+    const elsewhere = await ana.send('POST', '/searches/preview', { ...valid, city: 'hull', commuters: [] });
+    expect(elsewhere.body).toMatchObject({ city: 'Kingston upon Hull', anyListed: false });
     expect((await ana.send('POST', `/searches/${search.id}/variation`, { rentMax: 5000 })).body.total).toBe(
       4,
     );

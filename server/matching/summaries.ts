@@ -7,6 +7,7 @@ import { NOW, subquery } from '../platform/database/columns';
 import { keyset } from '../platform/paging';
 import { requireAccess } from '../tribes/access';
 import { memberships } from '../tribes/tables';
+import { NO_REQUIREMENTS } from './advice/nearestMiss';
 import { catalogueOf, revisionColumn } from './catalogue';
 import { criteriaOf, draftSearch, editableBy, redraftSearch } from './drafts';
 import { readOutlook } from './outlook';
@@ -73,6 +74,9 @@ export async function previewSearch(
     ? redraftSearch(places, saved.search, input, editableBy(saved.search, saved.search.ownerId))
     : draftSearch(places, input);
   const store = await catalogueOf(context).current();
-  const { total, withinLimits } = sift(store, criteriaOf(places, draft), saved?.hiddenIds);
-  return { total, withinLimits, bbox: draft.bbox, coverage: places.coverageIn(draft.bbox) };
+  const criteria = criteriaOf(places, draft);
+  const { total, withinLimits } = sift(store, criteria, saved?.hiddenIds);
+  const anyListed = total > 0 || sift(store, { ...criteria, ...NO_REQUIREMENTS, commuters: [] }).total > 0;
+  const { city, bbox } = draft;
+  return { city, anyListed, total, withinLimits, bbox, coverage: places.coverageIn(bbox) };
 }

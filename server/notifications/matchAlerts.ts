@@ -110,7 +110,7 @@ async function runRound({ db, write, places }: AppContext, round: Round, signal:
           kind: 'match',
           searchId: id,
           text: `A strong new match in ${city}`,
-          link: screenLinks.results(id),
+          link: screenLinks.newestHomes(id),
           mergeKey: `match:${id}`,
           count: counts[index],
           mergedText: `{count} strong new matches in ${city}`,

@@ -38,6 +38,7 @@ const OUTSIDE =
 const SAME_DESTINATION_M = 2000;
 
 const STREET_ADDRESS = /\d|\b(street|st|road|rd|lane|avenue|close|square|way)\b/i;
+const HOUSE_NUMBER = /^\s*\d[\da-z-]*\s+/i;
 const CENTRE_KEYS = ['centre', 'city centre', 'town centre', 'city center'].map(nameKey);
 
 const TERMINUS_PREFIX =
@@ -138,7 +139,15 @@ export function openDestinations({
     const named = [...asLocalsSay(text, city), ...gazetteer().suggest(text, limit, city)];
     // For an address that can't be placed as a whole, offer the places that its parts name.
     const parts = named.length > 0 ? [] : text.split(',').slice(0, 6);
-    const mentioned = parts.flatMap((part) => gazetteer().exactly(part, city).slice(0, 2));
+    const onStreet = (part: string): PlaceRecord[] =>
+      city
+        ? gazetteer()
+            .exactly(part.replace(HOUSE_NUMBER, ''), city)
+            .filter((place) => inBbox(city, place))
+        : [];
+    const mentioned = parts.flatMap((part) =>
+      (HOUSE_NUMBER.test(part) ? onStreet(part) : gazetteer().exactly(part, city)).slice(0, 2),
+    );
     return [...new Set([...(coded ? [coded] : []), ...named, ...mentioned])].slice(0, limit);
   }
 

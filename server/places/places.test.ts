@@ -150,6 +150,7 @@ describe('destinations', () => {
       /Choose from: .*London.*Manchester|Choose from: .*Manchester.*London/,
     );
     expect(suggest('12 Some Street, Brixton').items[0].name).toBe('Brixton');
+    expect(suggest('221B Baker Street').items[0].name).toBe('Baker Street station');
   });
 
   it('never places a listing from a district', () => {

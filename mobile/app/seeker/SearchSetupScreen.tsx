@@ -59,9 +59,10 @@ export function SearchSetupScreen({ route, navigation }: ScreenProps<'SearchSetu
 
 function LiveCount({ setup: { preview, counting, values } }: { setup: SearchSetup }): ReactElement | null {
   if (!preview) return null;
+  const whyNone = preview.anyListed ? setupWords.noneYet : setupWords.noneListed;
   const detail =
     preview.total === 0
-      ? setupWords.noneYet
+      ? whyNone
       : values.commuters.length > 0 && searchWords.suitEveryone(preview.withinLimits);
   return (
     <Column gap="none" role="status" aria-live="polite" aria-busy={counting}>
@@ -124,7 +125,7 @@ function Steps({ saved }: { saved?: Search }): ReactElement {
   return (
     <Screen
       title={saved ? setupWords.editTitle : setupWords.newTitle}
-      subtitle={step === 'city' ? undefined : setup.values.city}
+      subtitle={step === 'city' ? undefined : setup.cityName}
       scrollRef={scroll}
       footer={footer}
     >

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, SyntheticEvent } from 'react';
 
 const cover: CSSProperties = {
   position: 'absolute',
@@ -8,7 +8,12 @@ const cover: CSSProperties = {
   objectFit: 'cover',
 };
 
+/** A dead link leaves the placeholder showing, without the browser's broken-image mark. */
+const hide = ({ currentTarget }: SyntheticEvent<HTMLImageElement>): void => {
+  currentTarget.hidden = true;
+};
+
 /** A bare `img` costs a scrolling list far less than expo-image. The key stops a recycled row showing its last photo. */
 export function Picture({ uri }: { uri: string }): ReactElement {
-  return <img key={uri} src={uri} alt="" decoding="async" draggable={false} style={cover} />;
+  return <img key={uri} src={uri} alt="" decoding="async" draggable={false} onError={hide} style={cover} />;
 }

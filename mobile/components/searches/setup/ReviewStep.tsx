@@ -10,8 +10,12 @@ import { facilityWords, searchWords, setupWords } from '@/constants/searchWords'
 import type { SearchSetup, SetupStep } from '@/hooks/useSearchSetup';
 import { distanceOf } from './NearbyStep';
 
-export function ReviewStep({ setup: { values, preview, goTo } }: { setup: SearchSetup }): ReactElement {
-  const { city, widenKm, moveIn, commuters, facilityPrefs } = values;
+export function ReviewStep({
+  setup: { values, cityName: city, preview, goTo },
+}: {
+  setup: SearchSetup;
+}): ReactElement {
+  const { widenKm, moveIn, commuters, facilityPrefs } = values;
   const sections: [Exclude<SetupStep, 'review'>, IconName, string[]][] = [
     ['city', 'map-pin', [widenKm ? `${city}, and ${setupWords.widenValue(widenKm)}` : city]],
     [
