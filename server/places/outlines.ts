@@ -15,6 +15,17 @@ const CITY_WIDTH = 2;
 const LABEL_COLUMNS = 8;
 const MAJOR_POPULATION = 90_000;
 
+/** Model-compiled. The published coast runs straight on from Cramond, its first point, and leaves Leith in the sea. */
+const LEITH_SHORE: Path = [
+  -3.3035, 55.9776, -3.27, 55.982, -3.24, 55.9855, -3.215, 55.9815, -3.197, 55.983, -3.18, 55.99, -3.158,
+  55.983, -3.14, 55.972,
+];
+
+function withLeith(ring: Path): Path {
+  const at = ring.findIndex((lon, i) => lon === LEITH_SHORE[0] && ring[i + 1] === LEITH_SHORE[1]);
+  return at < 0 ? ring : ring.toSpliced(at, 2, ...LEITH_SHORE);
+}
+
 /** Snaps a path to a grid and drops repeats. Neighbours snap alike, so no gaps open between them. */
 function coarsen(path: Path, step: number): Position[] {
   const positions: Position[] = [];
@@ -53,7 +64,13 @@ export function openOutlines({ territory, backdrop, towns }: Bundle): (bbox: Bbo
     area('council', 'Greater London', backdrop.london),
     ...territory.councils
       .filter(({ london }) => !london)
-      .map(({ name, polygons }) => area('council', name, polygons)),
+      .map(({ name, polygons }) =>
+        area(
+          'council',
+          name,
+          polygons.map((rings) => rings.map(withLeith)),
+        ),
+      ),
     area('water', 'River Thames', [[backdrop.thames]]),
     ...territory.councils
       .filter(({ london }) => london)
