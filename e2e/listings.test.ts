@@ -64,6 +64,11 @@ test('Acceptance check 2: an agent with no listings publishes one in Camden, and
   await tap(page, 'Manage 12 Canal Walk');
   await checkScreen(page, 'listing-sheet');
   await tap(page, 'Edit');
+  await tap(page, /^Address/);
+  await fill(page, 'Postcode', 'M1 1AE');
+  await see(page, /put the pin on the home/);
+  await fill(page, 'Postcode', 'NW1 8QP');
+  await tap(page, 'Review');
   await tap(page, /^Rent and dates/);
   await tap(page, 'Week', 'radio');
   await fill(page, 'Rent', '450');

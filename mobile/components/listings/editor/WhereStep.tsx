@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { tidyPostcode } from '#domain/listings/listing';
 import { formatDistance } from '#domain/places/facilities';
 import { distanceKm, type Point } from '#domain/places/geo';
@@ -27,10 +27,25 @@ export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
   const apartKm = pin && located?.near ? distanceKm(pin, located.near) : 0;
   const pinError = form.formState.errors.lat?.message;
 
-  function setPin(point: Point | null): void {
+  const district = tidyPostcode(postcode)?.split(' ')[0];
+  const pinned = useRef({ pin, district });
+
+  function writePin(point: Point | null): void {
     form.setValue('lat', point?.lat ?? null, { shouldDirty: true, shouldValidate: true });
     form.setValue('lon', point?.lon ?? null, { shouldDirty: true });
   }
+
+  function setPin(point: Point | null): void {
+    pinned.current = { pin: point, district };
+    writePin(point);
+  }
+
+  // A pin belongs to the district that it was set for. Kept for another, it would be out of sight and wrong.
+  const followDistrict = useEffectEvent(() => {
+    const wanted = district === pinned.current.district ? pinned.current.pin : null;
+    if (district && Boolean(wanted) !== Boolean(pin)) writePin(wanted);
+  });
+  useEffect(() => followDistrict(), [district]);
 
   return (
     <>
@@ -52,11 +67,6 @@ export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
               {located.exact ? words.pinAtPostcode : words.pinWanted}
             </AppText>
           )}
-          <PinPicker
-            value={pin ?? located?.exact}
-            onChange={setPin}
-            {...(centre ? { centre, radiusKm } : WHOLE_COUNTRY)}
-          />
           {apartKm > FAR_KM[precision] && (
             <Notice
               tone="warning"
@@ -68,6 +78,11 @@ export function WhereStep({ editor }: { editor: ListingEditor }): ReactElement {
               }
             />
           )}
+          <PinPicker
+            value={pin ?? located?.exact}
+            onChange={setPin}
+            {...(centre ? { centre, radiusKm } : WHOLE_COUNTRY)}
+          />
         </Panel>
       )}
       <PrivacyNotice message={isPrivate ? words.onlyThisTribe : words.pinIsPublic} />
