@@ -74,13 +74,11 @@ const tokens = async () => (await server.context.db.select().from(pushTokens)).m
 
 test("a rating is pushed to the rest of the tribe, with a link and without the rating's stars or text", async () => {
   const [ana, ben] = [await withDevice('Ana'), await server.signUp('seeker', 'Ben')];
+  // Published first, so that it is no new match.
+  const home = await server.publishHome(await server.signUp('agent'));
   const search = await server.createSearch(ana);
   await server.joinTribe(ana, ben, search.id);
-  const item = await server.shortlist(
-    ana,
-    search.id,
-    (await server.publishHome(await server.signUp('agent'))).id,
-  );
+  const item = await server.shortlist(ana, search.id, home.id);
   await drain();
   await register(ben, 'Ben');
   requests = [];
