@@ -103,6 +103,8 @@ export const agentViewingSchema = z.object({
   slots: z.array(instantSchema),
   /** While pending: those of `slots` that another viewing holds. */
   takenSlots: z.array(instantSchema),
+  /** For the agent, while pending: those of `slots` that run into a confirmed viewing of the home. */
+  overlappingSlots: z.array(instantSchema).optional(),
   note: z.string().nullable(),
   /** Why it was declined or cancelled. */
   reason: z.string().nullable(),

@@ -111,6 +111,7 @@ export const bookingWords = {
 };
 
 export const inboxWords = {
+  overlaps: (time: string): string => `${time} overlaps a confirmed viewing of this home.`,
   trays: { pending: 'Requests', confirmed: 'Booked', past: 'Past', offers: 'Offers' },
   show: 'Show',
   subtitle: 'Requests and offers for your homes',
@@ -193,14 +194,17 @@ export const dayWords = {
   plan: 'Plan the day',
   chooseAgain: 'Choose again',
   summary: (homes: number, minutes: number): string =>
-    `${countOf(homes, 'home')}, with an estimated ${minutes} min of travel`,
+    minutes === 0
+      ? countOf(homes, 'home')
+      : `${countOf(homes, 'home')}, with an estimated ${minutes} min of travel`,
   offeredSlot: "Agent's slot",
   proposedTime: 'Proposed time',
   change: (home: string): string => `Change the time for ${home}`,
   changeTime: 'UK time',
   clash: (client: string, time: string): string => `Clashes with ${client} at ${time}`,
   leftOut: (count: number): string => `${countOf(count, 'home')} didn't fit`,
-  leftOutAdvice: (homes: string[]): string => `${listOf(homes)}. Lengthen the day, or choose another date.`,
+  leftOutAdvice: (homes: string[]): string =>
+    `${listOf(homes)}. The agent's free slots or your hours leave no room. Change the hours or the date.`,
   diary: 'Already in the diary',
   diaryAdvice: 'The plan works around these.',
   request: (count: number): string => `Request ${countOf(count, 'viewing')}`,

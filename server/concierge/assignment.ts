@@ -8,11 +8,12 @@ import { NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { conflict, forbidden } from '../platform/refusal';
 import type { Work } from '../platform/work';
+import { dropConcierge, handOverViewings } from '../viewings/endings';
 import { stillWaiting } from './cards';
 import { moveRequest, notifyClient } from './changes';
 import { startMoveInList } from './moveIn';
 import { announceShares } from './shares';
-import { holdRequest, requestEnded, requestIsWorking } from './standing';
+import { holdRequest, requestEnded, requestIsWorking, sharedSearchIds } from './standing';
 import { conciergeAssignments, conciergeRequests, type RequestRow } from './tables';
 
 export const isInGoodStanding = and(isNull(users.deletedAt), isNull(users.suspendedAt));
@@ -83,6 +84,8 @@ export async function assignConcierge(
     status: status === 'paid' ? 'assigned' : status,
     waitingSince: stillWaiting,
   });
+  if (conciergeId)
+    await handOverViewings(work, await sharedSearchIds(work.tx, requestId), conciergeId, concierge.id);
   await notifyClient(work, assigned, `${concierge.displayName} is now your concierge`, concierge.id);
   await announceShares(work, assigned);
   await tellDesks(work);
@@ -107,6 +110,7 @@ export async function releaseClients(work: Work, conciergeId: string): Promise<v
       .insert(conciergeAssignments)
       .values({ requestId: request.id, conciergeId, cause: 'released' });
     await moveRequest(work, request, { conciergeId: null, status: 'paid', waitingSince: stillWaiting });
+    await dropConcierge(work, await sharedSearchIds(work.tx, request.id), conciergeId);
     await notifyClient(work, request, "Your concierge has left. We're finding you another");
   }
   if (clients.length > 0) await tellDesks(work, arrivalIn(clients[0]));

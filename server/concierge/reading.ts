@@ -35,7 +35,13 @@ export const personColumn = (id: PgColumn): SQL<Person> =>
 const inThread = sql`${messages.requestId} = ${requests.id}`;
 const kindsInOrder = sql.raw(`array[${CARD_KINDS.map((kind) => `'${kind}'`).join(', ')}]`);
 
-/** A new proposal starts the round again, as it does after an offer has fallen through. */
+const offerAwaitsClient = sql`${messages.next} = 'client' and ${messages.position} =
+  (select max(${messages.position}) from ${messages} where ${inThread} and ${messages.cardKind} = 'offer')`;
+
+/**
+ * A new proposal starts the round again, as it does after an offer has fallen through. An offer that the client has
+ * yet to answer comes before a lease review that was written early.
+ */
 const progressColumn: SQL<Progress> = subquery(sql`
   select json_build_object('stage', furthest.card_kind, 'next', furthest.next, 'latest', furthest.text,
     'tasksDone', list.done, 'tasks', list.total)
@@ -44,7 +50,8 @@ const progressColumn: SQL<Progress> = subquery(sql`
     select ${messages.cardKind}, ${messages.next}, ${messages.text} from ${messages}
     where ${inThread} and ${messages.cardKind} is not null and ${messages.position} >=
       (select coalesce(max(${messages.position}), 0) from ${messages} where ${inThread} and ${messages.cardKind} = 'proposal')
-    order by array_position(${kindsInOrder}, ${messages.cardKind}) desc, ${messages.position} desc limit 1
+    order by (${offerAwaitsClient}) is true desc,
+      array_position(${kindsInOrder}, ${messages.cardKind}) desc, ${messages.position} desc limit 1
   ) furthest on true`);
 
 const unreadColumn = (userId: string): SQL<number> =>

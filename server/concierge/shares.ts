@@ -9,6 +9,7 @@ import { recordActivity } from '../notifications/record';
 import { forbidden } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { lockSearch, requireAccess, type SearchRow } from '../tribes/access';
+import { dropConcierge } from '../viewings/endings';
 import { notifyClient, tellFollowers, tellTribe } from './changes';
 import { personColumn } from './reading';
 import { holdRequest, requestEnded, standingColumn } from './standing';
@@ -111,11 +112,10 @@ export async function endShares(
       .set({ status: 'withdrawn', ending })
       .where(theShare(request.id, searchId));
     if (!isOpen(request.status)) continue;
-    await tellTribe(
-      work,
-      searchId,
-      status === 'shared' && isWorking(request.status) ? request.conciergeId : null,
-    );
+    const reader = status === 'shared' && isWorking(request.status) ? request.conciergeId : null;
+    await tellTribe(work, searchId, reader);
+    // Archiving cancels every viewing, with a reason of its own.
+    if (reader && ending !== 'archived') await dropConcierge(work, [searchId], reader);
     await tellFollowers(work, request);
     if (isHired(request.status) && ending !== 'client_left')
       await notifyClient(

@@ -97,5 +97,7 @@ export async function announceViewing(work: Work, change: ViewingChange): Promis
   signalViewing(work, change);
   if (viewing.status === 'done') return promptToRate(work, change);
   await recordActivity(work, { ...news, searchId, link: screenLinks.viewings(searchId) });
+  // An agent who let the home needs no news of what that cancelled.
+  if (home.status === 'let' && !actor) return;
   await recordActivity(work, { ...news, userIds: agentsOf(home), link: screenLinks.agentViewings() });
 }

@@ -54,15 +54,37 @@ export async function catchUpWithClock(work: Work): Promise<void> {
   await work.tx.delete(viewingSlots).where(lte(viewingSlots.startsAt, begunBy));
 }
 
+const reads = (who: SQL): SQL => sql`exists (select from ${searchReaders}
+  where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.userId} = ${who})`;
+
+/** Open viewings that name someone who can no longer read the search. */
+const leftBy = (userId: string): SQL | undefined =>
+  and(isOpen, sql`${userId} = any(${viewings.attendeeIds}) and not ${reads(sql`${userId}`)}`);
+
+/** A client's new concierge goes in place of the last one. */
+export async function handOverViewings(
+  work: Work,
+  searchIds: string[],
+  from: string,
+  to: string,
+): Promise<void> {
+  const others = sql`array_remove(${viewings.attendeeIds}, ${to}::uuid)`;
+  await work.tx
+    .update(viewings)
+    .set({ attendeeIds: sql`array_replace(${others}, ${from}::uuid, ${to}::uuid)`, updatedAt: NOW })
+    .where(and(inArray(viewings.searchId, searchIds), leftBy(from)));
+}
+
+/** A concierge has stopped working on these searches, and nobody takes over. */
+export async function dropConcierge(work: Work, searchIds: string[], conciergeId: string): Promise<void> {
+  const within = inArray(viewings.searchId, searchIds);
+  await dropAttendee(work, conciergeId, within);
+  await cancelUnanswerable(work, within);
+}
+
 /** Someone has lost access. The agent is spared any of their viewings that nobody else is going to. */
 export async function dropAttendee(work: Work, userId: string, within: SQL): Promise<void> {
-  const reads = (who: SQL): SQL => sql`exists (select from ${searchReaders}
-    where ${searchReaders.searchId} = ${viewings.searchId} and ${searchReaders.userId} = ${who})`;
-  const theirs = and(
-    isOpen,
-    within,
-    sql`${userId} = any(${viewings.attendeeIds}) and not ${reads(sql`${userId}`)}`,
-  );
+  const theirs = and(within, leftBy(userId));
   const alone = sql`not ${reads(sql`any(${viewings.attendeeIds})`)}`;
   await cancelViewings(work, and(theirs, alone), 'Nobody was left to go');
   await work.tx
@@ -72,7 +94,7 @@ export async function dropAttendee(work: Work, userId: string, within: SQL): Pro
 }
 
 /** Requests for homes found elsewhere, in searches that no longer have a concierge to record the answer. */
-export function cancelUnanswerable(work: Work, within: SQL): Promise<void> {
+function cancelUnanswerable(work: Work, within: SQL): Promise<void> {
   const orphaned = sql`exists (select from ${properties}
       where ${properties.id} = ${viewings.propertyId} and ${properties.privateSearchId} is not null)
     and not exists (select from ${searchReaders}

@@ -4,7 +4,7 @@ import { leaseTopic } from '../concierge/lease/module';
 import { conciergeRequests, conciergeShares } from '../concierge/tables';
 import type { Topic } from '../context';
 import { diaryRoutes } from './diary';
-import { cancelUnanswerable, cancelViewings, catchUpWithClock, dropAttendee, forgetNotesOf } from './endings';
+import { cancelViewings, catchUpWithClock, dropAttendee, dropConcierge, forgetNotesOf } from './endings';
 import { NO_LONGER_LOOKING, withdrawalReason } from './homes';
 import { offersTopic } from './offers/module';
 import { viewingRoutes } from './routes';
@@ -36,12 +36,15 @@ export const viewingsTopic: Topic = async (context, route, app) => {
       .from(conciergeRequests)
       .where(eq(conciergeRequests.id, requestId));
     if (!conciergeId) return;
-    const shared = work.tx
+    const shared = await work.tx
       .select({ id: conciergeShares.searchId })
       .from(conciergeShares)
       .where(eq(conciergeShares.requestId, requestId));
-    await dropAttendee(work, conciergeId, inArray(viewings.searchId, shared));
-    await cancelUnanswerable(work, inArray(viewings.searchId, shared));
+    await dropConcierge(
+      work,
+      shared.map(({ id }) => id),
+      conciergeId,
+    );
   });
 
   on('account.deleted', async (work, { userId }) => {

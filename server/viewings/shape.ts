@@ -13,6 +13,7 @@ import { keyset } from '../platform/paging';
 import { searchReaders } from '../tribes/access';
 import { shortlistItems } from '../tribes/tables';
 import { searchKnowsAddressColumn } from './progress';
+import { overlapsViewing } from './slots';
 import { viewingReports, viewings } from './tables';
 
 /** `tribe` takes in their concierge. */
@@ -38,6 +39,10 @@ const takenSlots = subquery<string[]>(sql`
   where ${viewings.status} = 'pending' and exists (select from viewings held
     where held.property_id = ${viewings.propertyId} and held.slot = asked::timestamptz
     and held.status in ('confirmed', 'done'))`);
+
+const overlappingSlots = subquery<string[]>(sql`
+  select coalesce(json_agg(asked), '[]') from jsonb_array_elements_text(${viewings.slots}) asked
+  where ${viewings.status} = 'pending' and ${overlapsViewing(viewings.propertyId, sql`asked::timestamptz`)}`);
 
 const report = subquery<ViewingReport | null>(sql`
   select json_build_object('author', json_build_object('id', author.id, 'displayName', author.display_name),
@@ -68,6 +73,7 @@ export async function selectViewings(
         address: addressFor(side, viewings.searchId),
         attendees,
         takenSlots,
+        overlappingSlots: side === 'agent' ? overlappingSlots : sql<string[]>`'[]'::json`,
       },
       property: homeColumns,
       privateSearchId: properties.privateSearchId,

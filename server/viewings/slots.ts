@@ -1,4 +1,5 @@
 import { and, asc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { distinctTimes, VIEWING_LIMITS, VIEWING_MINUTES, type OfferedSlot } from '#domain/viewings/viewing';
 import { properties } from '../listings/tables';
 import { subquery } from '../platform/database/columns';
@@ -10,10 +11,15 @@ import { viewingSlots } from './tables';
 
 const LENGTH = sql.raw(`interval '${VIEWING_MINUTES} minutes'`);
 
-/** A confirmed viewing overlaps the slot. */
-const taken = subquery<boolean>(sql`exists (select from viewings held
-  where held.property_id = ${viewingSlots.propertyId} and held.status in ('confirmed', 'done')
-  and held.slot > ${viewingSlots.startsAt} - ${LENGTH} and held.slot < ${viewingSlots.startsAt} + ${LENGTH})`);
+/** A confirmed viewing of the home overlaps one that would start then. */
+export const overlapsViewing = (
+  propertyId: PgColumn,
+  start: PgColumn | SQL,
+): SQL => sql`exists (select from viewings held
+  where held.property_id = ${propertyId} and held.status in ('confirmed', 'done')
+  and held.slot > ${start} - ${LENGTH} and held.slot < ${start} + ${LENGTH})`;
+
+const taken = subquery<boolean>(overlapsViewing(viewingSlots.propertyId, viewingSlots.startsAt));
 
 const upcoming = (): SQL => gt(viewingSlots.startsAt, new Date().toISOString());
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { hiringApi } from '#domain/concierge/api';
+import { hiringApi, sharingApi } from '#domain/concierge/api';
 import { threadApi } from '#domain/concierge/thread';
 import { notificationsApi } from '#domain/notifications/api';
 import { addDays, ukDay, ukInstants } from '#domain/time';
@@ -8,6 +8,7 @@ import { shortlistApi } from '#domain/tribes/api';
 import { slotsApi, viewingsApi } from '#domain/viewings/api';
 import { diaryApi } from '#domain/viewings/deskApi';
 import type { Viewing } from '#domain/viewings/viewing';
+import { assignConcierge } from '../concierge/assignment';
 import type { TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -178,6 +179,13 @@ describe('booking', () => {
     expect((await confirm(lost)).status).toBe(200);
   });
 
+  test('the agent is warned of a time that overlaps a confirmed viewing', async () => {
+    const { ask } = await scene();
+    await confirm(await ask([at(1)]));
+    const next = await ask([at(1, '10:15'), at(1, '10:30')]);
+    expect((await read(next, agent)).overlappingSlots).toEqual([at(1, '10:15')]);
+  });
+
   test('a home that is let while tribes ask for it is left with no open viewing', async () => {
     const home = await server.publishHome(agent);
     const searches = await Promise.all(Array.from({ length: 6 }, () => server.createSearch(outsider)));
@@ -270,6 +278,16 @@ describe('with a concierge', () => {
 
     await client.send('DELETE', `/concierge/requests/${request.id}/shares/${search.id}`);
     expect(await diary()).toEqual([]);
+  });
+
+  test("a concierge's viewings pass to their successor, and are cancelled when the share ends", async () => {
+    const { ask, client, request, search } = await hiredScene();
+    const viewing = await ask([at(1)], concierge);
+    const successor = await server.signUp('concierge', 'Noor');
+    await server.context.write((work) => assignConcierge(work, request.id, successor.user, 'assigned'));
+    expect(await read(viewing)).toMatchObject({ status: 'pending', attendees: [{ displayName: 'Noor' }] });
+    await client.call(sharingApi.withdraw, { params: { id: request.id, searchId: search.id } });
+    expect(await read(viewing)).toMatchObject({ status: 'cancelled', reason: 'Nobody was left to go' });
   });
 
   test('a report reaches the tribe, outside the average, and never the agent', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ThreadMessage } from '#domain/concierge/thread';
+import { homeLabel } from '#domain/listings/home';
 import { formatDay, ukDay } from '#domain/time';
 import { openLink } from '@/app/navigation/actions';
 import { HomeRow } from '@/components/homes/HomeRow';
@@ -26,10 +27,11 @@ function ThreadCard({
 }): ReactElement {
   const { kind, home, detail, link } = card;
   const showsHome = home && kind === 'proposal';
+  const about = home && !showsHome ? homeLabel(home) : null;
   return (
     <Panel
       style={styles.card}
-      aria-label={[`${threadWords.cards[kind]}: ${text}`, detail].filter(Boolean).join('. ')}
+      aria-label={[`${threadWords.cards[kind]}: ${text}`, about, detail].filter(Boolean).join('. ')}
       onPress={() => openLink(link)}
     >
       <Row>
@@ -40,6 +42,7 @@ function ThreadCard({
         <Icon name="chevron-right" size={18} colour={palette.control} />
       </Row>
       {showsHome ? <HomeRow home={home} /> : <AppText variant="strong">{text}</AppText>}
+      {!!about && <AppText variant="small">{about}</AppText>}
       {!!detail && <AppText variant="small">{detail}</AppText>}
     </Panel>
   );

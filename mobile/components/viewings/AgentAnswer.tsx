@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { viewingsApi } from '#domain/viewings/api';
 import type { AgentViewing } from '#domain/viewings/viewing';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { announce } from '@/components/ui/toasts';
 import { inboxWords, timeWords } from '@/constants/viewingWords';
@@ -20,6 +21,16 @@ export function AgentAnswer({ viewing }: { viewing: AgentViewing }): ReactElemen
   );
   return (
     <Column gap="sm">
+      {free
+        .filter((slot) => viewing.overlappingSlots?.includes(slot))
+        .map((slot) => (
+          <Notice
+            key={`overlap-${slot}`}
+            tone="gold"
+            icon="clock"
+            message={inboxWords.overlaps(timeWords.full(slot))}
+          />
+        ))}
       {free.map((slot) => (
         <ActionButton
           key={slot}

@@ -62,6 +62,7 @@ export async function announceOffer(
 
   if (!reachesAgent(kind, offer.sharedAt !== null)) return;
   work.tell({ userIds: agentsOf(home) }, event);
+  if (kind === 'cancel' && home.status === 'let') return;
   await recordActivity(work, {
     ...news,
     kind: 'viewing',
