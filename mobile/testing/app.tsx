@@ -5,6 +5,7 @@ import { navigationRef } from '@/app/navigation/actions';
 import { queryClient } from '@/services/api/cache';
 import { usePendingLink } from '@/stores/pendingLink';
 import { useSession } from '@/stores/session';
+import { refuseLooseText } from './looseText';
 import { device } from './mocks/device';
 
 const linkTo = (path: string): string => `rentalsearch://${path}`;
@@ -43,12 +44,15 @@ export const goOnline = (): void => setConnected(true);
 
 /** Waits for an enabled control with this accessible name, and presses it. */
 export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  refuseLooseText();
+  fireEvent.press(control);
 }
 
 /** Waits for the tab bar, and presses a tab. */
 export async function openTab(title: string): Promise<void> {
   const matches = await screen.findAllByLabelText(new RegExp(`^${title}(, \\d+ waiting)?$`));
+  refuseLooseText();
   fireEvent.press(matches.at(-1)!);
 }
 
