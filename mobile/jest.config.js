@@ -45,6 +45,7 @@ const projectFor = (platform) => {
 module.exports = {
   projects: Object.keys(presets).map(projectFor),
   testTimeout: 180_000,
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   // A test that fails half-way can leave a reconnecting socket behind, which would hang the run.
   forceExit: true,
 };
