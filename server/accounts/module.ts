@@ -1,7 +1,7 @@
 import { eq, lt, sql } from 'drizzle-orm';
 import { accountsAdminApi, accountsApi } from '#domain/accounts/api';
 import type { Topic } from '../context';
-import { NOW } from '../platform/database/columns';
+import { BEGAN, NOW } from '../platform/database/columns';
 import { notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { openApple } from './apple/client';
@@ -57,7 +57,7 @@ export const accountsTopic: Topic = (context, route) => {
 };
 
 async function sweepExpired({ tx }: Work): Promise<void> {
-  await tx.delete(sessions).where(lt(sessions.expiresAt, NOW));
+  await tx.delete(sessions).where(lt(sessions.expiresAt, BEGAN));
   await tx.delete(resetCodes).where(lt(resetCodes.expiresAt, NOW));
   // Tokens expire by this server's clock, which may trail the database's.
   await tx.delete(usedNonces).where(lt(usedNonces.expiresAt, sql`${NOW} - interval '1 hour'`));

@@ -17,7 +17,7 @@ export const users = pgTable(
     suspendedAt: instant(),
     deletedAt: instant(),
   },
-  (table) => [index().on(table.email)],
+  (table) => [index().on(table.email), index().on(table.role)],
 );
 
 /** A token is good only while its row is here. */

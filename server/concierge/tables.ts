@@ -141,7 +141,7 @@ export const conciergeMessages = pgTable(
 export const conciergeReads = pgTable(
   'concierge_reads',
   { requestId: request(), userId: person().notNull(), position: bigint({ mode: 'number' }).notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.requestId] })],
+  (table) => [primaryKey({ columns: [table.userId, table.requestId] }), index().on(table.requestId)],
 );
 
 export const conciergeNotes = pgTable(

@@ -65,6 +65,7 @@ export const commuters = pgTable(
   },
   (table) => [
     uniqueIndex('commuters_one_per_member').on(table.searchId, table.userId),
+    index().on(table.userId),
     index().on(table.enteredBy),
   ],
 );

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { notificationsApi } from '#domain/notifications/api';
 import type { AppContext } from '../context';
-import { NOW } from '../platform/database/columns';
+import { BEGAN } from '../platform/database/columns';
 import { keyset } from '../platform/paging';
 import type { Route } from '../platform/route';
 import { accessColumn } from '../tribes/access';
@@ -43,6 +43,6 @@ export function serveActivity({ db, write, on, chores }: AppContext, route: Rout
   );
 
   chores.every(DAY_MS, () =>
-    db.delete(activity).where(sql`${activity.createdAt} < ${NOW} - make_interval(days => ${KEPT_DAYS})`),
+    db.delete(activity).where(sql`${activity.createdAt} < ${BEGAN} - make_interval(days => ${KEPT_DAYS})`),
   );
 }

@@ -32,6 +32,7 @@ export const activity = pgTable(
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.actorId),
+    index().on(table.createdAt),
     index('activity_push_due')
       .on(table.pushDueAt)
       .where(sql`${table.pushDueAt} is not null`),
@@ -51,14 +52,18 @@ export const pushTokens = pgTable('push_tokens', {
 });
 
 /** Messages that Expo accepted, kept until their receipt says whether the device still exists. */
-export const pushTickets = pgTable('push_tickets', {
-  id: text().primaryKey(),
-  token: text()
-    .notNull()
-    .references(() => pushTokens.token, { onDelete: 'cascade' }),
-  createdAt: stampedNow(),
-  checkAt: instant().notNull(),
-});
+export const pushTickets = pgTable(
+  'push_tickets',
+  {
+    id: text().primaryKey(),
+    token: text()
+      .notNull()
+      .references(() => pushTokens.token, { onDelete: 'cascade' }),
+    createdAt: stampedNow(),
+    checkAt: instant().notNull(),
+  },
+  (table) => [index().on(table.token)],
+);
 
 /** Newly published homes that have yet to be offered to every search. */
 export const alertRounds = pgTable('alert_rounds', {

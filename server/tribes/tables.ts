@@ -45,6 +45,7 @@ export const shortlistItems = pgTable(
   (table) => [
     uniqueIndex('shortlist_one_per_home').on(table.searchId, table.propertyId),
     index().on(table.propertyId),
+    index().on(table.addedBy),
   ],
 );
 

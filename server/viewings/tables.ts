@@ -18,7 +18,10 @@ export const viewingSlots = pgTable(
       .references(() => properties.id),
     startsAt: instant().notNull(),
   },
-  (table) => [uniqueIndex('viewing_slots_once').on(table.propertyId, table.startsAt)],
+  (table) => [
+    uniqueIndex('viewing_slots_once').on(table.propertyId, table.startsAt),
+    index().on(table.startsAt),
+  ],
 );
 
 export const viewings = pgTable(

@@ -17,6 +17,9 @@ export const stampedNow = () =>
 
 export const NOW = sql`clock_timestamp()`;
 
+/** When the transaction began. Unlike `NOW` it can bound an index scan, which a sweep of a large table needs. */
+export const BEGAN = sql`now()`;
+
 /**
  * A correlated subquery for a select list. In a one-table select Drizzle drops table names from
  * top-level columns, which would bind them to the inner table; nesting keeps them.
