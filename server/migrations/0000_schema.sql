@@ -541,6 +541,7 @@ CREATE INDEX "apple_grants_revoke_due_at_index" ON "apple_grants" USING btree ("
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "lease_documents_request_id_index" ON "lease_documents" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "lease_documents_uploader_id_index" ON "lease_documents" USING btree ("uploader_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "lease_reviews_version" ON "lease_reviews" USING btree ("request_id","property_id","version");--> statement-breakpoint
@@ -559,6 +560,7 @@ CREATE INDEX "concierge_messages_request_id_position_index" ON "concierge_messag
 CREATE INDEX "concierge_messages_sender_id_index" ON "concierge_messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "concierge_notes_request_id_created_at_index" ON "concierge_notes" USING btree ("request_id","created_at");--> statement-breakpoint
 CREATE INDEX "concierge_notes_author_id_index" ON "concierge_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "concierge_reads_request_id_index" ON "concierge_reads" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_user_id_index" ON "concierge_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_concierge_id_index" ON "concierge_requests" USING btree ("concierge_id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_status_paid_at_index" ON "concierge_requests" USING btree ("status","paid_at");--> statement-breakpoint
@@ -580,11 +582,14 @@ CREATE INDEX "questions_property_id_created_at_id_index" ON "questions" USING bt
 CREATE INDEX "questions_agent_id_created_at_id_index" ON "questions" USING btree ("agent_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_asker_id_index" ON "questions" USING btree ("asker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "commuters_one_per_member" ON "commuters" USING btree ("search_id","user_id");--> statement-breakpoint
+CREATE INDEX "commuters_user_id_index" ON "commuters" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "commuters_entered_by_index" ON "commuters" USING btree ("entered_by");--> statement-breakpoint
 CREATE INDEX "activity_user_id_created_at_id_index" ON "activity" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "activity_actor_id_index" ON "activity" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "activity_created_at_index" ON "activity" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "activity_push_due" ON "activity" USING btree ("push_due_at") WHERE "activity"."push_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "activity_merge" ON "activity" USING btree ("user_id","merge_key") WHERE not "activity"."read";--> statement-breakpoint
+CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "comments_shortlist_item_id_created_at_id_index" ON "comments" USING btree ("shortlist_item_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invites_search_id_created_at_index" ON "invites" USING btree ("search_id","created_at");--> statement-breakpoint
@@ -593,6 +598,7 @@ CREATE UNIQUE INDEX "ratings_one_per_stage" ON "ratings" USING btree ("shortlist
 CREATE INDEX "ratings_user_id_index" ON "ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shortlist_one_per_home" ON "shortlist_items" USING btree ("search_id","property_id");--> statement-breakpoint
 CREATE INDEX "shortlist_items_property_id_index" ON "shortlist_items" USING btree ("property_id");--> statement-breakpoint
+CREATE INDEX "shortlist_items_added_by_index" ON "shortlist_items" USING btree ("added_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "offers_one_open" ON "offers" USING btree ("search_id","property_id") WHERE "offers"."status" in ('draft', 'returned', 'sent', 'countered', 'accepted') and not "offers"."settled";--> statement-breakpoint
 CREATE UNIQUE INDEX "offers_one_accepted" ON "offers" USING btree ("property_id") WHERE "offers"."status" = 'accepted' and not "offers"."settled";--> statement-breakpoint
 CREATE INDEX "offers_property_id_index" ON "offers" USING btree ("property_id");--> statement-breakpoint
@@ -600,6 +606,7 @@ CREATE INDEX "offers_search_id_property_id_index" ON "offers" USING btree ("sear
 CREATE INDEX "offers_request_id_created_at_index" ON "offers" USING btree ("request_id","created_at");--> statement-breakpoint
 CREATE INDEX "viewing_reports_author_id_index" ON "viewing_reports" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "viewing_slots_once" ON "viewing_slots" USING btree ("property_id","starts_at");--> statement-breakpoint
+CREATE INDEX "viewing_slots_starts_at_index" ON "viewing_slots" USING btree ("starts_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "viewings_one_pending" ON "viewings" USING btree ("search_id","property_id") WHERE "viewings"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "viewings_one_per_slot" ON "viewings" USING btree ("property_id","slot") WHERE "viewings"."status" in ('confirmed', 'done');--> statement-breakpoint
 CREATE INDEX "viewings_search_id_property_id_index" ON "viewings" USING btree ("search_id","property_id");--> statement-breakpoint
