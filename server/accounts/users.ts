@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Account } from '#domain/accounts/user';
 import type { Db } from '../platform/database/types';
-import { Refusal } from '../platform/refusal';
+import { conflict, Refusal } from '../platform/refusal';
 import { users } from './tables';
 
 export type UserRow = typeof users.$inferSelect;
@@ -44,4 +44,16 @@ export async function changeUser(tx: Db, id: string, changes: Partial<UserRow>):
   const user = await lockUser(tx, id);
   if (Object.keys(changes).length === 0) return user;
   return onlyRow(await tx.update(users).set(changes).where(eq(users.id, id)).returning());
+}
+
+export const isInGoodStanding = and(isNull(users.deletedAt), isNull(users.suspendedAt));
+
+/** Refuses a closed account, and keeps an open one so until the commit. */
+export async function holdAccount(tx: Db, userId: string): Promise<void> {
+  const held = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, userId), isInGoodStanding))
+    .for('share');
+  if (held.length === 0) throw conflict('gone', 'That account has been closed');
 }

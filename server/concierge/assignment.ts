@@ -1,11 +1,11 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import { isHired } from '#domain/concierge/request';
 import { screenLinks } from '#domain/links';
 import { users } from '../accounts/tables';
+import { holdAccount, isInGoodStanding } from '../accounts/users';
 import { recordActivity } from '../notifications/record';
 import { NOW } from '../platform/database/columns';
-import type { Db } from '../platform/database/types';
 import { conflict, forbidden } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { dropConcierge, handOverViewings } from '../viewings/endings';
@@ -16,18 +16,6 @@ import { announceShares } from './shares';
 import { holdRequest, requestEnded, requestIsWorking, sharedSearchIds } from './standing';
 import { conciergeAssignments, conciergeRequests, type RequestRow } from './tables';
 
-export const isInGoodStanding = and(isNull(users.deletedAt), isNull(users.suspendedAt));
-
-/** Refuses a closed account, and keeps an open one so until the commit. */
-export async function holdAccount(tx: Db, userId: string): Promise<void> {
-  const held = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), isInGoodStanding))
-    .for('share');
-  if (held.length === 0) throw conflict('gone', 'That account has been closed');
-}
-
 /** Has every concierge's queue read again, and with `news` tells them of an arrival. */
 export async function tellDesks(work: Work, news?: string): Promise<void> {
   const staff = await work.tx
@@ -35,8 +23,7 @@ export async function tellDesks(work: Work, news?: string): Promise<void> {
     .from(users)
     .where(and(eq(users.role, 'concierge'), isInGoodStanding));
   const userIds = staff.map(({ id }) => id);
-  // One event each: a single list of every concierge could outgrow what the bus carries.
-  for (const id of userIds) work.tell({ userIds: [id] }, { type: 'concierge.updated' });
+  work.tell({ userIds }, { type: 'concierge.updated' });
   if (news)
     await recordActivity(work, {
       kind: 'concierge',

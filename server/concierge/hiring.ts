@@ -8,6 +8,7 @@ import {
   type ConciergePackage,
 } from '#domain/concierge/request';
 import { screenLinks } from '#domain/links';
+import { holdAccount } from '../accounts/users';
 import type { Topic } from '../context';
 import { recordActivity } from '../notifications/record';
 import type { Db } from '../platform/database/types';
@@ -15,7 +16,6 @@ import { conflict } from '../platform/refusal';
 import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { lockSearch } from '../tribes/access';
-import { holdAccount } from './assignment';
 import { saveRequest, tellFollowers } from './changes';
 import { requireServed } from './cities';
 import { cancelRequest, completeRequest } from './ending';

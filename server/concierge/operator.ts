@@ -1,11 +1,12 @@
 import { and, asc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { conciergeOperatorApi, type LedgerEntry } from '#domain/concierge/operator';
 import { users } from '../accounts/tables';
+import { isInGoodStanding } from '../accounts/users';
 import type { Topic } from '../context';
 import type { Db } from '../platform/database/types';
 import { keyset } from '../platform/paging';
 import { notFound, Refusal } from '../platform/refusal';
-import { assignConcierge, isInGoodStanding } from './assignment';
+import { assignConcierge } from './assignment';
 import { refundRequest } from './ending';
 import type { Cashier } from './payments/cashier';
 import { paymentsOff } from './payments/paying';

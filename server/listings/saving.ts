@@ -6,6 +6,7 @@ import {
   type ListingInput,
   type PrivateHomeInput,
 } from '#domain/listings/listing';
+import { holdAccount } from '../accounts/users';
 import type { AppContext } from '../context';
 import { NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
@@ -60,6 +61,7 @@ export async function createListing(
   input: ListingInput,
 ): Promise<Listing> {
   if (input.status === 'live' && input.photoIds.length === 0) throw invalid('photoIds', PHOTO_NEEDED);
+  await holdAccount(work.tx, agentId);
   const listing = await insertHome(tools, work, { agentId, privateSearchId: null }, input);
   await raiseChanges(work, [{ id: listing.id, after: listing }]);
   return listing;
@@ -81,6 +83,7 @@ export async function updateListing(
   id: string,
   { photoIds, lat, lon, ...patch }: Partial<ListingInput>,
 ): Promise<Listing> {
+  await holdAccount(work.tx, editorId);
   await lockHomes(work.tx);
   const before = await readListing(work.tx, id);
   const searchId = before.privateSearchId;

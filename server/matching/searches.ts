@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Commuter, Search, SearchInput, SearchPatch } from '#domain/searches/search';
+import { holdAccount } from '../accounts/users';
 import type { AppContext } from '../context';
 import { subquery } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
@@ -29,6 +30,7 @@ export async function readSearch(db: Db, searchId: string, userId: string): Prom
 export function createSearch(context: AppContext, ownerId: string, input: SearchInput): Promise<Search> {
   const { commuters, ...fields } = draftSearch(context.places, input);
   return context.write(async ({ tx }) => {
+    await holdAccount(tx, ownerId);
     const [search] = await tx
       .insert(searches)
       .values({ ...fields, ownerId })

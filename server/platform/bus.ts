@@ -25,6 +25,18 @@ export interface Bus {
 }
 
 const CHANNEL = 'rental_search';
+/** PostgreSQL fails the whole transaction over a notice of 8,000 bytes, which is about 200 ids. */
+const IDS_A_NOTICE = 100;
+
+function inParts(notice: Notice): Notice[] {
+  if (notice.kind !== 'live') return [notice];
+  const { searchId, userIds = [] } = notice.to;
+  if (userIds.length <= IDS_A_NOTICE) return [notice];
+  return [
+    { ...notice, to: { searchId, userIds: userIds.slice(0, IDS_A_NOTICE) } },
+    ...inParts({ ...notice, to: { userIds: userIds.slice(IDS_A_NOTICE) } }),
+  ];
+}
 
 export async function openBus({ listen }: Database): Promise<Bus> {
   const emitter = new EventEmitter<{ notice: [Notice] }>();
@@ -42,7 +54,7 @@ export async function openBus({ listen }: Database): Promise<Bus> {
     deliverHere,
     async sendOnCommit(tx, notices) {
       if (!listen || notices.length === 0) return;
-      const payloads = JSON.stringify(notices.map((notice) => ({ origin, notice })));
+      const payloads = JSON.stringify(notices.flatMap(inParts).map((notice) => ({ origin, notice })));
       await tx.execute(
         sql`select pg_notify(${CHANNEL}, value::text) from json_array_elements(${payloads}::json)`,
       );

@@ -5,6 +5,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vite
 import { hiringApi } from '#domain/concierge/api';
 import { deskApi } from '#domain/concierge/desk';
 import { conciergeOperatorApi } from '#domain/concierge/operator';
+import { users } from '../../accounts/tables';
 import { createApiClient, type ApiClient } from '../../platform/apiClient';
 import { httpTransport } from '../../platform/httpTransport';
 import { packagePath } from '../../platform/paths';
@@ -314,4 +315,18 @@ describe('settings', () => {
     const refunds = await many(2, (index) => [one, two][index].refund({ key: `back-${index}`, reference }));
     expect(refunds.map(({ status }) => status).sort()).toEqual(['declined', 'succeeded']);
   });
+});
+
+test('a payment is taken in when there are more concierges to tell than one database notice can name', async () => {
+  const { db } = server.context;
+  const staff = Array.from({ length: 250 }, () => ({ displayName: 'Staff', role: 'concierge' as const }));
+  const hired = await db.insert(users).values(staff).returning({ id: users.id });
+  const told = new Set<string>();
+  hasty.context.bus.subscribe((notice) => {
+    if (notice.kind === 'live' && notice.event.type === 'activity.new')
+      notice.to.userIds?.forEach((id) => told.add(id));
+  });
+  const { pay } = await order();
+  expect((await pay('card')).body.status).toBe('paid');
+  await vi.waitFor(() => expect(hired.filter(({ id }) => !told.has(id))).toEqual([]), SOON);
 });

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { listingsApi } from '#domain/listings/api';
 import { importApi, MAX_IMPORT_ROWS, type ImportReport } from '#domain/listings/importing';
 import type { Listing } from '#domain/listings/listing';
+import { changeUser } from '../../accounts/users';
 import type { ApiClient } from '../../platform/apiClient';
 import { Refusal } from '../../platform/refusal';
 import { startTestServer, type TestServer } from '../../testing/server';
@@ -175,5 +176,20 @@ describe('importing', () => {
       null: live,
       Gone: { status: 'draft' },
     });
+  });
+
+  it('saves nothing more for an agent who is suspended after their request was let in', async () => {
+    const agent = await server.signUp('agent');
+    const { id } = await server.publishHome(agent, { status: 'draft' });
+    // The session is left standing, as it is for a request that is already under way.
+    await server.context.write(({ tx }) =>
+      changeUser(tx, agent.id, { suspendedAt: new Date().toISOString() }),
+    );
+    const closed = 'That account has been closed';
+    await expect(send(agent, fileOf({}))).rejects.toThrow(closed);
+    await expect(server.publishHome(agent)).rejects.toThrow(closed);
+    await expect(
+      agent.call(listingsApi.update, { params: { id }, body: { status: 'live' } }),
+    ).rejects.toThrow(closed);
   });
 });

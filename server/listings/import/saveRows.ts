@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { RowError } from '#domain/listings/importing';
 import { PHOTO_NEEDED } from '#domain/listings/listing';
+import { holdAccount } from '../../accounts/users';
 import type { AppContext } from '../../context';
 import { subquery } from '../../platform/database/columns';
 import { invalid, Refusal } from '../../platform/refusal';
@@ -86,6 +87,7 @@ export async function saveRows(
   { agentId, batchId, sheet }: Run,
   rows: KeyedRow[],
 ): Promise<Saved> {
+  await holdAccount(work.tx, agentId);
   await lockHomes(work.tx);
   const links = subquery<
     Known['links']
