@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Person } from './accounts/user';
 
 export const LIVE_PATH = '/live';
 
@@ -33,3 +34,6 @@ export const liveEventSchema = z.object({
   actor: z.object({ id: z.string(), displayName: z.string() }).optional(),
 });
 export type LiveEvent = z.output<typeof liveEventSchema>;
+
+/** A caller without their session, fit to go in a live event. */
+export const asActor = ({ id, displayName }: Person): Person => ({ id, displayName });

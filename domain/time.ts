@@ -1,6 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
 export const UK_ZONE = 'Europe/London';
 
 const inUk = (instant: string | Date): TZDate => new TZDate(new Date(instant), UK_ZONE);
@@ -21,10 +25,8 @@ export const formatDay = (day: string): string => format(new TZDate(`${day}T12:0
 export const formatLongDay = (day: string): string =>
   format(new TZDate(`${day}T12:00:00Z`, 'UTC'), 'EEEE d MMMM');
 
-const HOUR_MS = 3_600_000;
-
 export const addDays = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * 24 * HOUR_MS).toISOString().slice(0, 10);
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 /**
  * The moments at which a UK clock reads `clock` ("14:30") on `day`: none in the hour that

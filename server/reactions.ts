@@ -9,11 +9,11 @@ export interface Happenings {
   /** Each topic removes what it holds of the person. Their row stays, emptied, so that references hold. */
   'account.deleted': { userId: string; role: Role };
   'account.suspended': { userId: string; role: Role };
-  /** Homes went live for the first time. One import raises it once per batch, with one `batchId`. */
-  'homes.published': { propertyIds: string[]; batchId?: string };
+  /** Homes went live for the first time. One import raises it once per batch. */
+  'homes.published': { propertyIds: string[] };
   /** Live homes stopped being live. */
   'homes.withdrawn': { propertyIds: string[]; status: Exclude<HomeStatus, 'live'> };
-  'homes.repriced': { changes: { propertyId: string; from: number; to: number }[]; batchId?: string };
+  'homes.repriced': { changes: { propertyId: string; from: number; to: number }[] };
   /** Raised after the membership has gone, whether they left, were removed or deleted their account. */
   'member.left': { searchId: string; userId: string };
   'search.archived': { searchId: string };

@@ -8,7 +8,7 @@ export const TEST_CARDS = { succeeds: '4242424242424242', declined: '40000000000
 
 const cityFields = { city: requiredText('a city', 120), placeId: z.string().max(120).optional() };
 
-export const conciergeTermsSchema = z.object({
+const conciergeTermsSchema = z.object({
   servedCities: z.array(z.string()),
   pricesPence: z.record(packageSchema, z.number()),
   payments: z.enum(['test', 'gateway', 'off']),

@@ -25,7 +25,6 @@ const noteSchema = z.object({
   text: z.string(),
   createdAt: instantSchema,
 });
-export type DeskNote = z.output<typeof noteSchema>;
 
 const MAX_REASON_LENGTH = 500;
 

@@ -28,7 +28,7 @@ export const isOpen = (status: RequestStatus): boolean => OPEN_STATUSES.includes
 export const isCancellable = (status: RequestStatus): boolean => isOpen(status) && status !== 'active';
 
 /** A guest is a tribe member whom the client lets read the thread, the lease review and the move-in list. */
-export const STANDINGS = ['client', 'concierge', 'guest'] as const;
+const STANDINGS = ['client', 'concierge', 'guest'] as const;
 export type Standing = (typeof STANDINGS)[number];
 
 /** Only ticks are kept, never the documents. */
@@ -60,7 +60,7 @@ export const EMPTY_BRIEF: Brief = {
 };
 
 /** `unconfirmed`: the gateway has not said what became of the last try. Paying again is safe. */
-export const PAYMENT_STATES = [
+const PAYMENT_STATES = [
   'unpaid',
   'unconfirmed',
   'pending',
@@ -88,7 +88,7 @@ export const SHARE_STATUSES = ['asked', 'shared', 'withdrawn'] as const;
 export const SHARE_ENDINGS = ['withdrawn', 'handed_over', 'client_left', 'archived'] as const;
 export type ShareEnding = (typeof SHARE_ENDINGS)[number];
 
-export const shareSchema = z.object({
+const shareSchema = z.object({
   searchId: idSchema,
   city: z.string(),
   owner: personSchema,
@@ -104,7 +104,7 @@ export const PARTIES = ['client', 'concierge', 'agent'] as const;
 export type Party = (typeof PARTIES)[number];
 
 /** How far the work has come. */
-export const progressSchema = z.object({
+const progressSchema = z.object({
   /** The furthest kind of card in the thread, and whose move its latest card left it. */
   stage: z.enum(CARD_KINDS).nullable(),
   next: z.enum(PARTIES).nullable(),

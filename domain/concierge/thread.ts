@@ -5,7 +5,7 @@ import { idSchema, instantSchema, pageOf, pageQuery, requiredText } from '../fie
 import { homeSchema } from '../listings/home';
 import { CARD_KINDS } from './request';
 
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_MESSAGE_LENGTH = 4000;
 
 const cardSchema = z.object({
   kind: z.enum(CARD_KINDS),

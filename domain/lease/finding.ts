@@ -19,7 +19,7 @@ export const LEASE_RULES = [
 export type LeaseRule = (typeof LEASE_RULES)[number];
 
 /** Worst first. */
-export const OUTCOMES = ['breach', 'query', 'unknown', 'ok', 'out_of_scope'] as const;
+const OUTCOMES = ['breach', 'query', 'unknown', 'ok', 'out_of_scope'] as const;
 export type LeaseOutcome = (typeof OUTCOMES)[number];
 
 export const findingSchema = z.object({

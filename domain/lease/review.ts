@@ -8,7 +8,7 @@ export const MAX_LEASE_BYTES = 20 * 1024 * 1024;
 export const MAX_LEASE_NOTES = 30;
 export const MAX_LEASE_VERSIONS = 50;
 
-export const leaseNoteSchema = z.object({
+const leaseNoteSchema = z.object({
   /** A `concern` is listed with the queries, and a `tip` after them. */
   level: z.enum(['concern', 'tip'], 'Choose concern or tip'),
   text: requiredText('the note', 1000),

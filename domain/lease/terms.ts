@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daySchema, wholeNumber } from '../fields';
 import { NATIONS } from '../places/geo';
+import { DAY_MS } from '../time';
 import { countOf } from '../words';
 
 export const TENANCY_KINDS = ['ordinary', 'lodger', 'student_hall'] as const;
@@ -33,13 +34,13 @@ function between(what: string, max: number): z.ZodNumber {
   return z.number(message).min(0, message).max(max, message);
 }
 
-export const periodSchema = z.object({
+const periodSchema = z.object({
   count: wholeNumber('The length', 0, 999),
   unit: z.enum(PERIOD_UNITS, 'Choose days, working days, weeks or months'),
 });
 export type Period = z.output<typeof periodSchema>;
 
-export const feeSchema = z.object({
+const feeSchema = z.object({
   kind: z.enum(FEE_KINDS, `Choose one of ${FEE_KINDS.join(', ')}`),
   amountPence: pence('the fee'),
 });
@@ -86,8 +87,6 @@ export type Lease = z.output<typeof leaseCheckSchema>;
 /** "2 months", "1 week". */
 export const formatPeriod = ({ count, unit }: Period): string =>
   countOf(count, unit.replace('_', ' ').slice(0, -1));
-
-const DAY_MS = 86_400_000;
 
 /** The calendar days that a period can span, since months differ. */
 function spans({ count, unit }: Period): number[] {

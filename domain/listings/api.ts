@@ -7,7 +7,7 @@ import { listingInputSchema, listingSchema, statusSchema } from './listing';
 import { questionSchema } from './questions';
 
 /** A home's own page. `address`, `postcode` and `reference` are there only for those who may know them. */
-export const homeDetailSchema = listingSchema
+const homeDetailSchema = listingSchema
   .partial({ address: true, postcode: true, reference: true, takenDown: true })
   .extend({
     agentName: z.string(),

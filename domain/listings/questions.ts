@@ -3,8 +3,8 @@ import { endpoint } from '../endpoint';
 import { idSchema, instantSchema, pageOf, pageQuery, queryFlag, requiredText } from '../fields';
 import { homeSchema } from './home';
 
-export const MAX_QUESTION_LENGTH = 1000;
-export const MAX_ANSWER_LENGTH = 2000;
+const MAX_QUESTION_LENGTH = 1000;
+const MAX_ANSWER_LENGTH = 2000;
 
 export const questionInputSchema = z.object({ text: requiredText('your question', MAX_QUESTION_LENGTH) });
 export const answerInputSchema = z.object({ answer: requiredText('your answer', MAX_ANSWER_LENGTH) });

@@ -40,7 +40,7 @@ export function unmetRequirements(criteria: Criteria, home: HomeFacts): Requirem
   return (Object.keys(met) as Requirement[]).filter((requirement) => !met[requirement]);
 }
 
-export function preferenceState(
+function preferenceState(
   { category, maxDistanceM }: FacilityPref,
   { facilities, uncovered }: Surroundings,
   ignoredKinds: FacilityCategory[],

@@ -35,7 +35,7 @@ export type Area = z.output<typeof areaSchema>;
 /** The outline of where everyone is within their limit. Empty with no commuters, or no such place. */
 export const shadingSchema = z.array(z.object({ lat: z.number(), lon: z.number() }));
 
-export const suggestionSchema = z.object({
+const suggestionSchema = z.object({
   text: z.string(),
   extraHomes: z.number(),
   /** How many more homes suit everyone's limit. */
@@ -48,7 +48,7 @@ export const suggestionSchema = z.object({
 export type Suggestion = z.output<typeof suggestionSchema>;
 
 /** Requirements are applied in this order, and each step counts what it took from the step before. */
-export const funnelStepSchema = z.object({
+const funnelStepSchema = z.object({
   kind: z.enum(['rent', 'bedrooms', 'type', 'moveIn', 'hidden', 'commute']),
   /** "Rent of £1,200 to £1,800", "Ana's commute". */
   label: z.string(),

@@ -7,13 +7,13 @@ import { facilityCategorySchema, nearbyFacilitySchema } from '../places/faciliti
 export const SCORE_WEIGHTS = { commute: 50, facility: 30, personal: 20 } as const;
 
 /** `over` is a commute beyond its limit, `missed` a facility out of reach, `unknown` a gap in the data. */
-export const REASON_TONES = ['good', 'over', 'missed', 'unknown', 'taste'] as const;
+const REASON_TONES = ['good', 'over', 'missed', 'unknown', 'taste'] as const;
 
 const reasonSchema = z.object({ text: z.string(), tone: z.enum(REASON_TONES) });
 export type Reason = z.output<typeof reasonSchema>;
 
 /** `unknown` earns nothing; `ignored` has no data anywhere in the search's box, so it is left out of the fit. */
-export const PREFERENCE_STATES = ['met', 'missed', 'unknown', 'ignored'] as const;
+const PREFERENCE_STATES = ['met', 'missed', 'unknown', 'ignored'] as const;
 export type PreferenceState = (typeof PREFERENCE_STATES)[number];
 
 /** How one home suits one search, for one viewer. */

@@ -17,27 +17,19 @@ export const OFFER_STATUSES = [
 ] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
-export const OFFER_PARTIES = ['concierge', 'client', 'agent'] as const;
+const OFFER_PARTIES = ['concierge', 'client', 'agent'] as const;
 export type OfferParty = (typeof OFFER_PARTIES)[number];
 
-export const OFFER_MOVES = [
-  'draft',
-  'approve',
-  'return',
-  'counter',
-  'accept',
-  'decline',
-  'withdraw',
-] as const;
+const OFFER_MOVES = ['draft', 'approve', 'return', 'counter', 'accept', 'decline', 'withdraw'] as const;
 export type OfferMove = (typeof OFFER_MOVES)[number];
 
 /** `cancel` is nobody's move: the home was let, or the search or the request ended. */
-export const OFFER_STEP_KINDS = [...OFFER_MOVES, 'cancel'] as const;
+const OFFER_STEP_KINDS = [...OFFER_MOVES, 'cancel'] as const;
 
-export const offerTermsSchema = z.object({ rentPcm: z.number(), startDate: daySchema, requests: z.string() });
+const offerTermsSchema = z.object({ rentPcm: z.number(), startDate: daySchema, requests: z.string() });
 export type OfferTerms = z.output<typeof offerTermsSchema>;
 
-export const offerTermsInputSchema = z.object({
+const offerTermsInputSchema = z.object({
   rentPcm: wholeNumber('The rent', 1, 100_000, '£'),
   startDate: daySchema.refine((day) => day >= ukDay(), 'Choose a start date from today on'),
   /** Such as "A professional clean before moving in". */
@@ -69,7 +61,7 @@ export const newOfferSchema = z.object({
 });
 export type NewOffer = z.output<typeof newOfferSchema>;
 
-export const offerStepSchema = z.object({
+const offerStepSchema = z.object({
   kind: z.enum(OFFER_STEP_KINDS),
   by: z.enum(OFFER_PARTIES).nullable(),
   /** The terms on the table after this step. */

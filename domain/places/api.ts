@@ -6,10 +6,10 @@ import { bboxSchema, latSchema, lonSchema, NATIONS } from './geo';
 
 export const UNKNOWN_CITY = "We can't find that city in England, Wales or Scotland";
 
-export const PLACE_KINDS = ['city', 'destination'] as const;
+const PLACE_KINDS = ['city', 'destination'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
-export const PLACE_TYPES = [
+const PLACE_TYPES = [
   'town',
   'neighbourhood',
   'postcode',
@@ -23,7 +23,7 @@ export const PLACE_TYPES = [
 ] as const;
 export type PlaceType = (typeof PLACE_TYPES)[number];
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   id: z.string(),
   name: z.string(),
   /** What tells it from its namesakes, such as "North Yorkshire, England". */
@@ -38,8 +38,8 @@ export const placeSchema = z.object({
 });
 export type Place = z.output<typeof placeSchema>;
 
-export const COVERAGE_LEVELS = ['full', 'thin', 'none'] as const;
-export const coverageSchema = z.record(facilityCategorySchema, z.enum(COVERAGE_LEVELS));
+const COVERAGE_LEVELS = ['full', 'thin', 'none'] as const;
+const coverageSchema = z.record(facilityCategorySchema, z.enum(COVERAGE_LEVELS));
 export type Coverage = z.output<typeof coverageSchema>;
 
 const BBOX_FORM = 'Give the box as west,south,east,north';
@@ -57,9 +57,9 @@ const bboxQuery = z.object({
 const position = z.tuple([z.number(), z.number()]);
 
 /** In drawing order. All but `tube` are filled; the Thames is the `water` that shows between boroughs. */
-export const OUTLINE_KINDS = ['council', 'water', 'borough', 'tube'] as const;
+const OUTLINE_KINDS = ['council', 'water', 'borough', 'tube'] as const;
 
-export const outlineSchema = z.object({
+const outlineSchema = z.object({
   type: z.literal('Feature'),
   properties: z.object({
     kind: z.enum(OUTLINE_KINDS),
@@ -75,7 +75,7 @@ export const outlineSchema = z.object({
 export type Outline = z.output<typeof outlineSchema>;
 
 /** A GeoJSON feature collection in drawing order, with names to write on it. */
-export const outlinesSchema = z.object({
+const outlinesSchema = z.object({
   type: z.literal('FeatureCollection'),
   features: z.array(outlineSchema),
   /** Most important first, and spread over the box. */
@@ -83,7 +83,7 @@ export const outlinesSchema = z.object({
 });
 export type Outlines = z.output<typeof outlinesSchema>;
 
-export const postcodeLookupSchema = z.object({
+const postcodeLookupSchema = z.object({
   /** Tidied, as in "NW1 8QP". */
   postcode: z.string(),
   /** The postcode's own point. When null, the agent must set the pin. */
@@ -101,7 +101,7 @@ export const postcodeLookupSchema = z.object({
 });
 export type PostcodeLookup = z.output<typeof postcodeLookupSchema>;
 
-export const creditSchema = z.object({
+const creditSchema = z.object({
   title: z.string(),
   /** What the app takes from it. */
   use: z.string(),

@@ -40,3 +40,6 @@ export const centreOf = ([west, south, east, north]: Bbox): Point => ({
   lat: (south + north) / 2,
   lon: (west + east) / 2,
 });
+
+/** A pin is kept to six decimal places. */
+export const sixPlaces = (degrees: number): number => Number(degrees.toFixed(6));

@@ -49,13 +49,13 @@ export const commuterSchema = z.object({
 });
 export type Commuter = z.output<typeof commuterSchema>;
 
-export const facilityPrefInputSchema = z.object({
+const facilityPrefInputSchema = z.object({
   category: facilityCategorySchema,
   importance: wholeNumber('Importance', 1, 3),
   maxDistanceM: wholeNumber('The distance in metres', distanceM.min, distanceM.max).optional(),
 });
 
-export const facilityPrefSchema = facilityPrefInputSchema.required();
+const facilityPrefSchema = facilityPrefInputSchema.required();
 export type FacilityPref = z.output<typeof facilityPrefSchema>;
 
 export const searchFieldsSchema = z.object({

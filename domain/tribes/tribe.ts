@@ -16,7 +16,7 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.output<typeof membershipSchema>;
 
-export const memberSchema = personSchema.extend({ role: z.enum(MEMBER_ROLES), joinedAt: instantSchema });
+const memberSchema = personSchema.extend({ role: z.enum(MEMBER_ROLES), joinedAt: instantSchema });
 export type Member = z.output<typeof memberSchema>;
 
 /** Who is in a search, and who else can see into it. */

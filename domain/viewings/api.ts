@@ -18,7 +18,7 @@ const TRIBE_SIDE = ['seeker', 'concierge'] as const;
 /** A concierge answers for the agent of a home that they found elsewhere. */
 const AGENT_SIDE = ['agent', 'concierge'] as const;
 
-export const INBOX_TRAYS = ['pending', 'confirmed', 'past'] as const;
+const INBOX_TRAYS = ['pending', 'confirmed', 'past'] as const;
 export type InboxTray = (typeof INBOX_TRAYS)[number];
 
 export const viewingsApi = {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { TRAVEL_MODES } from '../searches/search';
-import { exactUkTime, localClock, ukInstants } from '../time';
+import { exactUkTime, localClock, MINUTE_MS, ukInstants } from '../time';
 import { clash, planDay, travelMinutes, type DayBrief, type DayHome } from './dayPlan';
-import { MINUTE_MS, VIEWING_LIMITS, VIEWING_MINUTES } from './viewing';
+import { VIEWING_LIMITS, VIEWING_MINUTES } from './viewing';
 
 const START = Date.parse('2027-02-06T09:00:00Z');
 const after = (minutes: number): number => START + minutes * MINUTE_MS;

@@ -1,7 +1,8 @@
 import { commuteMinutes } from '../matching/commute';
 import type { Point } from '../places/geo';
 import type { TravelMode } from '../searches/search';
-import { MINUTE_MS, VIEWING_MINUTES } from './viewing';
+import { MINUTE_MS } from '../time';
+import { VIEWING_MINUTES } from './viewing';
 
 /** A viewing at a place. Times here are milliseconds since 1970, so the clocks changing makes no difference. */
 export interface Appointment extends Point {

@@ -13,7 +13,7 @@ import {
 } from './viewing';
 
 /** A home on the shortlist of a search that the client has shared. */
-export const clientHomeSchema = z.object({
+const clientHomeSchema = z.object({
   searchId: idSchema,
   property: homeSchema,
   viewingStatus: z.enum(VIEWING_STATUSES).nullable(),
@@ -23,7 +23,7 @@ export const clientHomeSchema = z.object({
 });
 export type ClientHome = z.output<typeof clientHomeSchema>;
 
-export const viewingDayRequestSchema = viewingRequestSchema.omit({ propertyId: true, slots: true }).extend({
+const viewingDayRequestSchema = viewingRequestSchema.omit({ propertyId: true, slots: true }).extend({
   travelMode: z.enum(TRAVEL_MODES, 'Choose transit, cycle, walk or drive'),
   stops: z
     .array(z.object({ propertyId: idSchema.toLowerCase(), slot: futureTimeSchema }))
@@ -31,10 +31,10 @@ export const viewingDayRequestSchema = viewingRequestSchema.omit({ propertyId: t
     .max(VIEWING_LIMITS.homesInDay, `A day takes up to ${VIEWING_LIMITS.homesInDay} homes`),
 });
 
-export const diaryViewingSchema = viewingSchema.extend({ requestId: idSchema, clientName: z.string() });
+const diaryViewingSchema = viewingSchema.extend({ requestId: idSchema, clientName: z.string() });
 export type DiaryViewing = z.output<typeof diaryViewingSchema>;
 
-export const dueDateSchema = z.object({
+const dueDateSchema = z.object({
   id: idSchema,
   requestId: idSchema,
   clientName: z.string(),
@@ -43,7 +43,7 @@ export const dueDateSchema = z.object({
 });
 export type DiaryDueDate = z.output<typeof dueDateSchema>;
 
-export const diarySchema = z.object({
+const diarySchema = z.object({
   viewings: z.array(diaryViewingSchema),
   dueDates: z.array(dueDateSchema),
 });

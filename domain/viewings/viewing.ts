@@ -4,6 +4,7 @@ import { daySchema, idSchema, instantSchema, optionalText, requiredText } from '
 import { homeSchema } from '../listings/home';
 import { photoSchema } from '../listings/photos';
 import { TRAVEL_MODES } from '../searches/search';
+import { DAY_MS, MINUTE_MS } from '../time';
 
 export const VIEWING_LIMITS = {
   proposedTimes: 3,
@@ -14,7 +15,6 @@ export const VIEWING_LIMITS = {
 } as const;
 
 export const VIEWING_MINUTES = 30;
-export const MINUTE_MS = 60_000;
 
 export const VIEWING_STATUSES = ['pending', 'confirmed', 'declined', 'cancelled', 'done'] as const;
 export type ViewingStatus = (typeof VIEWING_STATUSES)[number];
@@ -41,7 +41,7 @@ export const distinctTimes = (instants: readonly string[]): string[] =>
 export const futureTimeSchema = instantSchema
   .refine((slot) => !(Date.parse(slot) <= Date.now()), 'Choose a time in the future')
   .refine(
-    (slot) => !(Date.parse(slot) > Date.now() + VIEWING_LIMITS.daysAhead * 24 * 60 * MINUTE_MS),
+    (slot) => !(Date.parse(slot) > Date.now() + VIEWING_LIMITS.daysAhead * DAY_MS),
     'Choose a time within the next year',
   );
 
@@ -51,7 +51,7 @@ export const viewingDaySchema = daySchema.refine(
 );
 
 export const attendeeIdsSchema = z.array(idSchema.toLowerCase()).min(1, 'Choose who is going').max(11);
-export const viewingNoteSchema = optionalText('the note', 500);
+const viewingNoteSchema = optionalText('the note', 500);
 
 export const viewingRequestSchema = z.object({
   propertyId: idSchema.toLowerCase(),
@@ -79,7 +79,7 @@ export const viewingReportInputSchema = z.object({
 export type ViewingReportInput = z.output<typeof viewingReportInputSchema>;
 
 /** A concierge's account of a viewing. It has no stars, so it stays out of the average. */
-export const viewingReportSchema = z.object({
+const viewingReportSchema = z.object({
   author: personSchema,
   text: z.string(),
   photos: z.array(photoSchema),

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { TravelMode } from '#domain/searches/search';
-import { addDays, ukDay, ukInstants } from '#domain/time';
+import { addDays, MINUTE_MS, ukDay, ukInstants } from '#domain/time';
 import { appointmentOf, clash, planDay, type DayStop } from '#domain/viewings/dayPlan';
 import { diaryApi, type ClientHome, type DiaryViewing } from '#domain/viewings/deskApi';
-import { MINUTE_MS, VIEWING_LIMITS, VIEWING_MINUTES } from '#domain/viewings/viewing';
+import { VIEWING_LIMITS, VIEWING_MINUTES } from '#domain/viewings/viewing';
 import { useStack } from '@/app/navigation/actions';
 import { askToConfirm } from '@/components/ui/confirm';
 import { announce } from '@/components/ui/toasts';

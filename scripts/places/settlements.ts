@@ -8,11 +8,11 @@ import {
   parseGeonamesRow,
   type GeonamesRow,
 } from '../../server/places/import/geonamesRow';
-import { lazy } from '../../server/places/lazy';
 import { nameKey } from '../../server/places/names/words';
 import { districtRecord } from '../../server/places/postcodes';
 import type { Council, PlaceRecord } from '../../server/places/records';
 import { mapTerritory } from '../../server/places/territory';
+import { lazy } from '../../server/platform/remember';
 import { sourceFile } from './sources';
 
 /** Districts that GeoNames lists as towns. */

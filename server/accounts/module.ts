@@ -1,5 +1,6 @@
 import { eq, lt, sql } from 'drizzle-orm';
 import { accountsAdminApi, accountsApi } from '#domain/accounts/api';
+import { HOUR_MS } from '#domain/time';
 import type { Topic } from '../context';
 import { BEGAN, NOW } from '../platform/database/columns';
 import { notFound } from '../platform/refusal';
@@ -15,8 +16,6 @@ import { changePassword, emailResetCode, issueResetCode, resetPassword } from '.
 import { endSessions } from './sessions';
 import { resetCodes, sessions, usedNonces } from './tables';
 import { accountOf, changeUser, readUser } from './users';
-
-const HOUR_MS = 3_600_000;
 
 export const accountsTopic: Topic = (context, route) => {
   const { db, write } = context;

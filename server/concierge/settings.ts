@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { ConciergePackage } from '#domain/concierge/request';
 import { parsePence } from '#domain/money';
-import { readSettings, type Environment } from '../platform/settings';
+import { readSettings, whole, type Environment } from '../platform/settings';
 
 const PRICE = 'must be an amount from £1 to £100,000, such as 299 or 299.50';
-const TIMEOUT = 'must be a whole number from 50 to 60000';
 
 const price = (pounds: string): z.ZodType<number> =>
   z
@@ -18,12 +17,7 @@ const schema = z.object({
   CONCIERGE_PRICE_SEARCH_ONLY: price('299'),
   CONCIERGE_PRICE_FULL: price('899'),
   PAYMENTS: z.string().optional(),
-  PAYMENT_TIMEOUT_MS: z.coerce
-    .number(TIMEOUT)
-    .int(TIMEOUT)
-    .min(50, TIMEOUT)
-    .max(60_000, TIMEOUT)
-    .default(8000),
+  PAYMENT_TIMEOUT_MS: whole(50, 60_000).default(8000),
 });
 
 export interface ConciergeSettings {

@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, isNull, like, lt, not, sql, type SQL } from 'dr
 import { z } from 'zod';
 import { threadApi, type ThreadMessage } from '#domain/concierge/thread';
 import { screenLinks } from '#domain/links';
+import { asActor } from '#domain/live';
 import type { Topic } from '../context';
 import { homeColumns } from '../listings/homeShape';
 import { properties } from '../listings/tables';
@@ -67,7 +68,7 @@ async function sendMessage(
   if (added) {
     await saveRequest(work, requestId, { waitingSince: request.standing === 'client' ? stillWaiting : null });
     const userIds = await followersOf(work.tx, request);
-    const actor = { id: sender.id, displayName: sender.displayName };
+    const actor = asActor(sender);
     work.tell({ userIds }, { type: 'message.new', requestId, id: added.id, actor });
     await recordActivity(work, {
       kind: 'concierge',

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from '../platform/database/types';
 import { photos } from './photos/tables';
 import { properties, type HomeRow } from './tables';
@@ -52,12 +53,11 @@ const FIELDS = [
   ],
 ] as (keyof Written)[];
 
-const columnName = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-const COLUMNS = sql.raw(FIELDS.map(columnName).join(', '));
+const COLUMNS = sql.raw(FIELDS.map(toSnakeCase).join(', '));
 const GIVEN = sql.raw(FIELDS.map((field) => `"${field}" ${properties[field].getSQLType()}`).join(', '));
 const REPLACED = sql.raw(
   FIELDS.slice(1)
-    .map(columnName)
+    .map(toSnakeCase)
     .map((column) => `${column} = excluded.${column}`)
     .join(', '),
 );

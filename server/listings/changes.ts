@@ -21,11 +21,11 @@ export const isFirstPublishing = ({ before, after }: Omit<HomeChange, 'id'>): bo
   after.status === 'live' && !before?.publishedAt;
 
 /** Tells other topics which homes were published, withdrawn or repriced. */
-export async function raiseChanges(work: Work, changes: HomeChange[], batchId?: string): Promise<void> {
+export async function raiseChanges(work: Work, changes: HomeChange[]): Promise<void> {
   const idsOf = (test: (change: HomeChange) => boolean): string[] => changes.filter(test).map(({ id }) => id);
 
   const published = idsOf(isFirstPublishing);
-  if (published.length > 0) await work.raise('homes.published', { propertyIds: published, batchId });
+  if (published.length > 0) await work.raise('homes.published', { propertyIds: published });
 
   for (const status of ['draft', 'let', 'removed'] as const) {
     // An unpublished home may still have viewings, which letting or removing it must cancel.
@@ -41,5 +41,5 @@ export async function raiseChanges(work: Work, changes: HomeChange[], batchId?: 
       ? [{ propertyId: id, from: before.rentPcm, to: after.rentPcm }]
       : [],
   );
-  if (repriced.length > 0) await work.raise('homes.repriced', { changes: repriced, batchId });
+  if (repriced.length > 0) await work.raise('homes.repriced', { changes: repriced });
 }

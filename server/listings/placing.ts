@@ -1,5 +1,5 @@
 import type { ListingFacts } from '#domain/listings/listing';
-import type { Point } from '#domain/places/geo';
+import { sixPlaces, type Point } from '#domain/places/geo';
 import type { Places } from '../places/places';
 import { invalid } from '../platform/refusal';
 import type { HomeRow } from './tables';
@@ -9,10 +9,8 @@ export type Placement = Setting & Pick<HomeRow, 'lat' | 'lon' | 'district' | 'na
 type Whereabouts = Pick<ListingFacts, 'postcode' | 'lat' | 'lon'>;
 type Before = Pick<HomeRow, 'postcode' | 'lat' | 'lon'>;
 
-const sixPlaces = (degrees: number): number => Number(degrees.toFixed(6));
-
 /** What the place data says about a point. */
-export const settingOf = (places: Places, point: Point): Setting => ({
+const settingOf = (places: Places, point: Point): Setting => ({
   area: places.areaAt(point),
   surroundings: places.surroundingsOf(point),
   placesVersion: places.version,

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { AnswerOf } from '#domain/endpoint';
 import type { PageQuery } from '#domain/fields';
 import type { matchingApi } from '#domain/matching/api';
@@ -8,7 +7,8 @@ import { assess, type Assessment, type Spot } from '#domain/matching/formula';
 import type { Bbox } from '#domain/places/geo';
 import type { AppContext } from '../context';
 import type { Neighbourhood, Places } from '../places/places';
-import { decodeCursor, encodeCursor } from '../platform/paging';
+import { offsetPage } from '../platform/paging';
+import { lazyByKey } from '../platform/remember';
 import { readOutlookWithHomes } from './outlook';
 import { perServer } from './perServer';
 import { sift } from './ranking/sift';
@@ -24,17 +24,14 @@ const survey = (places: Places, { name, lat, lon }: Neighbourhood): NamedSpot =>
 });
 
 const REMEMBERED_BOXES = 100;
-const surveyed = perServer(() => new Map<string, NamedSpot[]>());
+const surveyed = perServer(() => lazyByKey<NamedSpot[]>(REMEMBERED_BOXES));
 
 /** What is around each centre depends on the place data alone, and most searches share a few cities' boxes. */
 function centresIn(context: AppContext, bbox: Bbox): NamedSpot[] {
   const { places } = context;
-  const boxes = surveyed(context);
-  const key = [places.version, ...bbox].join();
-  const centres = boxes.get(key) ?? places.neighbourhoodsIn(bbox).map((centre) => survey(places, centre));
-  if (boxes.size === REMEMBERED_BOXES) boxes.clear();
-  boxes.set(key, centres);
-  return centres;
+  return surveyed(context)([places.version, ...bbox].join(), () =>
+    places.neighbourhoodsIn(bbox).map((centre) => survey(places, centre)),
+  );
 }
 
 interface Judged {
@@ -66,9 +63,9 @@ export async function readAreas(
   context: AppContext,
   searchId: string,
   viewerId: string,
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
 ): Promise<AnswerOf<typeof matchingApi.areas>> {
-  const start = cursor ? decodeCursor(z.int().min(0), cursor) : 0;
+  const { offset, page } = offsetPage(query);
   const { store, criteria, hiddenIds } = await readOutlookWithHomes(context, searchId, viewerId);
   const homes = groupByArea(sift(store, criteria, hiddenIds));
   const centres = centresIn(context, criteria.bbox);
@@ -94,7 +91,8 @@ export async function readAreas(
   // When the commutes rule everywhere out, the least bad places are still worth knowing.
   const ranked = (reachable.length > 0 ? reachable : all).sort(byMerit);
 
-  const items = ranked.slice(start, start + limit).map(({ name, spot, assessment }) => {
+  const { items: shown, nextCursor } = page(ranked.slice(offset));
+  const items = shown.map(({ name, spot, assessment }) => {
     const rents = homes.get(name)?.rents;
     return {
       ...{ name, lat: spot.lat, lon: spot.lon },
@@ -103,6 +101,5 @@ export async function readAreas(
       medianRentPcm: rents ? median(rents) : null,
     };
   });
-  const nextCursor = start + limit < ranked.length ? encodeCursor(start + limit) : undefined;
   return { items, nextCursor, total: ranked.length, shading: commonGround(criteria.commuters) };
 }

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { HomeFacts } from '#domain/matching/formula';
 import { listingsRevision, properties } from '../listings/tables';
-import { subquery } from '../platform/database/columns';
+import { BEFORE_EVERY_ID, subquery } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { perServer } from './perServer';
 import { HomeStore } from './ranking/store';
@@ -29,7 +29,6 @@ export const isRanked = and(
 
 /** Small enough that the embedded database, which shares our thread, lets other requests in between. */
 const BATCH = 2000;
-const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 interface Position {
   revision: number;
@@ -71,7 +70,7 @@ export class Catalogue {
   private reached = -1;
   /** Homes that were already off the market at this revision never need reading. */
   private startedAt = -1;
-  private position: Position = { revision: -1, id: NO_ID };
+  private position: Position = { revision: -1, id: BEFORE_EVERY_ID };
   private reading: Promise<void> | null = null;
 
   constructor(private readonly db: Db) {}

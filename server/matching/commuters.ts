@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { Bbox } from '#domain/places/geo';
+import { sixPlaces, type Bbox } from '#domain/places/geo';
 import { SEARCH_LIMITS, type Commuter, type CommuterInput } from '#domain/searches/search';
 import type { Places } from '../places/places';
 import { subquery } from '../platform/database/columns';
@@ -16,8 +16,6 @@ interface SearchPlace {
 }
 
 export type PlacedCommuter = Omit<Commuter, 'id' | 'userId'>;
-
-const sixPlaces = (degrees: number): number => Number(degrees.toFixed(6));
 
 /** Puts a commuter's destination on the map. `prefix`, such as `commuters.0.`, starts the field of a refusal. */
 export function placeCommuter(

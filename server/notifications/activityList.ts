@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { notificationsApi } from '#domain/notifications/api';
+import { DAY_MS } from '#domain/time';
 import type { AppContext } from '../context';
 import { BEGAN } from '../platform/database/columns';
 import { keyset } from '../platform/paging';
@@ -8,7 +9,6 @@ import { accessColumn } from '../tribes/access';
 import { activity } from './tables';
 
 const KEPT_DAYS = 90;
-const DAY_MS = 86_400_000;
 
 /** An entry about a search is for those who may read it now, whoever could when it was made. */
 export const stillTheirs: SQL = sql`(${isNull(activity.searchId)} or ${accessColumn(activity.searchId, activity.userId)} is not null)`;

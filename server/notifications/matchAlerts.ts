@@ -11,7 +11,7 @@ import { sift, type Selection } from '../matching/ranking/sift';
 import { HomeStore } from '../matching/ranking/store';
 import { hiddenIdsColumn, searchColumns } from '../matching/searches';
 import { searches } from '../matching/tables';
-import { NOW } from '../platform/database/columns';
+import { BEFORE_EVERY_ID, NOW } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { recordActivity } from './record';
 import { alertRounds } from './tables';
@@ -22,7 +22,6 @@ const POLL_MS = 1000;
 /** Small batches, because the embedded database shares the thread that answers requests. */
 const HOMES_A_READ = 200;
 const SEARCHES_A_STEP = 20;
-const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 
 /** Gathers waiting homes into one round once publishing has paused, so that an import is offered to each search once. */
 async function nextRound({ db, write }: AppContext): Promise<Round | undefined> {
@@ -121,7 +120,7 @@ async function runRound({ db, write, places }: AppContext, round: Round, signal:
   }
 }
 
-export async function announceMatches(context: AppContext, signal: AbortSignal): Promise<void> {
+async function announceMatches(context: AppContext, signal: AbortSignal): Promise<void> {
   for (let round; !signal.aborted && (round = await nextRound(context));)
     await runRound(context, round, signal);
 }

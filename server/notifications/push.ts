@@ -1,8 +1,8 @@
 import { eq, or } from 'drizzle-orm';
-import type { Expo } from 'expo-server-sdk';
 import { z } from 'zod';
 import { notificationsApi } from '#domain/notifications/api';
 import type { AppContext } from '../context';
+import { lazy } from '../platform/remember';
 import type { Route } from '../platform/route';
 import { onOrOff, readSettings } from '../platform/settings';
 import { pushDueEntries, readDueReceipts } from './pushOutbox';
@@ -23,9 +23,9 @@ export function servePush({ db, write, chores, env }: AppContext, route: Route):
 
   const { PUSH, EXPO_ACCESS_TOKEN } = readSettings(pushSettings, env);
   if (PUSH === 'off') return;
-  let expo: Promise<Expo> | undefined;
-  const connect = (): Promise<Expo> =>
-    (expo ??= import('expo-server-sdk').then((sdk) => new sdk.Expo({ accessToken: EXPO_ACCESS_TOKEN })));
+  const connect = lazy(
+    async () => new (await import('expo-server-sdk')).Expo({ accessToken: EXPO_ACCESS_TOKEN }),
+  );
   const untilDone = (step: typeof pushDueEntries) => async (signal: AbortSignal) => {
     while (!signal.aborted && (await step(db, connect)));
   };

@@ -11,12 +11,12 @@ import {
 import type { Surroundings } from '#domain/places/facilities';
 import type { Bbox, Nation, Point } from '#domain/places/geo';
 import { invalid } from '../platform/refusal';
+import { lazy } from '../platform/remember';
 import type { Bundle } from './bundle';
 import { openCities, type City } from './cities';
 import { creditsFor } from './credits';
 import { asDestination, openDestinations, type Located } from './destinations';
 import { openFacilities } from './facilities/surroundings';
-import { lazy } from './lazy';
 import { openOutlines } from './outlines';
 import { isOffshorePostcode, openPostcodes, parsePostcode, writePostcode } from './postcodes';
 import { isSettlement, type Layer } from './records';

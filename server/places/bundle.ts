@@ -4,8 +4,8 @@ import { parse } from 'csv-parse/sync';
 import type { PlaceType } from '#domain/places/api';
 import type { Bbox, Nation } from '#domain/places/geo';
 import { packagePath } from '../platform/paths';
+import { lazy } from '../platform/remember';
 import { metresBetween } from './geometry/spatialIndex';
-import { lazy } from './lazy';
 import { nameKey } from './names/words';
 import {
   isSettlement,

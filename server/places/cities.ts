@@ -1,8 +1,8 @@
 import { UNKNOWN_CITY, type Place } from '#domain/places/api';
 import { widenBbox, type Bbox, type Point } from '#domain/places/geo';
 import { invalid, type Refusal } from '../platform/refusal';
+import { lazy } from '../platform/remember';
 import { boxAt, roundTo } from './geometry/paths';
-import { lazy } from './lazy';
 import { openGazetteer } from './names/gazetteer';
 import { dominant, sizeOf } from './names/merit';
 import { tabulateNames } from './names/nameTable';
@@ -31,7 +31,7 @@ const PEOPLE_PER_KM2 = 1400;
 const LEAST_RADIUS_KM = 2;
 const NEIGHBOURHOOD_RADIUS_KM = 2.5;
 
-export function builtUpBox(place: PlaceRecord): Bbox {
+function builtUpBox(place: PlaceRecord): Bbox {
   if (place.bbox) return place.bbox;
   const radiusKm =
     place.type === 'neighbourhood'

@@ -1,9 +1,9 @@
 import type { Place } from '#domain/places/api';
 import { inBbox, type Bbox, type Point } from '#domain/places/geo';
 import { invalid, type Refusal } from '../platform/refusal';
+import { lazy } from '../platform/remember';
 import { askWhich } from './cities';
 import { metresBetween } from './geometry/spatialIndex';
-import { lazy } from './lazy';
 import { openGazetteer } from './names/gazetteer';
 import { dominant } from './names/merit';
 import { tabulateNames } from './names/nameTable';

@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { placesApi } from '#domain/places/api';
+import { HOUR_MS } from '#domain/time';
 import type { Topic } from '../context';
 import { refreshListings } from './refresh';
 
@@ -9,7 +10,7 @@ const keepForADay = (reply: FastifyReply): FastifyReply =>
 /** Most services have all their listings refreshed in this time. A larger one starts, and finishes behind its requests. */
 const REFRESH_BEFORE_START_MS = 10_000;
 /** Catches homes saved by another server that had not yet restarted with the new data. */
-const REFRESH_EVERY_MS = 3_600_000;
+const REFRESH_EVERY_MS = HOUR_MS;
 
 export const placesTopic: Topic = async (context, route) => {
   const { places } = context;

@@ -1,7 +1,7 @@
 import type { Place } from '#domain/places/api';
 import { inBbox, type Bbox, type Nation, type Point } from '#domain/places/geo';
+import { lazy } from '../platform/remember';
 import { indexPoints, metresBetween } from './geometry/spatialIndex';
-import { lazy } from './lazy';
 import { sizeOf } from './names/merit';
 import { tabulateNames } from './names/nameTable';
 import { isSettlement, type PlaceRecord } from './records';

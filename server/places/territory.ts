@@ -1,7 +1,7 @@
 import type { Bbox, Nation, Point } from '#domain/places/geo';
+import { lazy } from '../platform/remember';
 import { boxOfPaths, encloses, metresToPaths } from './geometry/paths';
 import { indexPoints, indexShapes } from './geometry/spatialIndex';
-import { lazy } from './lazy';
 import type { Anchor, Council, PlaceRecord } from './records';
 
 /** Which council and nation a point lies in. */

@@ -1,12 +1,14 @@
 import { closeSync, fsyncSync, mkdirSync, openSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { notFound } from './refusal';
 
 /** Uploaded files, by names that the server makes. */
 export interface FileStore {
   /** Resolves once the bytes are on disk. */
   save(name: string, bytes: Uint8Array): Promise<void>;
-  read(name: string): Promise<Buffer>;
+  /** A file that has just been removed is a 404, in which `what` completes "We can't find …". */
+  read(name: string, what: string): Promise<Buffer>;
   remove(name: string): Promise<void>;
 }
 
@@ -31,7 +33,10 @@ export function openFileStore(dataDir: string): FileStore {
       await writeFile(join(root, name), bytes, { flush: true });
       syncFolder(root);
     },
-    read: (name) => readFile(join(root, name)),
+    read: (name, what) =>
+      readFile(join(root, name)).catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? notFound(what) : error;
+      }),
     remove: (name) => rm(join(root, name), { force: true }),
   };
 }

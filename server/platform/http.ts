@@ -6,6 +6,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
+import { MINUTE_MS } from '#domain/time';
 import { answerFailure } from './failures';
 import { notFound } from './refusal';
 import type { Settings } from './settings';
@@ -65,7 +66,7 @@ export async function createHttp(settings: Settings, logSink?: LogSink): Promise
     },
   });
   if (settings.RATE_LIMITS === 'on') {
-    await app.register(rateLimit, { global: false, max: REQUESTS_A_MINUTE, timeWindow: 60_000 });
+    await app.register(rateLimit, { global: false, max: REQUESTS_A_MINUTE, timeWindow: MINUTE_MS });
     app.addHook('onRequest', app.rateLimit());
   }
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 4096 } });

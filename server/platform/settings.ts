@@ -14,7 +14,7 @@ export function readSettings<S extends z.ZodType>(schema: S, env: Environment): 
   );
 }
 
-const whole = (min: number, max: number): z.ZodType<number> => {
+export const whole = (min: number, max: number): z.ZodType<number> => {
   const message = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 };

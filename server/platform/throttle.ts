@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { eq, lt, sql } from 'drizzle-orm';
+import { MINUTE_MS } from '#domain/time';
 import { countOf } from '#domain/words';
 import { NOW } from './database/columns';
 import type { Db } from './database/types';
@@ -40,7 +41,7 @@ export function createThrottle(db: Db, enabled: boolean): Throttle {
         })
         .returning();
       if (row.count <= max) return;
-      const wait = Math.max(1, Math.ceil((Date.parse(row.resetsAt) - Date.now()) / 60_000));
+      const wait = Math.max(1, Math.ceil((Date.parse(row.resetsAt) - Date.now()) / MINUTE_MS));
       throw new Refusal(
         429,
         'too_many_attempts',

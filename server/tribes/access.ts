@@ -1,8 +1,8 @@
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
-import { pgView, text, uuid, type PgColumn } from 'drizzle-orm/pg-core';
+import { pgView, text, uuid } from 'drizzle-orm/pg-core';
 import { ACCESS_KINDS, type SearchAccess } from '#domain/searches/search';
 import { searches } from '../matching/tables';
-import { subquery } from '../platform/database/columns';
+import { subquery, type Id } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { conflict, forbidden, notFound } from '../platform/refusal';
 
@@ -20,8 +20,6 @@ export const searchReaders = pgView('search_readers', {
   select s.search_id, r.concierge_id, 'concierge'
   from concierge_shares s join concierge_requests r on r.id = s.request_id
   where s.status = 'shared' and r.status in ('assigned', 'active')`);
-
-type Id = string | PgColumn | SQL.Aliased | SQL | ReturnType<typeof sql.placeholder>;
 
 /** Selects how a person may read a search, or null, as part of a larger query. */
 export const accessColumn = (searchId: Id, userId: Id): SQL<SearchAccess | null> =>
@@ -84,6 +82,11 @@ export async function requireAccess(
   return checkAccess(found && { ...found.search, access: found.access }, need);
 }
 
+/** Takes the search's lock until the commit, whoever is asking. */
+export async function holdSearch(tx: Db, searchId: string): Promise<void> {
+  await tx.select({ id: searches.id }).from(searches).where(eq(searches.id, searchId)).for('no key update');
+}
+
 /** As `requireAccess`, holding the search's lock until the commit, so that no removal or archiving slips in between. */
 export async function lockSearch(
   tx: Db,
@@ -91,6 +94,6 @@ export async function lockSearch(
   userId: string,
   need?: Need,
 ): Promise<SearchRow & { access: SearchAccess }> {
-  await tx.select({ id: searches.id }).from(searches).where(eq(searches.id, searchId)).for('no key update');
+  await holdSearch(tx, searchId);
   return requireAccess(tx, searchId, userId, { active: true, ...need });
 }

@@ -1,7 +1,6 @@
 import { and, asc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
-import { users } from '../accounts/tables';
 import { commuters, searches } from '../matching/tables';
 import { recordActivity } from '../notifications/record';
 import { invalid, notFound } from '../platform/refusal';
@@ -81,10 +80,8 @@ export async function removeMember(
   );
 }
 
-/** For an account that is being deleted. Searches that it owns are archived. */
+/** For an account that is being deleted, whose lock keeps it from joining another. Searches that it owns are archived. */
 export async function leaveEveryTribe(work: Work, userId: string): Promise<void> {
-  // Joining takes the same lock, so no membership can appear behind this.
-  await work.tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
   const theirs = work.tx
     .select({ id: memberships.searchId })
     .from(memberships)

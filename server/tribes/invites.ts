@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
+import { asActor } from '#domain/live';
 import { invitesApi } from '#domain/tribes/api';
 import {
   INVITE_ALPHABET,
@@ -20,8 +21,7 @@ import type { Db } from '../platform/database/types';
 import { keyset } from '../platform/paging';
 import { conflict, forbidden, notFound, Refusal } from '../platform/refusal';
 import type { Work } from '../platform/work';
-import { lockSearch, requireAccess } from './access';
-import { asActor } from './members';
+import { holdSearch, lockSearch, requireAccess } from './access';
 import { invites, memberships } from './tables';
 
 type InviteRow = typeof invites.$inferSelect;
@@ -120,7 +120,7 @@ async function join(work: Work, { id, searchId }: InviteRow, caller: Person): Pr
     .where(and(eq(users.id, caller.id), eq(users.role, 'seeker'), isNull(users.deletedAt)))
     .for('share');
   if (!seeker) throw forbidden('Only seekers can join a tribe', 'wrong_role');
-  await tx.select({ id: searches.id }).from(searches).where(eq(searches.id, searchId)).for('no key update');
+  await holdSearch(tx, searchId);
   const { membership, city } = await checkInvite(tx, id, caller.id);
   if (membership) return membership;
   await tx.update(invites).set({ usedBy: caller.id }).where(eq(invites.id, id));

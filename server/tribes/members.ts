@@ -1,14 +1,10 @@
 import { and, asc, eq } from 'drizzle-orm';
-import type { Person } from '#domain/accounts/user';
 import type { Tribe } from '#domain/tribes/tribe';
 import { users } from '../accounts/tables';
 import { commutersOf } from '../matching/commuters';
 import type { Db } from '../platform/database/types';
 import { requireAccess, searchReaders } from './access';
 import { memberships } from './tables';
-
-/** A caller without their session, fit to go in a live event. */
-export const asActor = ({ id, displayName }: Person): Person => ({ id, displayName });
 
 export async function readTribe(db: Db, searchId: string, userId: string): Promise<Tribe> {
   const { city, status, access } = await requireAccess(db, searchId, userId);

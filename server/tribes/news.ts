@@ -1,10 +1,9 @@
 import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
-import type { LiveEventType } from '#domain/live';
+import { asActor, type LiveEventType } from '#domain/live';
 import { recordActivity } from '../notifications/record';
 import type { Work } from '../platform/work';
 import type { ItemPlace } from './items';
-import { asActor } from './members';
 
 type Place = Omit<ItemPlace, 'access'>;
 

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Person } from '#domain/accounts/user';
 import { screenLinks } from '#domain/links';
 import { homeLabel } from '#domain/listings/home';
+import { asActor } from '#domain/live';
 import { exactUkTime } from '#domain/time';
 import { postCard, type ThreadCard } from '../concierge/cards';
 import { workingRequestsOn } from '../concierge/standing';
@@ -28,7 +29,7 @@ export function signalViewing(work: Work, { viewing, home, actor }: ViewingChang
       type: 'viewing.updated',
       id: viewing.id,
       propertyId: home.id,
-      actor: actor && { id: actor.id, displayName: actor.displayName },
+      actor: actor && asActor(actor),
     },
   );
 }

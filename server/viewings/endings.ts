@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
-import { VIEWING_MINUTES, MINUTE_MS } from '#domain/viewings/viewing';
+import { MINUTE_MS } from '#domain/time';
+import { VIEWING_MINUTES } from '#domain/viewings/viewing';
 import { properties } from '../listings/tables';
 import { NOW } from '../platform/database/columns';
 import type { Work } from '../platform/work';

@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import { MINUTE_MS } from '#domain/viewings/viewing';
+import { MINUTE_MS } from '#domain/time';
 import { leaseTopic } from '../concierge/lease/module';
 import { conciergeRequests, conciergeShares } from '../concierge/tables';
 import type { Topic } from '../context';

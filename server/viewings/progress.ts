@@ -1,14 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ViewingStatus } from '#domain/viewings/viewing';
-import { subquery } from '../platform/database/columns';
+import { subquery, type Id } from '../platform/database/columns';
 import { searchReaders } from '../tribes/access';
 
 /**
  * Select expressions for how far a tribe has got with a home. Their tables have aliases of their own,
  * so they can sit inside a query on viewings or offers too.
  */
-type Id = string | PgColumn | SQL | SQL.Aliased;
 
 /** The status of the viewing that matters most (confirmed, pending, done, else the latest), or null. */
 export const viewingStatusColumn = (searchId: Id, propertyId: Id): SQL<ViewingStatus | null> =>

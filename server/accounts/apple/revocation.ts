@@ -1,4 +1,5 @@
 import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { MINUTE_MS } from '#domain/time';
 import type { AppContext } from '../../context';
 import { NOW } from '../../platform/database/columns';
 import { Refusal } from '../../platform/refusal';
@@ -11,7 +12,7 @@ const BATCH = 20;
 /** Has Apple revoke the token of each deleted account. Deleting never depends on Apple answering. */
 export function revokeOnDeletion(context: AppContext, apple: AppleClient | null): void {
   const chore =
-    apple && context.chores.every(RETRY_MINUTES * 60_000, (signal) => revokeDue(context, apple, signal));
+    apple && context.chores.every(RETRY_MINUTES * MINUTE_MS, (signal) => revokeDue(context, apple, signal));
   context.on('account.deleted', async (work, { userId }) => {
     const released = await work.tx
       .update(appleGrants)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { leaseApi } from '#domain/lease/api';
 import { MAX_LEASE_BYTES } from '#domain/lease/review';
+import { HOUR_MS } from '#domain/time';
 import type { Topic } from '../../context';
 import { NOW } from '../../platform/database/columns';
 import type { FileStore } from '../../platform/files';
@@ -11,7 +12,6 @@ import type { Work } from '../../platform/work';
 import { requireStanding } from '../standing';
 import { leaseDocuments, leaseReviews } from './tables';
 
-const HOUR_MS = 3_600_000;
 /** PDF readers look this far for the signature. */
 const HEADER_BYTES = 1024;
 
@@ -47,9 +47,7 @@ export const documentRoutes: Topic = ({ db, write, files, chores, throttle }, ro
       standing === 'concierge' ? undefined : usedByReview(isNotNull(leaseReviews.version)),
     );
     if ((await db.$count(leaseDocuments, readable)) === 0) throw notFound('that lease');
-    const pdf = await files.read(fileOf(params.documentId)).catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? notFound('that lease') : error;
-    });
+    const pdf = await files.read(fileOf(params.documentId), 'that lease');
     // A PDF can hold scripts, so it is never shown as a page of this site.
     reply.header('content-disposition', 'attachment; filename="lease.pdf"');
     return pdf;

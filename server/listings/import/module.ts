@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 import { importApi, MAX_IMPORT_BYTES, type ImportReport } from '#domain/listings/importing';
@@ -97,12 +96,7 @@ export const serveImport: Topic = (context, route, app) => {
         ignoredColumns: sheet.ignoredColumns,
         missing: { count: 0, references: [] },
       };
-      const listedKeys = await importRows(
-        context,
-        inPacedBatches,
-        { agentId, sheet, batchId: randomUUID() },
-        report,
-      );
+      const listedKeys = await importRows(context, inPacedBatches, { agentId, sheet }, report);
       // A file that lists nothing is far more likely a failed export than an agent with no homes.
       if (report.created + report.updated === 0) return report;
 

@@ -25,7 +25,6 @@ export interface KeyedRow extends SheetRow {
 
 export interface Run {
   agentId: string;
-  batchId: string;
   sheet: Sheet;
 }
 
@@ -84,7 +83,7 @@ export interface Saved {
 export async function saveRows(
   { places, files }: AppContext,
   work: Work,
-  { agentId, batchId, sheet }: Run,
+  { agentId, sheet }: Run,
   rows: KeyedRow[],
 ): Promise<Saved> {
   await holdAccount(work.tx, agentId);
@@ -123,6 +122,6 @@ export async function saveRows(
     agentId,
     changes.map(({ after }) => after),
   );
-  await raiseChanges(work, changes, batchId);
+  await raiseChanges(work, changes);
   return { created: changes.length - updates.length, updated: updates.length, rejections };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { MAX_PHOTO_BYTES, photosApi } from '#domain/listings/photos';
+import { HOUR_MS } from '#domain/time';
 import type { Topic } from '../../context';
 import { NOW, subquery } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/types';
@@ -12,8 +13,6 @@ import { properties } from '../tables';
 import { deletePhotos, photoFile, photoJson } from './attach';
 import { resizePhoto } from './resize';
 import { photos } from './tables';
-
-const HOUR_MS = 3_600_000;
 
 /** Whether the photo is public. It refuses anyone who may not open it. */
 async function admitToPhoto(db: Db, id: string, caller: Caller | null): Promise<boolean> {
@@ -54,9 +53,7 @@ export const photosTopic: Topic = ({ db, files, write, on, chores, throttle }, r
 
   route(photosApi.open, async ({ params, query, caller, reply }) => {
     const isPublic = await admitToPhoto(db, params.id, caller);
-    const bytes = await files.read(photoFile(params.id, query.size)).catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? notFound('that photo') : error;
-    });
+    const bytes = await files.read(photoFile(params.id, query.size), 'that photo');
     if (isPublic)
       reply
         .header('cache-control', 'public, max-age=86400')

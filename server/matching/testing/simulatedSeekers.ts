@@ -30,14 +30,14 @@ const EVERYTHING: Criteria = {
 
 /** Homes at one point, so that only taste tells them apart. How common each feature is differs by market. */
 function makeMarket(random: Random): HomeFacts[] {
-  const shares = FEATURES.map(() => 0.08 + 0.5 * random.next());
+  const shares = FEATURES.map(() => 0.08 + 0.5 * random.between(0, 1));
   return Array.from({ length: HOMES }, () => ({
     ...{ id: random.uuid(), lat: 51.5, lon: 0, area: 'Town', bathrooms: 1, availableFrom: '2027-01-01' },
     ...{ publishedAt: null, surroundings: { facilities: [], uncovered: [] } },
     type: random.pick(['flat', 'flat', 'flat', 'house', 'house', 'room'] as const),
     furnished: random.chance(0.5),
     bedrooms: random.pick([0, 1, 1, 2, 2, 2, 3, 3, 4, 5]),
-    rentPcm: 10 * random.between(70, 320),
+    rentPcm: 10 * random.whole(70, 320),
     features: FEATURES.filter((_, i) => random.chance(shares[i])),
   }));
 }
@@ -47,8 +47,8 @@ type Wish = (home: HomeFacts) => boolean;
 /** Rent ranges start and end anywhere, not where the learner's bands do. */
 function drawWishes(random: Random, count: number): Wish[] {
   const [type, furnished] = [random.pick(HOME_TYPES), random.chance(0.5)];
-  const [fewest, cheapest] = [random.between(0, 5), random.between(700, 2800)];
-  const [most, dearest] = [fewest + random.between(0, 2), cheapest + random.between(200, 1200)];
+  const [fewest, cheapest] = [random.whole(0, 5), random.whole(700, 2800)];
+  const [most, dearest] = [fewest + random.whole(0, 2), cheapest + random.whole(200, 1200)];
   const scales: Wish[] = [
     (home) => home.type === type,
     (home) => home.furnished === furnished,

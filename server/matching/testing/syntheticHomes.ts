@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { COMMON_FEATURES, featureLabel } from '#domain/matching/features';
 import type { HomeFacts } from '#domain/matching/formula';
-import { distanceKm, inBbox, type Bbox, type Point } from '#domain/places/geo';
+import { distanceKm, inBbox, sixPlaces, type Bbox, type Point } from '#domain/places/geo';
 import { users } from '../../accounts/tables';
 import type { Places } from '../../places/places';
 import type { Db } from '../../platform/database/types';
@@ -10,14 +10,14 @@ import { dayFromNumber, dayNumber } from '../ranking/columns';
 import { seededRandom, type Random } from './random';
 
 const CHARING_CROSS = { lat: 51.5074, lon: -0.1278 };
-export const LONDON_HOMES_BOX: Bbox = [-0.49, 51.3, 0.3, 51.68];
+const LONDON_HOMES_BOX: Bbox = [-0.49, 51.3, 0.3, 51.68];
 const FIRST_DAY = '2027-01-01';
 
 /** Dense in the middle and thin at the edge, as London's rentals are. */
 export function londonPoint(random: Random): Point {
   for (;;) {
-    const lat = Number((CHARING_CROSS.lat + 0.07 * random.bell()).toFixed(6));
-    const lon = Number((CHARING_CROSS.lon + 0.13 * random.bell()).toFixed(6));
+    const lat = sixPlaces(CHARING_CROSS.lat + 0.07 * random.bell());
+    const lon = sixPlaces(CHARING_CROSS.lon + 0.13 * random.bell());
     if (inBbox(LONDON_HOMES_BOX, { lat, lon })) return { lat, lon };
   }
 }
@@ -33,7 +33,7 @@ export function* syntheticHomes(
   for (let made = 0; made < count; made++) {
     const point = londonPoint(random);
     const type = random.pick(['flat', 'flat', 'flat', 'flat', 'house', 'house', 'room'] as const);
-    const bedrooms = { room: 1, flat: random.pick([0, 1, 1, 2, 2, 2, 3]), house: random.between(2, 5) }[type];
+    const bedrooms = { room: 1, flat: random.pick([0, 1, 1, 2, 2, 2, 3]), house: random.whole(2, 5) }[type];
     const typical =
       (type === 'room' ? 750 : 1150 + 480 * bedrooms) * (1.3 - distanceKm(point, CHARING_CROSS) / 50);
     yield {
@@ -41,11 +41,11 @@ export function* syntheticHomes(
       area: places.areaAt(point),
       surroundings: places.surroundingsOf(point),
       rentPcm: 25 * Math.round((typical * Math.exp(0.18 * random.bell())) / 25),
-      bathrooms: bedrooms > 1 ? random.between(1, bedrooms - 1) + Number(random.chance(0.2)) : 1,
+      bathrooms: bedrooms > 1 ? random.whole(1, bedrooms - 1) + Number(random.chance(0.2)) : 1,
       furnished: random.chance(0.55),
       features: labels.filter((_, i) => random.chance(1 / (3 + i / 2))),
-      availableFrom: dayFromNumber(dayNumber(FIRST_DAY) + random.between(0, 90)),
-      publishedAt: new Date(Date.parse(FIRST_DAY) - random.between(0, 60 * 86_400) * 1000).toISOString(),
+      availableFrom: dayFromNumber(dayNumber(FIRST_DAY) + random.whole(0, 90)),
+      publishedAt: new Date(Date.parse(FIRST_DAY) - random.whole(0, 60 * 86_400) * 1000).toISOString(),
     };
   }
 }

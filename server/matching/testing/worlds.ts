@@ -7,7 +7,7 @@ import { EARTH_RADIUS_KM, RADIANS, type Point } from '#domain/places/geo';
 import { TRAVEL_MODES, WANTED_TYPES, type Commuter } from '#domain/searches/search';
 import { seededRandom, type Random } from './random';
 
-export const MIDDLE = { lat: 51.5, lon: -0.12 };
+const MIDDLE = { lat: 51.5, lon: -0.12 };
 export const WRITTEN_FEATURES = [
   'Garden',
   'private garden',
@@ -47,12 +47,12 @@ export function awkwardHome(random: Random, commuters: Journey[]): HomeFacts {
     area: random.pick(AREA_NAMES),
     rentPcm: random.pick([50, 100, 900, 1000, 1000, 1001, 1500, 1500, 1549, 2000, 2100, 20_000, 66_536]),
     bedrooms: random.pick([0, 1, 2, 2, 3, 9]),
-    bathrooms: random.between(1, 3),
+    bathrooms: random.whole(1, 3),
     type: random.pick(HOME_TYPES),
     furnished: random.chance(0.5),
     features: WRITTEN_FEATURES.filter(() => random.chance(0.4)),
     availableFrom: random.pick(DAYS),
-    publishedAt: `${random.pick(DAYS)}T09:00:00.00${random.between(0, 1)}Z`,
+    publishedAt: `${random.pick(DAYS)}T09:00:00.00${random.whole(0, 1)}Z`,
     surroundings: {
       facilities: kinds.map((category) => ({
         category,

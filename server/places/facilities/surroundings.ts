@@ -6,8 +6,9 @@ import {
   type Surroundings,
 } from '#domain/places/facilities';
 import { centreOf, type Bbox, type Point } from '#domain/places/geo';
+import { sentenceCase } from '#domain/words';
+import { lazy, lazyByKey } from '../../platform/remember';
 import { indexPoints } from '../geometry/spatialIndex';
-import { lazy } from '../lazy';
 import type { Facility, Layer, PlaceRecord, SourceKind } from '../records';
 import type { Territory } from '../territory';
 import { indexFacilities, mergeFacilities } from './facilityIndex';
@@ -31,8 +32,6 @@ const TRUST: SourceKind[] = ['osm', 'csv', 'bundled', 'samples'];
 const FULL_SHARE = 0.75;
 const REMEMBERED_BOXES = 2000;
 
-const unnamed = (category: FacilityCategory): string => category[0].toUpperCase() + category.slice(1);
-
 /** `towns` stand for where people live, when judging how much of a box is covered. */
 export function openFacilities(layers: Layer[], territory: Territory, towns: PlaceRecord[]): Facilities {
   const sources = TRUST.flatMap((kind) => layers.filter((layer) => layer.kind === kind));
@@ -44,7 +43,7 @@ export function openFacilities(layers: Layer[], territory: Territory, towns: Pla
     return { category, facilities, covered, index: lazy(() => indexFacilities(facilities)) };
   });
   const inhabited = lazy(() => indexPoints(towns));
-  const remembered = new Map<string, Coverage>();
+  const remembered = lazyByKey<Coverage>(REMEMBERED_BOXES);
 
   function measureCoverage(bbox: Bbox): Coverage {
     const councils = [
@@ -69,19 +68,13 @@ export function openFacilities(layers: Layer[], territory: Territory, towns: Pla
         if (found)
           around.facilities.push({
             category,
-            name: found.item.name || unnamed(category),
+            name: found.item.name || sentenceCase(category),
             distanceM: Math.round(found.metres),
           });
         if (!covered.has(council)) around.uncovered.push(category);
       }
       return around;
     },
-    coverageIn(bbox) {
-      const key = bbox.join();
-      const coverage = remembered.get(key) ?? measureCoverage(bbox);
-      if (remembered.size >= REMEMBERED_BOXES) remembered.clear();
-      remembered.set(key, coverage);
-      return coverage;
-    },
+    coverageIn: (bbox) => remembered(bbox.join(), () => measureCoverage(bbox)),
   };
 }

@@ -1,6 +1,6 @@
 import proj4 from 'proj4';
 import type { Point } from '#domain/places/geo';
-import { lazy } from '../lazy';
+import { lazy } from '../../platform/remember';
 import { roundTo } from './paths';
 
 /** EPSG:27700 with Ordnance Survey's seven-parameter shift, which is good to a few metres. */

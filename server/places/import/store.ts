@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
+import { HOUR_MS } from '#domain/time';
 import type { Layer } from '../records';
 
 /** Raise it when `Layer` or an importer changes, so that files are imported again. */
 const FORMAT = 2;
 const SUFFIX = `.v${FORMAT}.bin`;
 const DRAFT_SUFFIX = '.draft';
-const ABANDONED_MS = 3_600_000;
+const ABANDONED_MS = HOUR_MS;
 
 export interface Stored {
   layer: Layer;

@@ -1,5 +1,5 @@
 import { inBbox, type Bbox } from '#domain/places/geo';
-import { lazy } from '../lazy';
+import { lazy } from '../../platform/remember';
 import type { PlaceRecord } from '../records';
 import { FAVOURED_BONUS, meritOf } from './merit';
 import type { NameTable } from './nameTable';

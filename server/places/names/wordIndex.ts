@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Bbox } from '#domain/places/geo';
-import { lazy } from '../lazy';
+import { lazy } from '../../platform/remember';
 import type { PlaceRecord } from '../records';
 import { firstAtLeast } from '../sorted';
 import { FAVOURED_BONUS, meritOf } from './merit';

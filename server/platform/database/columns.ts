@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType, uuid } from 'drizzle-orm/pg-core';
 
 /** A moment in UTC, read and written as an ISO 8601 string. */
@@ -25,3 +25,8 @@ export const BEGAN = sql`now()`;
  * top-level columns, which would bind them to the inner table; nesting keeps them.
  */
 export const subquery = <T>(inner: SQL): SQL<T> => sql<T>`(${inner})`;
+
+export const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
+
+/** An id as a value, a column or an expression. */
+export type Id = string | SQLWrapper;

@@ -41,7 +41,7 @@ const seenBy = (caller: Caller): SQL | undefined =>
     ? and(eq(properties.agentId, caller.id), isNotNull(offers.sharedAt))
     : and(isNotNull(standingColumn(caller.id)), isNotNull(accessColumn(offers.searchId, caller.id)));
 
-export async function selectOffers(
+async function selectOffers(
   db: Db,
   caller: Caller,
   { where, orderBy = [], limit }: Listing,
