@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
-import { ConfirmHost } from '@/components/ui/confirm';
-import { ToastHost } from '@/components/ui/toaster';
+import { Overlays } from '@/components/ui/Overlays';
 import { AppProviders } from '@/providers/AppProviders';
 import { SignedInServices } from '@/providers/SignedInServices';
 import { restoreSession } from '@/services/session/lifecycle';
@@ -30,8 +29,7 @@ export function AppRoot(): ReactElement {
           </Fragment>
         )}
       </CrashGuard>
-      <ConfirmHost />
-      <ToastHost />
+      <Overlays />
     </AppProviders>
   );
 }

@@ -152,19 +152,16 @@ export function ResultsView({
       {sheet === 'variation' && (
         <VariationSheet search={search} onTry={(variation) => change({ variation })} onClose={close} />
       )}
-      <Sheet
-        open={sheet === 'advice'}
-        title={adviceWords.title}
-        subtitle={adviceWords.subtitle}
-        onClose={close}
-      >
-        <AdvicePanels
-          search={saved}
-          onTry={(variation) => change({ variation })}
-          onApplied={close}
-          onAreas={state.openAreas}
-        />
-      </Sheet>
+      {sheet === 'advice' && (
+        <Sheet title={adviceWords.title} subtitle={adviceWords.subtitle} onClose={close}>
+          <AdvicePanels
+            search={saved}
+            onTry={(variation) => change({ variation })}
+            onApplied={close}
+            onAreas={state.openAreas}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }

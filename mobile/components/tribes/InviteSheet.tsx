@@ -21,7 +21,6 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
   useEffect(() => {
     if (spent) onClose();
   }, [spent, onClose]);
-  // Said in the sheet, since a phone draws toasts behind it.
   const [copied, setCopied] = useState<{ what: string; done: boolean }>();
   const revoke = useInviteWrite(invitesApi.revoke, {
     inlineErrors: true,

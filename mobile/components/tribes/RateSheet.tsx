@@ -13,7 +13,6 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { StarsInput } from '@/components/ui/Stars';
 import { TextLink } from '@/components/ui/TextLink';
-import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { ratingWords, stageWords } from '@/constants/shortlistWords';
 import { useRatingForm } from '@/hooks/useRatingForm';
 import { useAccount } from '@/stores/session';
@@ -31,14 +30,11 @@ export function RateSheet({ item, tribe, onClose }: Props): ReactElement {
   const rating = useRatingForm(item, stageToRate(item, useAccount().id), onClose);
   const { control, formState } = rating.form;
   const [uploading, setUploading] = useState(false);
-  const unsaved = formState.isDirty || uploading;
-  // A browser's Back leaves the screen beneath without closing the sheet first.
-  useLeaveGuard(unsaved);
   return (
     <Sheet
       title={ratingWords.sheet}
       subtitle={homeLabel(item.property)}
-      unsaved={unsaved}
+      unsaved={formState.isDirty || uploading}
       onClose={onClose}
       footer={
         <>

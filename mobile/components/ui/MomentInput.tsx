@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { formatDay } from '#domain/time';
 import { kitWords } from '@/constants/kitWords';
@@ -46,6 +46,19 @@ export function MomentInput({
   const inPlace = Platform.OS === 'ios';
   const start = value || (kind === 'time' ? '12:00' : (min ?? format(new Date(), pattern)));
 
+  // Android's dialog goes back to its first value whenever one of its handlers changes.
+  const latestChange = useRef(onChange);
+  useEffect(() => {
+    latestChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback(
+    (_: unknown, picked: Date) => {
+      setOpen(inPlace && kind === 'time');
+      latestChange.current(format(picked, pattern));
+    },
+    [inPlace, kind, pattern],
+  );
   return (
     <>
       <Tappable
@@ -73,11 +86,8 @@ export function MomentInput({
           maximumDate={max ? localDay(max, '23:59') : undefined}
           themeVariant="light"
           accentColor={palette.goldInk}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            setOpen(inPlace && kind === 'time');
-            onChange(format(picked, pattern));
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
       {open && inPlace && (

@@ -15,18 +15,19 @@ import { corners } from '@/constants/corners';
 import { kitWords } from '@/constants/kitWords';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
+import { GestureRoot } from '@/providers/GestureRoot';
 import { AppText } from './AppText';
-import { askToDiscard, ConfirmHost } from './confirm';
+import { askToDiscard } from './confirm';
 import { IconButton } from './IconButton';
+import { Overlays } from './Overlays';
 import { Column, readableWidth, Row } from './Stack';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
-  /** True unless given, so a sheet may also be shown by mounting it. */
-  open?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** Closing asks first. */
+  /** Closing it, or leaving the screen beneath it, asks first. */
   unsaved?: boolean;
   /** Buttons that stay fixed under the scrolling content. */
   footer?: ReactNode;
@@ -37,15 +38,14 @@ const RISE_FROM = 48;
 const DISMISS_AFTER = 80;
 const useNativeDriver = Platform.OS !== 'web';
 
-export function Sheet({ open = true, ...sheet }: Props): ReactNode {
-  return open && <OpenSheet {...sheet} />;
-}
-
-function OpenSheet({ title, subtitle, onClose, unsaved, footer, children }: Props): ReactElement {
+/** Shown for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, unsaved, footer, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(RISE_FROM));
   const [drags, setDrags] = useState(0);
 
+  // A browser's Back leaves the screen beneath without closing the sheet first.
+  useLeaveGuard(!!unsaved);
   const close = async (): Promise<void> => {
     if (!unsaved || (await askToDiscard())) onClose();
   };
@@ -83,44 +83,46 @@ function OpenSheet({ title, subtitle, onClose, unsaved, footer, children }: Prop
       aria-label={title}
       onRequestClose={close}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.veil, { paddingTop: insets.top + space.xxl + space.sm }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}
+      <GestureRoot>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.veil, { paddingTop: insets.top + space.xxl + space.sm }]}
         >
-          <Row align="flex-start" style={styles.header}>
-            <Column gap="none" grow {...drag.panHandlers} style={styles.heading}>
-              <AppText variant="heading" level={2}>
-                {title}
-              </AppText>
-              {!!subtitle && (
-                <AppText variant="small" tone="quiet">
-                  {subtitle}
-                </AppText>
-              )}
-            </Column>
-            <IconButton icon="x" label={kitWords.close} onPress={close} style={styles.close} />
-          </Row>
-          <View style={styles.handle} />
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}
+          <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}
           >
-            {children}
-          </ScrollView>
-          {!!footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <ConfirmHost />
+            <Row align="flex-start" style={styles.header}>
+              <Column gap="none" grow {...drag.panHandlers} style={styles.heading}>
+                <AppText variant="heading" level={2}>
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="small" tone="quiet">
+                    {subtitle}
+                  </AppText>
+                )}
+              </Column>
+              <IconButton icon="x" label={kitWords.close} onPress={close} style={styles.close} />
+            </Row>
+            <View style={styles.handle} />
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={styles.body}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {!!footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <Overlays inSheet />
+      </GestureRoot>
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useId } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { corners } from '@/constants/corners';
 import { kitWords } from '@/constants/kitWords';
@@ -17,9 +17,7 @@ interface Prompt {
   danger?: boolean;
 }
 
-const useDialog = create<{ hosts: string[]; asking?: Prompt & { settle: (agreed: boolean) => void } }>(
-  () => ({ hosts: [] }),
-);
+const useDialog = create<{ asking?: Prompt & { settle: (agreed: boolean) => void } }>(() => ({}));
 
 function answer(agreed: boolean): void {
   const { asking } = useDialog.getState();
@@ -27,60 +25,59 @@ function answer(agreed: boolean): void {
   asking?.settle(agreed);
 }
 
+export const withdrawQuestion = (): void => answer(false);
+
 /** Resolves to true if the person agrees. */
 export function askToConfirm(prompt: Prompt): Promise<boolean> {
-  answer(false);
+  withdrawQuestion();
   return new Promise((settle) => useDialog.setState({ asking: { ...prompt, settle } }));
 }
 
 export const askToDiscard = (): Promise<boolean> => askToConfirm({ ...kitWords.discard, danger: true });
 
-/**
- * Draws the question. There is one at the root and one in each open sheet, and the newest does the
- * drawing, because iOS presents a modal only from the modal on top.
- */
-export function ConfirmHost(): ReactNode {
-  const id = useId();
-  const asking = useDialog((state) => (state.hosts.at(-1) === id ? state.asking : undefined));
+export function ConfirmDialog({ inSheet }: { inSheet: boolean }): ReactNode {
+  const asking = useDialog((state) => state.asking);
+  // iOS can leave a modal stuck on screen when it closes together with one above it, as on "Discard".
+  const inPlace = inSheet && Platform.OS === 'ios';
   useEffect(() => {
-    useDialog.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => {
-      useDialog.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-      if (useDialog.getState().hosts.length === 0) answer(false);
-    };
-  }, [id]);
-
+    if (asking && inPlace) Keyboard.dismiss();
+  }, [asking, inPlace]);
   if (!asking) return null;
-  return (
+  const dialog = (
+    <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <Column gap="sm">
+        <AppText variant="heading" level={2}>
+          {asking.title}
+        </AppText>
+        {!!asking.message && <AppText tone="quiet">{asking.message}</AppText>}
+      </Column>
+      <Column gap="sm">
+        <ActionButton
+          variant={asking.danger ? 'danger' : 'gold'}
+          label={asking.confirmLabel}
+          onPress={() => answer(true)}
+        />
+        <ActionButton
+          variant="secondary"
+          label={asking.cancelLabel ?? kitWords.cancel}
+          onPress={withdrawQuestion}
+        />
+      </Column>
+    </ScrollView>
+  );
+  return inPlace ? (
+    <View accessibilityViewIsModal aria-label={asking.title} style={[StyleSheet.absoluteFill, styles.veil]}>
+      {dialog}
+    </View>
+  ) : (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={asking.title}
-      onRequestClose={() => answer(false)}
+      onRequestClose={withdrawQuestion}
     >
-      <View style={styles.veil}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            <AppText variant="heading" level={2}>
-              {asking.title}
-            </AppText>
-            {!!asking.message && <AppText tone="quiet">{asking.message}</AppText>}
-          </Column>
-          <Column gap="sm">
-            <ActionButton
-              variant={asking.danger ? 'danger' : 'gold'}
-              label={asking.confirmLabel}
-              onPress={() => answer(true)}
-            />
-            <ActionButton
-              variant="secondary"
-              label={asking.cancelLabel ?? kitWords.cancel}
-              onPress={() => answer(false)}
-            />
-          </Column>
-        </ScrollView>
-      </View>
+      <View style={styles.veil}>{dialog}</View>
     </Modal>
   );
 }
