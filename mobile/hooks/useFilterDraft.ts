@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type ResultFiltersInput, resultFiltersSchema } from '#domain/matching/filters';
 import { RENTS_OUT_OF_ORDER } from '#domain/searches/search';
 import { useFirstResults } from '@/services/results';
+import { fieldErrors } from '@/utils/fieldErrors';
 import { useSettled } from './useSettled';
 
 interface FilterDraft {
@@ -17,10 +18,7 @@ interface FilterDraft {
 /** Filters as they are being chosen, with a live count. */
 export function useFilterDraft(searchId: string, applied: ResultFiltersInput, counted: boolean): FilterDraft {
   const [draft, setDraft] = useState(applied);
-  const issues = resultFiltersSchema.safeParse(draft).error?.issues ?? [];
-  const errors: FilterDraft['errors'] = Object.fromEntries(
-    issues.map(({ path, message }) => [path[0], message]),
-  );
+  const errors = fieldErrors(resultFiltersSchema.safeParse(draft).error);
   if ((draft.rentMin ?? 0) > (draft.rentMax ?? Infinity)) errors.rentMin = RENTS_OUT_OF_ORDER;
   const valid = Object.keys(errors).length === 0;
 

@@ -4,20 +4,11 @@ import { deskApi } from '#domain/concierge/desk';
 import { moveInApi, type MoveInList } from '#domain/concierge/moveIn';
 import type { ConciergeRequest } from '#domain/concierge/request';
 import { threadApi } from '#domain/concierge/thread';
-import type { AnswerOf, Endpoint } from '#domain/endpoint';
+import type { AnswerOf } from '#domain/endpoint';
 import { MAX_PAGE_SIZE } from '#domain/fields';
 import { shortlistApi } from '#domain/tribes/api';
 import type { ShortlistItem } from '#domain/tribes/shortlist';
-import {
-  queryClient,
-  readKey,
-  usePagedRead,
-  useRead,
-  useWrite,
-  type PagedRead,
-  type Write,
-  type WriteOptions,
-} from './api';
+import { queryClient, readKey, usePagedRead, useRead, writesThatChange, type PagedRead } from './api';
 import { REQUEST_READS, SHARE_READS } from './conciergeEvents';
 
 export interface NamedCity {
@@ -49,15 +40,6 @@ export const useDeskNotes = (id: string): PagedRead<typeof deskApi.notes> =>
 
 export const useMoveInList = (id: string): UseQueryResult<MoveInList> =>
   useRead(moveInApi.read, { params: { id } });
-
-function writesThatChange(outdated: Endpoint[]) {
-  return function useConciergeWrite<E extends Endpoint>(
-    endpoint: E,
-    options: WriteOptions<E> = {},
-  ): Write<E> {
-    return useWrite(endpoint, { ...options, refreshes: outdated });
-  };
-}
 
 export const useRequestChange = writesThatChange([...REQUEST_READS, deskApi.queue, sharingApi.onSearch]);
 export const useShareChange = writesThatChange(SHARE_READS);

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { AnswerOf } from '#domain/endpoint';
-import { type Coverage, type PlaceKind, placesApi } from '#domain/places/api';
+import { type PlaceKind, placesApi } from '#domain/places/api';
 import type { Bbox, Point } from '#domain/places/geo';
 import { call, useRead } from './api';
 
@@ -38,9 +38,6 @@ export const usePlaceSuggestions = (typed: string, kind: PlaceKind, city?: NearC
 /** Null outside Great Britain. */
 export const areaOfPin = async (pin: Point): Promise<string | null> =>
   (await call(placesApi.pin, { query: pin })).area;
-
-export const useCoverage = (bbox: Bbox | undefined): UseQueryResult<Coverage> =>
-  useRead(placesApi.coverage, bbox ? { query: { bbox: bbox.join() } } : null, LASTING);
 
 /** Pass null until a whole postcode has been typed. */
 export const usePostcodeLookup = (postcode: string | null | undefined): Read<'postcode'> =>

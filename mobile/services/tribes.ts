@@ -1,11 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Endpoint } from '#domain/endpoint';
 import { matchingApi } from '#domain/matching/api';
 import { searchesApi } from '#domain/searches/api';
 import { invitesApi, tribesApi } from '#domain/tribes/api';
 import type { Invite, InvitePreview } from '#domain/tribes/invite';
 import type { Tribe } from '#domain/tribes/tribe';
-import { usePagedRead, useRead, useWrite, type PagedRead, type Write, type WriteOptions } from './api';
+import { usePagedRead, useRead, writesThatChange, type PagedRead } from './api';
 
 export const useTribe = (searchId: string): UseQueryResult<Tribe> =>
   useRead(tribesApi.read, { params: { id: searchId } }, { offline: true });
@@ -32,8 +31,6 @@ const SEARCH_READS = [
 ];
 
 /** A change to who is in a search or to their commutes, after which its results differ too. */
-export const useTribeChange = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
-  useWrite(endpoint, { ...options, refreshes: SEARCH_READS });
+export const useTribeChange = writesThatChange(SEARCH_READS);
 
-export const useInviteWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
-  useWrite(endpoint, { ...options, refreshes: [invitesApi.list] });
+export const useInviteWrite = writesThatChange([invitesApi.list]);

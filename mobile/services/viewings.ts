@@ -3,7 +3,7 @@ import type { AnswerOf, Endpoint } from '#domain/endpoint';
 import { MAX_PAGE_SIZE } from '#domain/fields';
 import { slotsApi, viewingsApi, type InboxTray } from '#domain/viewings/api';
 import { diaryApi } from '#domain/viewings/deskApi';
-import { usePagedRead, useRead, useWrite, type PagedRead, type Write, type WriteOptions } from './api';
+import { usePagedRead, useRead, writesThatChange, type PagedRead } from './api';
 import { ITEM_READS } from './tribeEvents';
 import { VIEWING_READS } from './viewingEvents';
 
@@ -44,5 +44,4 @@ export const useClientHomes = (requestId: string): Read<typeof diaryApi.clientHo
   useRead(diaryApi.clientHomes, { params: { id: requestId } });
 
 /** Any write to a viewing or a slot. */
-export const useViewingWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
-  useWrite(endpoint, { ...options, refreshes: [...VIEWING_READS, ...ITEM_READS] });
+export const useViewingWrite = writesThatChange([...VIEWING_READS, ...ITEM_READS]);

@@ -41,7 +41,7 @@ function toRow(homes: ComparedHome[], label: string, measure: Measure): Comparis
   };
 }
 
-export type ComparisonGroup = 'ratings' | 'cost' | 'commutes' | 'facilities' | 'home';
+type ComparisonGroup = 'ratings' | 'cost' | 'commutes' | 'facilities' | 'home';
 
 /** The comparison's rows, by group. `people` share the rent. */
 export function comparisonRows(

@@ -14,9 +14,9 @@ import { StepHeading } from '@/components/ui/Progress';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Row } from '@/components/ui/Stack';
-import { Loaded } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
+import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { packageWords, paymentWords, shareWords, statusWords } from '@/constants/conciergeWords';
 import { useFeePayment, type FeePayment } from '@/hooks/concierge/useFeePayment';
 import { useConciergeRequest, useConciergeTerms } from '@/services/concierge';
@@ -123,9 +123,5 @@ export function FeeScreen({ route }: ScreenProps<'ConciergePayment'>): ReactElem
   const request = useConciergeRequest(route.params.requestId);
   const terms = useConciergeTerms();
   if (request.data && terms.data) return <FeeStep request={request.data} mode={terms.data.payments} />;
-  return (
-    <Screen title={paymentWords.title}>
-      <Loaded<unknown> query={request.data ? terms : request}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={paymentWords.title} query={request.data ? terms : request} />;
 }

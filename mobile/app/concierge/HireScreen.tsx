@@ -9,7 +9,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
 import { StepHeading } from '@/components/ui/Progress';
 import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
+import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { briefWords, hireWords } from '@/constants/conciergeWords';
 import { useHireForm } from '@/hooks/concierge/useHireForm';
 import type { NamedCity } from '@/services/concierge';
@@ -50,12 +50,7 @@ function BriefStep({ place, chosen, searches, suggested }: FormProps): ReactElem
 
 export function HireScreen({ route: { params } }: ScreenProps<'HireConcierge'>): ReactElement {
   const { search, searches } = useCurrentSearch();
-  if (!searches.data)
-    return (
-      <Screen title={hireWords.briefTitle}>
-        <Loaded query={searches}>{() => null}</Loaded>
-      </Screen>
-    );
+  if (!searches.data) return <WaitingScreen title={hireWords.briefTitle} query={searches} />;
   const active = searches.items.filter(({ status }) => status === 'active');
   return (
     <BriefStep

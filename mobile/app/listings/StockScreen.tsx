@@ -8,6 +8,7 @@ import { ListingStatus } from '@/components/listings/ListingStatus';
 import { ActivityBell } from '@/components/notifications/ActivityBell';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { Captioned } from '@/components/ui/Captioned';
 import { ChoiceChips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
@@ -48,12 +49,9 @@ export function StockScreen(): ReactElement {
     <Panel>
       <HomeRow home={listing} onPress={() => stack.navigate('ListingEditor', { propertyId: listing.id })} />
       <Row>
-        <Column gap="none" grow>
+        <Captioned caption={[listing.postcode, listing.reference].filter(Boolean).join(' · ')}>
           <AppText variant="label">{listing.address}</AppText>
-          <AppText variant="small" tone="quiet">
-            {[listing.postcode, listing.reference].filter(Boolean).join(' · ')}
-          </AppText>
-        </Column>
+        </Captioned>
         <ListingStatus {...listing} />
         <IconButton
           icon="more-horizontal"

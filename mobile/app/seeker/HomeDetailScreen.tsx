@@ -23,8 +23,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { Loaded, LoadingCards } from '@/components/ui/States';
+import { LoadingCards } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
+import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { HomeViewings } from '@/components/viewings/HomeViewings';
 import { detailWords } from '@/constants/detailWords';
 import { homeWords } from '@/constants/homeWords';
@@ -54,13 +55,7 @@ function Fetched({ propertyId, searchId }: { propertyId: string; searchId?: stri
   const search = useSearch(searchId);
   if (home.data && !search.isLoading)
     return <Detail home={home.data} search={search.data} onRefresh={home.refetch} />;
-  return (
-    <Screen title={detailWords.title}>
-      <Loaded query={home} loading={skeleton}>
-        {() => skeleton}
-      </Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={detailWords.title} query={home} loading={skeleton} />;
 }
 
 function Detail({

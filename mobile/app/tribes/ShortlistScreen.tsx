@@ -18,6 +18,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Row } from '@/components/ui/Stack';
 import { EmptyState, Loaded, LoadingCards } from '@/components/ui/States';
 import { TextLink } from '@/components/ui/TextLink';
+import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { compareWords, shortlistWords } from '@/constants/shortlistWords';
 import { inviteWords, tribeWords } from '@/constants/tribeWords';
 import { useShortlistMoves } from '@/hooks/useShortlistMoves';
@@ -69,11 +70,11 @@ function SharedShortlist({ searchId }: { searchId: string }): ReactElement {
 
   if (!tribe)
     return (
-      <Screen title={shortlistWords.title}>
-        <Loaded query={{ ...tribeRead, refetch: refresh }} loading={<LoadingCards photo />}>
-          {() => null}
-        </Loaded>
-      </Screen>
+      <WaitingScreen
+        title={shortlistWords.title}
+        query={{ ...tribeRead, refetch: refresh }}
+        loading={<LoadingCards photo />}
+      />
     );
 
   const invitation = powersIn(tribe).decide && tribe.members.length === 1 && list.items.length > 0 && (

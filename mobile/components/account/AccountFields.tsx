@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Captioned } from '@/components/ui/Captioned';
 import { FormText } from '@/components/ui/FormFields';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -90,12 +91,9 @@ export function RoleField<V extends FieldValues, O>({ control, name }: FieldProp
             style={[styles.choice, chosen && styles.chosen]}
           >
             <Icon name={icon} colour={chosen ? palette.goldInk : palette.quiet} />
-            <Column gap="none" grow>
+            <Captioned caption={detail}>
               <AppText variant="strong">{title}</AppText>
-              <AppText variant="small" tone="quiet">
-                {detail}
-              </AppText>
-            </Column>
+            </Captioned>
             <Icon
               name={chosen ? 'check-circle' : 'circle'}
               colour={chosen ? palette.goldInk : palette.control}

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { announceFailure } from '@/components/ui/toasts';
 import { entryWords, roleNames } from '@/constants/accountWording';
-import { worded } from '@/hooks/account/useSubmit';
+import { worded } from '@/hooks/useSubmit';
 import { useEmailSignIn, useSampleAccounts } from '@/services/accounts';
 
 /** The demo's one-tap accounts. The real service has none. */

@@ -5,6 +5,7 @@ import { nextMoveOf } from '#domain/concierge/timeline';
 import { formatDay } from '#domain/time';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
+import { Captioned } from '@/components/ui/Captioned';
 import { Initials } from '@/components/ui/Initials';
 import { Panel } from '@/components/ui/Panel';
 import { Column, Row } from '@/components/ui/Stack';
@@ -21,12 +22,9 @@ function Who({ name, line, trailing }: { name: string; line: string; trailing?: 
   return (
     <Row gap="md">
       <Initials name={name} size={44} />
-      <Column gap="none" grow>
+      <Captioned caption={line}>
         <AppText variant="heading">{name}</AppText>
-        <AppText variant="small" tone="quiet">
-          {line}
-        </AppText>
-      </Column>
+      </Captioned>
       {trailing}
     </Row>
   );

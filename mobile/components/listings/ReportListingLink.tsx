@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextLink } from '@/components/ui/TextLink';
 import { announce } from '@/components/ui/toasts';
 import { scamWords } from '@/constants/listingWords';
-import { useSubmit } from '@/hooks/account/useSubmit';
+import { useSubmit } from '@/hooks/useSubmit';
 import { call, requireOnline } from '@/services/api';
 import { useAccount } from '@/stores/session';
 

@@ -7,7 +7,7 @@ import { FormText } from '@/components/ui/FormFields';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { announce } from '@/components/ui/toasts';
-import { useSubmit } from '@/hooks/account/useSubmit';
+import { useSubmit } from '@/hooks/useSubmit';
 
 interface Props {
   words: { title: string; subtitle: string; label: string; audience: string; send: string; sent: string };

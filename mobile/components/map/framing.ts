@@ -9,3 +9,6 @@ export function frameAround(points: readonly Point[], marginKm = 1, share = 0.2)
   const spanKm = Math.max(box[3] - box[1], (box[2] - box[0]) * 0.6) * kmPerDegree;
   return widenBbox(box, Math.max(marginKm, spanKm * share));
 }
+
+/** Where a pin picker looks when nothing nearer is known. */
+export const WHOLE_COUNTRY = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { centreOf, distanceKm, type Point } from '#domain/places/geo';
+import { WHOLE_COUNTRY } from '@/components/map/framing';
 import { PinPicker } from '@/components/map/PinPicker';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Notice } from '@/components/ui/Notice';
@@ -16,8 +17,6 @@ interface Props {
   onDone: () => void;
 }
 
-const GREAT_BRITAIN = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };
-
 /** A map in line with the form, because the form may itself be in a sheet. */
 export function PinDrop({ pin, city, problem, onDrop, onDone }: Props): ReactElement {
   const [start] = useState(pin);
@@ -33,7 +32,7 @@ export function PinDrop({ pin, city, problem, onDrop, onDone }: Props): ReactEle
       <PinPicker
         value={pin}
         onChange={onDrop}
-        {...(start ? { centre: start } : (cityView ?? GREAT_BRITAIN))}
+        {...(start ? { centre: start } : (cityView ?? WHOLE_COUNTRY))}
       />
       <Notice tone="error" message={problem} />
       <ActionButton variant="secondary" compact label={placeWords.closeMap} onPress={onDone} />

@@ -5,7 +5,7 @@ import { homeWords } from '@/constants/homeWords';
 import { filterWords } from '@/constants/resultWords';
 import { typeWords } from '@/constants/searchWords';
 
-export interface AppliedFilter {
+interface AppliedFilter {
   label: string;
   /** The filters with this one taken off. */
   without: ResultFiltersInput;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Search } from '#domain/searches/search';
-import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
+import { WaitingScreen } from '@/components/ui/WaitingScreen';
 import { useSearch } from '@/services/searches';
 
 interface Props {
@@ -15,9 +14,5 @@ interface Props {
 export function WithSearch({ searchId, title, children }: Props): ReactNode {
   const search = useSearch(searchId);
   if (search.data) return children(search.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={search}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={title} query={search} />;
 }

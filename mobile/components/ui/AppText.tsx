@@ -18,7 +18,7 @@ const colours = StyleSheet.create({
 });
 const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
 
-export type TextTone = keyof typeof colours;
+type TextTone = keyof typeof colours;
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
+import { Captioned } from './Captioned';
 import { FieldError, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -29,14 +30,9 @@ export function Counter({
   return (
     <Column gap="xs">
       <Row>
-        <Column gap="none" grow>
+        <Captioned caption={hint}>
           <AppText variant="label">{label}</AppText>
-          {!!hint && (
-            <AppText variant="small" tone="quiet">
-              {hint}
-            </AppText>
-          )}
-        </Column>
+        </Captioned>
         <IconButton
           icon="minus"
           variant="soft"

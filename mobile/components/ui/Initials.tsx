@@ -9,7 +9,7 @@ export const colourOfName = (name: string): string =>
     [...name].reduce((sum, letter) => sum + (letter.codePointAt(0) ?? 0), 0) % personColours.length
   ];
 
-export const initialsOf = (name: string): string =>
+const initialsOf = (name: string): string =>
   name
     .trim()
     .split(/\s+/)

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 import { AppText } from './AppText';
+import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -37,16 +38,11 @@ export function ListRow({
   const content = (
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={danger ? 'error' : 'gold'} />)}
-      <Column gap="none" grow>
+      <Captioned caption={subtitle}>
         <AppText variant="strong" tone={danger ? 'error' : 'ink'}>
           {title}
         </AppText>
-        {!!subtitle && (
-          <AppText variant="small" tone="quiet">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
+      </Captioned>
       {trailing}
     </>
   );

@@ -5,6 +5,7 @@ import { depth } from '@/constants/depth';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 import { AppText } from './AppText';
+import { Captioned } from './Captioned';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
 
@@ -19,16 +20,11 @@ function Heading({ title, subtitle, action }: HeadingProps): ReactNode {
   if (!title) return null;
   return (
     <Row>
-      <Column gap="none" grow>
+      <Captioned caption={subtitle}>
         <AppText variant="heading" level={2}>
           {title}
         </AppText>
-        {!!subtitle && (
-          <AppText variant="small" tone="quiet">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
+      </Captioned>
       {action}
     </Row>
   );

@@ -44,7 +44,7 @@ export function EmptyState({ icon, title, message, action, tone, children }: Emp
   );
 }
 
-export function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
+function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const words = useOnline()
     ? ({ icon: 'alert-circle', title: kitWords.loadFailed, message: messageOf(error) } as const)
     : ({ icon: 'wifi-off', title: kitWords.offlineTitle, message: kitWords.offlineAdvice } as const);

@@ -9,7 +9,7 @@ import { CallError, messageOf } from '@/services/api';
 import { isOnline } from '@/services/offline/connection';
 import { askApple, type AppleAnswer } from '@/services/session/apple';
 import type { FormFor } from './useEntryForms';
-import { useSubmit, worded } from './useSubmit';
+import { useSubmit, worded } from '../useSubmit';
 
 interface AppleEntry {
   start: () => Promise<void>;

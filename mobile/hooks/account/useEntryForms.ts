@@ -11,7 +11,7 @@ import {
 } from '#domain/accounts/api';
 import { useEmailSignIn, usePasswordReset, useResetCodeRequest, useSignInMethods } from '@/services/accounts';
 import { showFailure } from '@/services/api';
-import { useSubmit, worded, type Submitting } from './useSubmit';
+import { useSubmit, worded, type Submitting } from '../useSubmit';
 
 export type FormFor<S extends z.ZodObject> = Submitting & {
   control: Control<z.input<S>, unknown, z.output<S>>;

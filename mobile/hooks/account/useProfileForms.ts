@@ -6,7 +6,7 @@ import { profileWords } from '@/constants/accountWording';
 import { usePasswordChange, useProfileChange } from '@/services/accounts';
 import { useAccount } from '@/stores/session';
 import type { FormFor } from './useEntryForms';
-import { useSubmit } from './useSubmit';
+import { useSubmit } from '../useSubmit';
 
 const nameSchema = profileSchema.pick({ displayName: true });
 

@@ -7,7 +7,7 @@ import { useCityChange, type NamedCity } from '@/services/concierge';
 
 type CityRequestValues = z.input<typeof cityRequestInputSchema>;
 
-export interface CityRequestForm {
+interface CityRequestForm {
   form: UseFormReturn<CityRequestValues>;
   submit: () => Promise<void>;
   busy: boolean;

@@ -28,7 +28,7 @@ const hireSchema = z
   });
 export type HireValues = z.output<typeof hireSchema>;
 
-export interface HireForm {
+interface HireForm {
   form: UseFormReturn<HireValues>;
   submit: () => Promise<void>;
 }

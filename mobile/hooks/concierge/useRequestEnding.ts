@@ -7,7 +7,7 @@ import { announce } from '@/components/ui/toasts';
 import { journeyWords } from '@/constants/conciergeJourneyWords';
 import { useRequestChange } from '@/services/concierge';
 
-export interface RequestEnding {
+interface RequestEnding {
   /** Each is undefined when this person can't do it now. */
   cancel: (() => Promise<void>) | undefined;
   complete: (() => Promise<void>) | undefined;

@@ -13,7 +13,7 @@ interface Imported {
   report: ImportReport;
 }
 
-export interface CsvImport {
+interface CsvImport {
   imported: Imported | undefined;
   busy: boolean;
   failure: string | undefined;

@@ -17,14 +17,12 @@ export interface AnyInput {
   body?: unknown;
 }
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
-  /** How much of the body has been sent, from 0 to 1. */
-  onProgress?: (share: number) => void;
 }
 
 /** The input may be left out when the endpoint needs none. */
-export type InputAnd<E extends Endpoint, Options> =
+type InputAnd<E extends Endpoint, Options> =
   object extends CallInput<E>
     ? [input?: CallInput<E>, options?: Options]
     : [input: CallInput<E>, options?: Options];
@@ -63,7 +61,7 @@ function requestFor(
   { method, path, consumes }: Endpoint,
   { params, query, body }: AnyInput,
   token: string | undefined,
-  { signal, onProgress }: CallOptions,
+  { signal }: CallOptions,
 ): AxiosRequestConfig {
   return {
     method,
@@ -76,7 +74,6 @@ function requestFor(
       'Content-Type': consumes ?? (body === undefined ? false : 'application/json'),
     },
     ...(consumes && { timeout: UPLOAD_TIMEOUT_MS }),
-    ...(onProgress && { onUploadProgress: ({ progress }) => onProgress(progress ?? 0) }),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { AnswerOf, Endpoint } from '#domain/endpoint';
 import { currentToken } from '@/stores/session';
-import { exchange, type CallOptions } from './call';
+import { exchange } from './call';
 import { appendFile, type LocalFile } from './filePart';
 import { serverUrl } from './serverUrl';
 
@@ -8,23 +8,19 @@ import { serverUrl } from './serverUrl';
 export async function uploadFile<E extends Endpoint>(
   endpoint: E,
   { uri, name = 'photo.jpg', type = 'image/jpeg' }: LocalFile,
-  options?: CallOptions,
 ): Promise<AnswerOf<E>> {
   const body = new FormData();
   await appendFile(body, 'file', { uri, name, type });
-  return exchange(endpoint, { body }, options);
+  return exchange(endpoint, { body });
 }
 
 /** The server's answers may give addresses relative to it. */
 export const absoluteUrl = (url: string): string => (url.startsWith('/') ? serverUrl() + url : url);
 
-export interface PhotoSource {
+interface PhotoSource {
   uri: string;
   headers?: Record<string, string>;
 }
-
-/** An expo-image source for a public photo. */
-export const photoSource = (url: string): PhotoSource => ({ uri: absoluteUrl(url) });
 
 /** An expo-image source for a photo that needs the session. The token only ever goes to our own server. */
 export function privatePhotoSource(url: string): PhotoSource {

@@ -19,7 +19,7 @@ import { exchange, type AnyInput } from './call';
 
 const PAGES_KEPT_OFFLINE = 5;
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Keeps the answer on the device, and gives it back while there is no connection. */
   offline?: boolean;
   enabled?: boolean;

@@ -34,6 +34,13 @@ export function useWrite<E extends Endpoint>(
   });
 }
 
+/** Makes the `useWrite` for a family of writes that put the same reads out of date. */
+export function writesThatChange(outdated: readonly Endpoint[]) {
+  return function useRelatedWrite<E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> {
+    return useWrite(endpoint, { ...options, refreshes: outdated });
+  };
+}
+
 /** For a control that leads to a write, such as one that opens a form: says so and gives false when offline. */
 export function requireOnline(): boolean {
   if (!isOnline()) announceFailure(shellWording.offlineWrite);

@@ -1,5 +1,4 @@
 import { deskApi } from '#domain/concierge/desk';
-import type { Endpoint } from '#domain/endpoint';
 import { listingsApi } from '#domain/listings/api';
 import type { HomeStatus } from '#domain/listings/home';
 import { importApi } from '#domain/listings/importing';
@@ -8,12 +7,10 @@ import {
   usePagedRead,
   useRead,
   useWrite,
+  writesThatChange,
   type PagedRead,
   type Write,
-  type WriteOptions,
 } from '../api';
-
-const refreshes = [listingsApi.mine, listingsApi.detail];
 
 export const useStock = (status: HomeStatus | undefined, q: string): PagedRead<typeof listingsApi.mine> =>
   usePagedRead(listingsApi.mine, { query: { status, q: q || undefined } }, { keepPrevious: true });
@@ -23,8 +20,7 @@ export const useHasDeleted = (enabled: boolean): boolean =>
     useRead(listingsApi.mine, { query: { status: 'removed', limit: 1 } }, { enabled }).data?.items.length,
   );
 
-export const useListingWrite = <E extends Endpoint>(endpoint: E, options?: WriteOptions<E>): Write<E> =>
-  useWrite(endpoint, { refreshes, ...options });
+export const useListingWrite = writesThatChange([listingsApi.mine, listingsApi.detail]);
 
 /** It changes a shortlist, a thread and a client's progress at once. */
 export const useAddFoundHome = (): Write<typeof deskApi.addFoundHome> =>

@@ -9,7 +9,7 @@ const ANSWER_WITHIN_MS = 10_000;
 
 const messageSchema = z.union([liveEventSchema, z.object({ type: z.literal('ready') })]);
 
-export interface ChannelOptions {
+interface ChannelOptions {
   url: string;
   token: string;
   onEvent(event: LiveEvent): void;
@@ -20,7 +20,7 @@ export interface ChannelOptions {
   onSessionOver(): void;
 }
 
-export interface Channel {
+interface Channel {
   /** Checks the socket now, or reconnects without waiting, as when the network or the app comes back. */
   wake(): void;
   close(): void;

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { tidyPostcode } from '#domain/listings/listing';
 import { formatDistance } from '#domain/places/facilities';
 import { distanceKm, type Point } from '#domain/places/geo';
+import { WHOLE_COUNTRY } from '@/components/map/framing';
 import { PinPicker } from '@/components/map/PinPicker';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldFrame';
@@ -11,7 +12,6 @@ import { Panel } from '@/components/ui/Panel';
 import { listingEditorWords as words } from '@/constants/listingWords';
 import type { ListingEditor } from '@/hooks/listings/useListingEditor';
 
-const WHOLE_COUNTRY = { centre: { lat: 54, lon: -2.5 }, radiusKm: 350 };
 /** Beyond these a pin is probably a slip, by how well the postcode is known. */
 const FAR_KM = { postcode: 1, district: 8, town: Infinity };
 const TOWN_RADIUS_KM = 12;

@@ -3,6 +3,7 @@ import { type CommuterInput, commuterInputSchema } from '#domain/searches/search
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { setupWords } from '@/constants/searchWords';
+import { fieldErrors } from '@/utils/fieldErrors';
 import { type CommuterErrors, CommuterFields } from '../CommuterFields';
 
 interface Props extends Pick<ComponentProps<typeof CommuterFields>, 'city'> {
@@ -21,8 +22,7 @@ export function CommuterSheet({ title, start, city, check, onKeep, onClose }: Pr
 
   async function keep(): Promise<void> {
     const { data, error } = commuterInputSchema.safeParse(commuter);
-    if (error)
-      return setErrors(Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message])));
+    if (error) return setErrors(fieldErrors(error));
     setBusy(true);
     const found = await check(data);
     setBusy(false);
