@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 
@@ -16,10 +15,16 @@ export const LENIENT_CSV = {
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_BYTES = 32 * 1024;
 
-/** Excel saves "CSV" as Windows-1252 and "Unicode text" as UTF-16. */
-export function asUtf8(bytes: Buffer): Buffer {
-  if (isUtf8(bytes)) return bytes;
-  return Buffer.from(iconv.decode(bytes, bytes[0] >= 0xfe ? 'utf-16' : 'windows-1252'));
+/** Excel saves "CSV" as Windows-1252 and "Unicode text" as UTF-16. A file's only £ may be in its last row. */
+const SPREADSHEET_TEXT = {
+  includeEncodings: ['utf-8', 'utf-16', 'cp1252'],
+  maxBytes: Number.MAX_SAFE_INTEGER,
+};
+
+export async function asUtf8(bytes: Buffer): Promise<Buffer> {
+  const { chardet } = await import('jschardet');
+  const { encoding } = chardet.detect(bytes, SPREADSHEET_TEXT);
+  return Buffer.from(iconv.decode(bytes, encoding ?? 'utf-8'));
 }
 
 /** The delimiter that makes a header of one of the first rows. */

@@ -59,7 +59,7 @@ async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 
 /** Reads the whole file before anything is saved, so that one that is broken or too long changes nothing. */
 export async function readSheet(file: Buffer): Promise<Sheet> {
-  const bytes = asUtf8(file);
+  const bytes = await asUtf8(file);
   let header: Omit<Sheet, 'rows'> | undefined;
   const rows: SheetRow[] = [];
   let number = 0;

@@ -70,7 +70,7 @@ function readRecords(bytes: Buffer): string[][] {
 }
 
 export async function importFacilitiesCsv({ path, bundle, progress, warn }: ImportJob): Promise<Imported> {
-  const records = readRecords(asUtf8(await readFile(path)));
+  const records = readRecords(await asUtf8(await readFile(path)));
   progress(0.5);
   const headerAt = records.findIndex(isHeader);
   if (headerAt < 0) throw new BadFile(`it has no header row such as ${COLUMNS.join()}`);
