@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { TRAVEL_MODES } from '../searches/search';
@@ -110,9 +111,18 @@ describe('the nights that the clocks change', () => {
     const times = ukInstants('2027-10-31', '01:30');
     expect(times).toEqual(['2027-10-31T00:30:00.000Z', '2027-10-31T01:30:00.000Z']);
     expect(times.map(exactUkTime)).toEqual(['Sun 31 Oct, 01:30 BST', 'Sun 31 Oct, 01:30 GMT']);
-    expect(times.map((time) => localClock(time, 'America/New_York'))).toEqual(['Sat 20:30', 'Sat 21:30']);
-    expect(times.map((time) => localClock(time, 'Asia/Kolkata'))).toEqual(['06:00', '07:00']);
-    expect(times.map((time) => localClock(time, 'Atlantic/Reykjavik'))).toEqual(['00:30', null]);
-    expect(times.map((time) => localClock(time, 'Europe/Dublin'))).toEqual([null, null]);
+    expect(times.map((time) => localClock(time, new TZDate(time, 'America/New_York')))).toEqual([
+      'Sat 20:30',
+      'Sat 21:30',
+    ]);
+    expect(times.map((time) => localClock(time, new TZDate(time, 'Asia/Kolkata')))).toEqual([
+      '06:00',
+      '07:00',
+    ]);
+    expect(times.map((time) => localClock(time, new TZDate(time, 'Atlantic/Reykjavik')))).toEqual([
+      '00:30',
+      null,
+    ]);
+    expect(times.map((time) => localClock(time, new TZDate(time, 'Europe/Dublin')))).toEqual([null, null]);
   });
 });
