@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { serviceApi } from '#domain/service';
+import { HOUR_MS, MINUTE_MS } from '#domain/time';
 import type { Topic } from '../context';
 import { vacuumWhereDue } from '../platform/database/upkeep';
 import { Refusal } from '../platform/refusal';
 import { VERSION } from '../platform/version';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export const operationsTopic: Topic = ({ db, demo, chores, throttle, settings }, route, app) => {
   route(serviceApi.health, async () => {

@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { ukDay } from '#domain/time';
+import { HOUR_MS, ukDay } from '#domain/time';
 import { succeeded, type ApiClient, type Outcome } from '../platform/apiClient';
 import { CAMDEN, type Scenes, type TestPerson } from './scenes';
 
@@ -34,7 +34,6 @@ export const COMMUTE = {
   maxMinutes: 45,
 };
 
-const HOUR_MS = 3_600_000;
 export const hoursAhead = (hours: number): string =>
   new Date((Math.floor(Date.now() / HOUR_MS) + hours) * HOUR_MS).toISOString();
 export const offerTerms = (rentPcm: number): object => ({ rentPcm, startDate: ukDay(hoursAhead(24 * 40)) });

@@ -2,7 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement, ReactNode } from 'react';
 import type { DeskClient, QueuedRequest } from '#domain/concierge/desk';
 import { nextMoveOf } from '#domain/concierge/timeline';
-import { formatDay } from '#domain/time';
+import { formatDay, MINUTE_MS } from '#domain/time';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Captioned } from '@/components/ui/Captioned';
@@ -13,10 +13,8 @@ import { Tag } from '@/components/ui/Tag';
 import { deskWords, journeyWords, stepWords } from '@/constants/conciergeJourneyWords';
 import { requestLine, whoseMove } from './requestPhrases';
 
-const A_MINUTE_MS = 60_000;
-
 const waitedSince = (instant: string): string =>
-  deskWords.waited(formatDistanceStrict(0, Math.max(A_MINUTE_MS, Date.now() - Date.parse(instant))));
+  deskWords.waited(formatDistanceStrict(0, Math.max(MINUTE_MS, Date.now() - Date.parse(instant))));
 
 function Who({ name, line, trailing }: { name: string; line: string; trailing?: ReactNode }): ReactElement {
   return (

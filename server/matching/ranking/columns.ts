@@ -2,6 +2,7 @@ import { HOME_TYPES, type HomeType } from '#domain/listings/home';
 import { COMMON_FEATURES } from '#domain/matching/features';
 import { FACILITY_CATEGORIES } from '#domain/places/facilities';
 import { RADIANS, type Point } from '#domain/places/geo';
+import { DAY_MS } from '#domain/time';
 
 /** One typed array for each fact that ranking needs. A home's index in them is its slot. */
 export interface Columns {
@@ -86,7 +87,6 @@ export const styleOf = (type: HomeType, furnished: boolean): number =>
 
 export const FEATURE_BITS = new Map<string, number>(COMMON_FEATURES.map((feature, i) => [feature, 1 << i]));
 
-const DAY_MS = 86_400_000;
 export const dayNumber = (day: string): number => Date.parse(day) / DAY_MS;
 export const dayFromNumber = (days: number): string => new Date(days * DAY_MS).toISOString().slice(0, 10);
 
