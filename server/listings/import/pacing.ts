@@ -3,9 +3,9 @@ import { performance } from 'node:perf_hooks';
 import { setImmediate } from 'node:timers/promises';
 
 /** How long one batch may hold the process, in which the embedded database also runs. */
-const TARGET_MS = { busy: 15, quiet: 150 };
+const TARGET_MS = { busy: 7, quiet: 150 };
 const QUIET_AFTER_MS = 3000;
-const SIZE = { least: 20, most: 1000 };
+const SIZE = { least: 8, most: 1000 };
 
 /** Works through `items` in batches, with other requests served between. */
 export type Paced = <T>(items: T[], job: (batch: T[]) => Promise<unknown>) => Promise<void>;
