@@ -8,9 +8,8 @@ import type { Bbox } from '#domain/places/geo';
 import type { AppContext } from '../context';
 import type { Neighbourhood, Places } from '../places/places';
 import { offsetPage } from '../platform/paging';
-import { lazyByKey } from '../platform/remember';
+import { lazyByKey, lazyByObject } from '../platform/remember';
 import { readOutlookWithHomes } from './outlook';
-import { perServer } from './perServer';
 import { sift } from './ranking/sift';
 import { groupByArea } from './ranking/tallies';
 
@@ -24,12 +23,11 @@ const survey = (places: Places, { name, lat, lon }: Neighbourhood): NamedSpot =>
 });
 
 const REMEMBERED_BOXES = 100;
-const surveyed = perServer(() => lazyByKey<NamedSpot[]>(REMEMBERED_BOXES));
+const surveyed = lazyByObject(() => lazyByKey<NamedSpot[]>(REMEMBERED_BOXES));
 
 /** What is around each centre depends on the place data alone, and most searches share a few cities' boxes. */
-function centresIn(context: AppContext, bbox: Bbox): NamedSpot[] {
-  const { places } = context;
-  return surveyed(context)([places.version, ...bbox].join(), () =>
+function centresIn(places: Places, bbox: Bbox): NamedSpot[] {
+  return surveyed(places)([places.version, ...bbox].join(), () =>
     places.neighbourhoodsIn(bbox).map((centre) => survey(places, centre)),
   );
 }
@@ -68,7 +66,7 @@ export async function readAreas(
   const { offset, page } = offsetPage(query);
   const { store, criteria, hiddenIds } = await readOutlookWithHomes(context, searchId, viewerId);
   const homes = groupByArea(sift(store, criteria, hiddenIds));
-  const centres = centresIn(context, criteria.bbox);
+  const centres = centresIn(context.places, criteria.bbox);
   const named = new Set(centres.map(({ name }) => name));
   // A home near the edge of the box may belong to a neighbourhood whose centre lies outside it.
   const fringes = [...homes].flatMap(([name, { somewhere }]) =>

@@ -4,7 +4,7 @@ import type { HomeFacts } from '#domain/matching/formula';
 import { listingsRevision, properties } from '../listings/tables';
 import { BEFORE_EVERY_ID, subquery } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
-import { perServer } from './perServer';
+import { lazyByObject } from '../platform/remember';
 import { HomeStore } from './ranking/store';
 
 /** Selects the revision that the homes have reached, as part of a larger query. */
@@ -102,4 +102,4 @@ export class Catalogue {
   }
 }
 
-export const catalogueOf = perServer(({ db }) => new Catalogue(db));
+export const catalogueOf = lazyByObject((db: Db) => new Catalogue(db));

@@ -4,24 +4,28 @@ import type { HomeMatch } from '#domain/matching/match';
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import { subquery } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import { shortlistItems } from '../tribes/tables';
 import { factColumns } from './catalogue';
 import { readOutlook } from './outlook';
-import { perServer } from './perServer';
 
-/** For queries on `properties` that are given `searchId` and `ids`. */
-export const isAskedFor = sql`${properties.id} = any(${sql.placeholder('ids')}::uuid[])`;
-export const shortlistItemColumn: SQL<string | null> = subquery(sql`
-  select ${shortlistItems.id} from ${shortlistItems}
-  where ${shortlistItems.searchId} = ${sql.placeholder('searchId')}
-    and ${shortlistItems.propertyId} = ${properties.id} and ${shortlistItems.ruledOutAt} is null`);
+/** Some homes, as one search sees them. The next two are for statements on `properties` that are given this. */
+export interface HomesAsked {
+  searchId: string;
+  ids: string[];
+}
+export const isAskedFor = (given: Given<HomesAsked>): SQL =>
+  sql`${properties.id} = any(${given('ids')}::uuid[])`;
+export const shortlistItemColumn = (given: Given<HomesAsked>): SQL<string | null> =>
+  subquery(sql`select ${shortlistItems.id} from ${shortlistItems}
+    where ${shortlistItems.searchId} = ${given('searchId')}
+      and ${shortlistItems.propertyId} = ${properties.id} and ${shortlistItems.ruledOutAt} is null`);
 
-const factsQuery = perServer(({ db }) =>
+const findFacts = statement((db, given: Given<HomesAsked>) =>
   db
-    .select({ ...factColumns, status: properties.status, shortlistItemId: shortlistItemColumn })
+    .select({ ...factColumns, status: properties.status, shortlistItemId: shortlistItemColumn(given) })
     .from(properties)
-    .where(isAskedFor)
-    .prepare('read_home_facts'),
+    .where(isAskedFor(given)),
 );
 
 /**
@@ -36,7 +40,7 @@ export async function explainHomes(
   { shared = false } = {},
 ): Promise<Map<string, HomeMatch>> {
   const { criteria, taste, hiddenIds } = await readOutlook(context, searchId, viewerId);
-  const homes = await factsQuery(context).execute({ searchId, ids: propertyIds });
+  const homes = await findFacts(context.db, { searchId, ids: propertyIds });
   const explain = explainerFor(criteria, shared ? null : taste);
   return new Map(
     homes.map((home) => {

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context';
 import { NOW } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import type { Caller } from '../platform/route';
 import type { Work } from '../platform/work';
 import { interactions, tastes } from './choiceTables';
@@ -14,33 +15,46 @@ export interface Act {
   kind: 'shortlist' | 'hide' | 'rate';
 }
 
+const markChanged = statement((db, given: Given<{ userId: string }>) =>
+  db
+    .insert(tastes)
+    .values({ userId: given('userId') })
+    .onConflictDoUpdate({ target: tastes.userId, set: { changes: sql`${tastes.changes} + 1` } }),
+);
+
 /** Folds the taste again before the caller is answered. If that fails, the next reader folds it. */
 async function relearn(context: AppContext, work: Work, userId: string): Promise<void> {
-  await work.tx
-    .insert(tastes)
-    .values({ userId })
-    .onConflictDoUpdate({ target: tastes.userId, set: { changes: sql`${tastes.changes} + 1` } });
+  await markChanged(work.tx, { userId });
   work.afterCommit(() => currentTaste(context, userId));
 }
+
+const putInteraction = statement((db, given: Given<Act & { stars: number | null }>) =>
+  db
+    .insert(interactions)
+    .values({
+      userId: given('userId'),
+      searchId: given('searchId'),
+      propertyId: given('propertyId'),
+      kind: given('kind'),
+      value: given('stars'),
+    })
+    .onConflictDoUpdate({
+      target: [interactions.userId, interactions.propertyId, interactions.kind, interactions.searchId],
+      set: { value: given('stars'), at: NOW },
+      setWhere: sql`${interactions.kind} = 'rate'`,
+    })
+    .returning({ id: interactions.id }),
+);
 
 /** `stars` goes with a rating: the person's latest for that home. */
 export async function recordInteraction(
   context: AppContext,
   work: Work,
   act: Act,
-  stars?: number,
+  stars: number | null = null,
 ): Promise<void> {
-  const { userId, searchId, propertyId, kind } = act;
-  const changed = await work.tx
-    .insert(interactions)
-    .values({ userId, searchId, propertyId, kind, value: stars })
-    .onConflictDoUpdate({
-      target: [interactions.userId, interactions.propertyId, interactions.kind, interactions.searchId],
-      set: { value: stars, at: NOW },
-      setWhere: sql`${interactions.kind} = 'rate'`,
-    })
-    .returning({ id: interactions.id });
-  if (changed.length > 0) await relearn(context, work, userId);
+  const changed = await putInteraction(work.tx, { ...act, stars });
+  if (changed.length > 0) await relearn(context, work, act.userId);
 }
 
 /** Removes a person's interactions, or those of them that match `only`, with their effect. */

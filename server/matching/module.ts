@@ -19,7 +19,7 @@ const BULK_HOMES = 100;
 
 /** Each request catches up by itself. Following in the background only keeps that short after a large import. */
 async function followListings(context: AppContext): Promise<void> {
-  const catalogue = catalogueOf(context);
+  const catalogue = catalogueOf(context.db);
   await catalogue.current();
   const follower = context.chores.every(FOLLOW_MS, () => catalogue.current());
   context.on('homes.published', (work, { propertyIds }) => {

@@ -10,13 +10,13 @@ import type { SearchPatch } from '#domain/searches/search';
 import type { AppContext } from '../context';
 import { homeColumns } from '../listings/homeShape';
 import { properties } from '../listings/tables';
+import { statement, type Given } from '../platform/database/statement';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { invalid } from '../platform/refusal';
 import { isRanked } from './catalogue';
 import { criteriaOf, redraftSearch } from './drafts';
-import { isAskedFor, shortlistItemColumn } from './explain';
+import { isAskedFor, shortlistItemColumn, type HomesAsked } from './explain';
 import { readOutlookWithHomes, type Outlook } from './outlook';
-import { perServer } from './perServer';
 import { sift } from './ranking/sift';
 import { topOf, type Order } from './ranking/top';
 
@@ -43,12 +43,15 @@ function orderFor({ search, taste }: Outlook, { sort, cursor }: ResultsQuery): O
   return search.access === 'concierge' ? { ...order, taste: null } : order;
 }
 
-const pageQuery = perServer(({ db }) =>
+const findPage = statement((db, given: Given<HomesAsked>) =>
   db
-    .select({ ...homeColumns, surroundings: properties.surroundings, shortlistItemId: shortlistItemColumn })
+    .select({
+      ...homeColumns,
+      surroundings: properties.surroundings,
+      shortlistItemId: shortlistItemColumn(given),
+    })
     .from(properties)
-    .where(and(isAskedFor, isRanked))
-    .prepare('read_results_page'),
+    .where(and(isAskedFor(given), isRanked)),
 );
 
 /** The columns choose and order a page; the plain formula then explains its homes. `variation` is tried unsaved. */
@@ -72,7 +75,7 @@ export async function readResults(
   const { total, withinLimits } = selection;
   const standings = topOf(selection, order, query.limit + 1);
   const ids = standings.slice(0, query.limit).map(({ id }) => id);
-  const rows = ids.length > 0 ? await pageQuery(context).execute({ searchId, ids }) : [];
+  const rows = ids.length > 0 ? await findPage(context.db, { searchId, ids }) : [];
   const explain = explainerFor(criteria, order.taste);
   const items = rows
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))

@@ -41,7 +41,7 @@ export async function listSearches(
     .limit(paging.limit);
   const page = paging.page(rows, (row) => row.createdAt);
   if (rows.length === 0) return { items: [] };
-  const store = await catalogueOf(context).at(rows[0].revision);
+  const store = await catalogueOf(context.db).at(rows[0].revision);
   const items = page.items.map((search) => {
     const selection = sift(store, criteriaOf(context.places, search), search.hiddenIds);
     const newMatches =
@@ -73,7 +73,7 @@ export async function previewSearch(
   const draft = saved
     ? redraftSearch(places, saved.search, input, editableBy(saved.search, saved.search.ownerId))
     : draftSearch(places, input);
-  const store = await catalogueOf(context).current();
+  const store = await catalogueOf(context.db).current();
   const criteria = criteriaOf(places, draft);
   const { total, withinLimits } = sift(store, criteria, saved?.hiddenIds);
   const anyListed = total > 0 || sift(store, { ...criteria, ...NO_REQUIREMENTS, commuters: [] }).total > 0;

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { startTestServer, type TestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
@@ -69,4 +69,36 @@ test('a client that has fallen behind is dropped, and the others are still serve
   await hub.flushed();
   expect([slow.terminate.mock.calls.length, slow.send.mock.calls.length]).toEqual([1, 0]);
   expect(quick.send.mock.calls).toEqual([['{"type":"activity.new"}']]);
+});
+
+test('among many sockets, the periodic check closes those of ended sessions and no others', async () => {
+  const ended = ['0', '250', '599'];
+  const hub = createLiveHub(
+    async (_, userIds) =>
+      userIds
+        .filter((id) => !ended.includes(id))
+        .map((id) => ({ sessionId: id, userId: id, searchId: null })),
+    vi.fn(),
+  );
+  const closed: string[] = [];
+  for (const id of Array.from({ length: 600 }, (_, n) => `${n}`)) {
+    const line = { bufferedAmount: 0, send: vi.fn(), terminate: vi.fn(), close: () => closed.push(id) };
+    hub.add({ line, sessionId: id, userId: id });
+  }
+  await hub.dropEnded();
+  expect(closed).toEqual(ended);
+});
+
+test('a socket is pinged every 30 seconds, and dropped when it has not answered by the next', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const live = await openSocket(server.url, (await server.signUp()).token);
+  vi.advanceTimersByTime(30_000);
+  await once(live.socket, 'ping');
+  await live.settle();
+  vi.advanceTimersByTime(30_000);
+  await once(live.socket, 'ping');
+  await live.settle();
+  vi.advanceTimersByTime(60_000);
+  expect(await live.closed).toBe(1006);
 });

@@ -33,6 +33,8 @@ export interface LiveHub {
 export const SESSION_OVER = 4401;
 export const MAX_BUFFERED_BYTES = 256 * 1024;
 const RETRY_DELAYS_MS = [200, 800, 2000, 5000];
+/** Few enough that reading their rows holds up no request. */
+const SESSIONS_A_CHECK = 250;
 
 type LiveNotice = Extract<Notice, { kind: 'live' }>;
 
@@ -94,11 +96,13 @@ export function createLiveHub(
   }
 
   async function dropEnded(listeners: Listener[]): Promise<void> {
-    if (listeners.length === 0) return;
-    const current = await find([], [...new Set(listeners.map(({ userId }) => userId))]);
-    const alive = new Set(current.map(({ sessionId }) => sessionId));
-    for (const { line, sessionId } of listeners)
-      if (!alive.has(sessionId)) line.close(SESSION_OVER, 'Signed out');
+    while (listeners.length > 0) {
+      const some = listeners.splice(0, SESSIONS_A_CHECK);
+      const current = await find([], [...new Set(some.map(({ userId }) => userId))]);
+      const alive = new Set(current.map(({ sessionId }) => sessionId));
+      for (const { line, sessionId } of some)
+        if (!alive.has(sessionId)) line.close(SESSION_OVER, 'Signed out');
+    }
   }
 
   return {

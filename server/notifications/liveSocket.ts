@@ -6,7 +6,7 @@ import type { AppContext } from '../context';
 import { loggable } from '../platform/failures';
 import { Refusal } from '../platform/refusal';
 import { createLiveHub, sendOrDrop, SESSION_OVER } from './liveHub';
-import { recipientFinder } from './recipients';
+import { findRecipients } from './recipients';
 
 const HEARTBEAT_MS = 30_000;
 const HELLO_TIMEOUT_MS = 10_000;
@@ -31,9 +31,8 @@ export function serveLiveSocket(
   app: FastifyInstance,
 ): void {
   const report = (error: unknown): void => log.error({ failure: loggable(error) }, 'Live channel failed');
-  const hub = createLiveHub(recipientFinder(db), report);
+  const hub = createLiveHub((searchIds, userIds) => findRecipients(db, { searchIds, userIds }), report);
   const limited = settings.RATE_LIMITS === 'on';
-  const pulses = new Map<WebSocket, { answered: boolean; messages: number }>();
   bus.subscribe(hub.handle);
 
   async function admit(socket: WebSocket, token: string | undefined): Promise<void> {
@@ -52,11 +51,16 @@ export function serveLiveSocket(
     const pulse = { answered: true, messages: 0 };
     const hello = setTimeout(() => socket.close(1008, 'No token was sent'), HELLO_TIMEOUT_MS);
     let admitted: Promise<void> | undefined;
-    pulses.set(socket, pulse);
+    // Each socket has its own timer: pinging thousands at one moment would hold up every request.
+    const heartbeat = setInterval(() => {
+      if (pulse.answered) socket.ping();
+      else socket.terminate();
+      Object.assign(pulse, { answered: false, messages: 0 });
+    }, HEARTBEAT_MS);
     socket.on('pong', () => (pulse.answered = true));
     socket.on('close', () => {
       clearTimeout(hello);
-      pulses.delete(socket);
+      clearInterval(heartbeat);
     });
     socket.on('message', (data) => {
       if (limited && ++pulse.messages > MAX_MESSAGES_A_HEARTBEAT)
@@ -82,12 +86,5 @@ export function serveLiveSocket(
     },
   });
 
-  chores.every(HEARTBEAT_MS, () => {
-    for (const [socket, pulse] of pulses) {
-      if (pulse.answered) socket.ping();
-      else socket.terminate();
-      Object.assign(pulse, { answered: false, messages: 0 });
-    }
-    return hub.dropEnded();
-  });
+  chores.every(HEARTBEAT_MS, hub.dropEnded);
 }

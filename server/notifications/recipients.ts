@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { sessionIsCurrent } from '../accounts/sessions';
 import { sessions } from '../accounts/tables';
-import type { Db } from '../platform/database/types';
+import { statement, type Given } from '../platform/database/statement';
 import { searchReaders } from '../tribes/access';
 
 export interface Recipient {
@@ -12,21 +12,17 @@ export interface Recipient {
 }
 
 /** Finds the current sessions of these searches' readers and of these people, in one query. */
-export function recipientFinder(db: Db): (searchIds: string[], userIds: string[]) => Promise<Recipient[]> {
+export const findRecipients = statement((db, given: Given<{ searchIds: string[]; userIds: string[] }>) => {
   const session = { sessionId: sessions.id, userId: sessions.userId };
-  const query = db
+  return db
     .select({ ...session, searchId: sql<string | null>`${searchReaders.searchId}` })
     .from(searchReaders)
     .innerJoin(sessions, eq(sessions.userId, searchReaders.userId))
-    .where(
-      and(sql`${searchReaders.searchId} = any(${sql.placeholder('searchIds')}::uuid[])`, sessionIsCurrent),
-    )
+    .where(and(sql`${searchReaders.searchId} = any(${given('searchIds')}::uuid[])`, sessionIsCurrent))
     .unionAll(
       db
         .select({ ...session, searchId: sql<string | null>`null::uuid` })
         .from(sessions)
-        .where(and(sql`${sessions.userId} = any(${sql.placeholder('userIds')}::uuid[])`, sessionIsCurrent)),
-    )
-    .prepare('find_recipients');
-  return (searchIds, userIds) => query.execute({ searchIds, userIds });
-}
+        .where(and(sql`${sessions.userId} = any(${given('userIds')}::uuid[])`, sessionIsCurrent)),
+    );
+});

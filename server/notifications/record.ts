@@ -1,7 +1,8 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { ActivityKind } from '#domain/notifications/activity';
 import { sessions } from '../accounts/tables';
 import { NOW } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import type { Work } from '../platform/work';
 import { readersOf } from '../tribes/access';
 import { activity, pushTokens } from './tables';
@@ -29,36 +30,60 @@ export interface News {
 const QUIET = sql`interval '2 minutes'`;
 
 /** An entry enters the outbox only for someone with a device to push to. */
-const dueIfReachable = (userId: string): SQL => sql`(select ${NOW} from ${pushTokens}
+const dueIfReachable = (userId: SQL): SQL => sql`(select ${NOW} from ${pushTokens}
   join ${sessions} on ${sessions.id} = ${pushTokens.sessionId} where ${sessions.userId} = ${userId} limit 1)`;
 
-/** Adds an entry to people's activity lists, from which it is also pushed. */
-export async function recordActivity(work: Work, { userIds, mergedText, ...news }: News): Promise<void> {
-  const audience = userIds ?? (news.searchId ? await readersOf(work.tx, news.searchId) : []);
-  const told = [...new Set(audience)].filter((userId) => userId !== news.actorId).sort();
-  if (told.length === 0) return;
-  const { count: given = 1 } = news;
-  const text =
-    mergedText && given > 1 ? mergedText.replace('{count}', given.toLocaleString('en-GB')) : news.text;
+type Entries = { [Field in keyof News]-?: News[Field] | null };
+
+const addEntries = statement((db, given: Given<Entries>) => {
+  const person = sql`person`;
+  // Drizzle inserts a select into every column, in the table's order.
+  const entry: Record<keyof typeof activity.$inferSelect, SQL> = {
+    id: sql`gen_random_uuid()`,
+    userId: person,
+    actorId: given('actorId'),
+    searchId: given('searchId'),
+    kind: given('kind'),
+    text: given('text'),
+    link: given('link'),
+    mergeKey: given('mergeKey'),
+    count: given('count'),
+    read: sql`false`,
+    createdAt: NOW,
+    pushDueAt: dueIfReachable(person),
+    pushAttempts: sql`0`,
+  };
+  const values = (Object.keys(getTableColumns(activity)) as (keyof typeof entry)[]).map(
+    (name) => entry[name],
+  );
   const count = sql`${activity.count} + excluded.count`;
-  await work.tx
+  return db
     .insert(activity)
-    .values(told.map((userId) => ({ ...news, text, userId, pushDueAt: dueIfReachable(userId) })))
+    .select(sql`select ${sql.join(values, sql`, `)} from unnest(${given('userIds')}::uuid[]) ${person}`)
     .onConflictDoUpdate({
       target: [activity.userId, activity.mergeKey],
       targetWhere: sql`not ${activity.read}`,
       set: {
         count,
-        text: mergedText
-          ? sql`replace(${mergedText}, '{count}', to_char(${count}, 'FM9,999,999'))`
-          : news.text,
-        link: news.link,
+        text: sql`coalesce(replace(${given('mergedText')}, '{count}', to_char(${count}, 'FM9,999,999')), excluded.text)`,
+        link: sql`excluded.link`,
         pushAttempts: 0,
-        actorId: news.actorId ?? null,
+        actorId: sql`excluded.actor_id`,
         createdAt: sql`excluded.created_at`,
         pushDueAt: sql`case when ${activity.createdAt} < excluded.created_at - ${QUIET}
           then excluded.push_due_at else ${activity.pushDueAt} end`,
       },
     });
-  work.tell({ userIds: told }, { type: 'activity.new' });
+});
+
+/** Adds an entry to people's activity lists, from which it is also pushed. */
+export async function recordActivity(work: Work, news: News): Promise<void> {
+  const { kind, link, count = 1, actorId = null, searchId = null, mergeKey = null, mergedText = null } = news;
+  const audience = news.userIds ?? (searchId ? await readersOf(work.tx, searchId) : []);
+  const userIds = [...new Set(audience)].filter((userId) => userId !== actorId).sort();
+  if (userIds.length === 0) return;
+  const text =
+    mergedText && count > 1 ? mergedText.replace('{count}', count.toLocaleString('en-GB')) : news.text;
+  await addEntries(work.tx, { userIds, kind, text, link, count, actorId, searchId, mergeKey, mergedText });
+  work.tell({ userIds }, { type: 'activity.new' });
 }

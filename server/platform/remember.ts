@@ -14,3 +14,12 @@ export function lazyByKey<T extends object>(most: number): (key: string, build: 
     return value;
   };
 }
+
+/** Builds a value once for each object, and lets it go with the object. */
+export function lazyByObject<Key extends object, T extends object>(build: (key: Key) => T): (key: Key) => T {
+  const values = new WeakMap<Key, T>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, build(key));
+    return values.get(key) as T;
+  };
+}

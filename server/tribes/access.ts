@@ -1,8 +1,9 @@
-import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { pgView, text, uuid } from 'drizzle-orm/pg-core';
 import { ACCESS_KINDS, type SearchAccess } from '#domain/searches/search';
 import { searches } from '../matching/tables';
 import { subquery, type Id } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import type { Db } from '../platform/database/types';
 import { conflict, forbidden, notFound } from '../platform/refusal';
 
@@ -26,22 +27,31 @@ export const accessColumn = (searchId: Id, userId: Id): SQL<SearchAccess | null>
   subquery(sql`select ${searchReaders.access} from ${searchReaders}
     where ${searchReaders.searchId} = ${searchId} and ${searchReaders.userId} = ${userId} limit 1`);
 
-export async function accessTo(db: Db, searchId: string, userId: string): Promise<SearchAccess | null> {
-  const [reader] = await db
-    .select({ access: searchReaders.access })
-    .from(searchReaders)
-    .where(and(eq(searchReaders.searchId, searchId), eq(searchReaders.userId, userId)));
-  return reader?.access ?? null;
+interface Asker {
+  searchId: string;
+  userId: string;
 }
 
-export async function readersOf(db: Db, searchId: string): Promise<string[]> {
-  const readers = await db
+const findReader = statement((db, given: Given<Asker>) =>
+  db
+    .select({ access: searchReaders.access })
+    .from(searchReaders)
+    .where(and(eq(searchReaders.searchId, given('searchId')), eq(searchReaders.userId, given('userId')))),
+);
+
+export const accessTo = async (db: Db, searchId: string, userId: string): Promise<SearchAccess | null> =>
+  (await findReader(db, { searchId, userId }))[0]?.access ?? null;
+
+const findReaders = statement((db, given: Given<{ searchId: string }>) =>
+  db
     .selectDistinct({ userId: searchReaders.userId })
     .from(searchReaders)
-    .where(eq(searchReaders.searchId, searchId))
-    .orderBy(asc(searchReaders.userId));
-  return readers.map(({ userId }) => userId);
-}
+    .where(eq(searchReaders.searchId, given('searchId')))
+    .orderBy(asc(searchReaders.userId)),
+);
+
+export const readersOf = async (db: Db, searchId: string): Promise<string[]> =>
+  (await findReaders(db, { searchId })).map(({ userId }) => userId);
 
 export interface Need {
   /** `reader` takes in the concierge; `member` is the tribe alone. The default is `reader`. */
@@ -68,6 +78,13 @@ export function checkAccess<T extends { access: SearchAccess | null; status: Sea
   return { ...found, access };
 }
 
+const findSearch = statement((db, given: Given<Asker>) =>
+  db
+    .select({ ...getTableColumns(searches), access: accessColumn(searches.id, given('userId')) })
+    .from(searches)
+    .where(eq(searches.id, given('searchId'))),
+);
+
 /** The search and the person's standing in it, or a refusal. For a write, use `lockSearch`. */
 export async function requireAccess(
   db: Db,
@@ -75,16 +92,21 @@ export async function requireAccess(
   userId: string,
   need?: Need,
 ): Promise<SearchRow & { access: SearchAccess }> {
-  const [found] = await db
-    .select({ search: searches, access: accessColumn(searches.id, userId) })
-    .from(searches)
-    .where(eq(searches.id, searchId));
-  return checkAccess(found && { ...found.search, access: found.access }, need);
+  const [found] = await findSearch(db, { searchId, userId });
+  return checkAccess(found, need);
 }
+
+const takeLock = statement((db, given: Given<{ searchId: string }>) =>
+  db
+    .select({ id: searches.id })
+    .from(searches)
+    .where(eq(searches.id, given('searchId')))
+    .for('no key update'),
+);
 
 /** Takes the search's lock until the commit, whoever is asking. */
 export async function holdSearch(tx: Db, searchId: string): Promise<void> {
-  await tx.select({ id: searches.id }).from(searches).where(eq(searches.id, searchId)).for('no key update');
+  await takeLock(tx, { searchId });
 }
 
 /** As `requireAccess`, holding the search's lock until the commit, so that no removal or archiving slips in between. */

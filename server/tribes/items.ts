@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { idSchema, instantSchema } from '#domain/fields';
 import { homeLabel } from '#domain/listings/home';
@@ -7,6 +7,8 @@ import type { ComparedHome, ShortlistItem, ShortlistPage, ShortlistQuery } from 
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import { explainHomes } from '../matching/explain';
+import { BEFORE_EVERY_ID, type Id } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import type { Db } from '../platform/database/types';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -19,15 +21,19 @@ const { id, searchId, propertyId, addedAt, ruledOutAt } = shortlistItems;
 const NO_SUCH_ITEM = 'that shortlisted home';
 
 /** Access is asked again in the query itself, so that someone removed a moment ago reads nothing newer. */
-const selectItems = (db: Db, readerId: string, where: SQL | undefined) =>
+const selectItems = (db: Db, readerId: Id, where: SQL | undefined) =>
   db
     .select(itemColumns)
     .from(shortlistItems)
     .innerJoin(properties, eq(properties.id, propertyId))
     .where(and(where, isNotNull(accessColumn(searchId, readerId))));
 
+const findItem = statement((db, given: Given<{ itemId: string; readerId: string }>) =>
+  selectItems(db, given('readerId'), eq(id, given('itemId'))),
+);
+
 export async function itemById(db: Db, itemId: string, readerId: string): Promise<ShortlistItem> {
-  const [item] = await selectItems(db, readerId, eq(id, itemId));
+  const [item] = await findItem(db, { itemId, readerId });
   if (!item) throw notFound(NO_SUCH_ITEM);
   return item;
 }
@@ -42,13 +48,17 @@ export interface ItemPlace {
   access: SearchAccess;
 }
 
-async function locate(db: Db, itemId: string): Promise<Omit<ItemPlace, 'access'>> {
+const findPlace = statement((db, given: Given<{ itemId: string }>) => {
   const { type, bedrooms, area } = properties;
-  const [found] = await db
+  return db
     .select({ shortlistItemId: id, searchId, propertyId, home: { type, bedrooms, area } })
     .from(shortlistItems)
     .innerJoin(properties, eq(properties.id, propertyId))
-    .where(eq(id, itemId));
+    .where(eq(id, given('itemId')));
+});
+
+async function locate(db: Db, itemId: string): Promise<Omit<ItemPlace, 'access'>> {
+  const [found] = await findPlace(db, { itemId });
   if (!found) throw notFound(NO_SUCH_ITEM);
   const { home, ...place } = found;
   return { ...place, label: homeLabel(home) };
@@ -66,9 +76,48 @@ export async function lockItem(tx: Db, itemId: string, userId: string, need?: Ne
   return { ...place, access: (await lockSearch(tx, place.searchId, userId, need)).access };
 }
 
-const SHOWN = { shortlisted: isNull(ruledOutAt), ruled_out: isNotNull(ruledOutAt), all: undefined };
-
 const position = z.tuple([z.number(), instantSchema, idSchema]);
+const BEFORE_THE_FIRST: z.output<typeof position> = [
+  Number.MAX_SAFE_INTEGER,
+  new Date(0).toISOString(),
+  BEFORE_EVERY_ID,
+];
+
+interface PageAsked {
+  search: string;
+  readerId: string;
+  byRating: boolean;
+  /** The values of "is ruled out" to show. */
+  ruledOut: boolean[];
+  onlyHome: string | null;
+  afterRank: number;
+  afterTime: string;
+  afterId: string;
+  limit: number;
+}
+
+const RULED_OUT = { shortlisted: [false], ruled_out: [true], all: [false, true] };
+
+const findPage = statement((db, given: Given<PageAsked>) => {
+  const rank = sql`case when ${given('byRating')} then coalesce(${averageStars}, 0) else 0 end`;
+  const wanted = and(
+    eq(searchId, given('search')),
+    sql`(${isNotNull(ruledOutAt)}) = any(${given('ruledOut')}::boolean[])`,
+    sql`${propertyId} = coalesce(${given('onlyHome')}, ${propertyId})`,
+    sql`(${rank}, ${addedAt}, ${id})
+      < (${given('afterRank')}::float8, ${given('afterTime')}::timestamptz, ${given('afterId')}::uuid)`,
+  );
+  return selectItems(db, given('readerId'), wanted)
+    .orderBy(desc(rank), desc(addedAt), desc(id))
+    .limit(sql.placeholder('limit'));
+});
+
+const countItems = statement((db, given: Given<{ search: string }>) =>
+  db
+    .select({ all: count(), ruledOut: count(ruledOutAt) })
+    .from(shortlistItems)
+    .where(eq(searchId, given('search'))),
+);
 
 export async function shortlistOf(
   db: Db,
@@ -78,25 +127,16 @@ export async function shortlistOf(
 ): Promise<ShortlistPage> {
   await requireAccess(db, search, readerId);
   const byRating = query.sort === 'rating';
-  const rank = byRating ? sql`coalesce(${averageStars}, 0)` : sql`0::float8`;
-  const after = query.cursor ? decodeCursor(position, query.cursor) : undefined;
-  const rows = await selectItems(
-    db,
-    readerId,
-    and(
-      eq(searchId, search),
-      SHOWN[query.show],
-      query.propertyId ? eq(propertyId, query.propertyId) : undefined,
-      after &&
-        sql`(${rank}, ${addedAt}, ${id}) < (${after[0]}::float8, ${after[1]}::timestamptz, ${after[2]}::uuid)`,
-    ),
-  )
-    .orderBy(desc(rank), desc(addedAt), desc(id))
-    .limit(query.limit + 1);
-  const [{ all, ruledOut }] = await db
-    .select({ all: count(), ruledOut: count(ruledOutAt) })
-    .from(shortlistItems)
-    .where(eq(searchId, search));
+  const [afterRank, afterTime, afterId] = query.cursor
+    ? decodeCursor(position, query.cursor)
+    : BEFORE_THE_FIRST;
+  const rows = await findPage(db, {
+    ...{ search, readerId, byRating, afterRank, afterTime, afterId },
+    ruledOut: RULED_OUT[query.show],
+    onlyHome: query.propertyId ?? null,
+    limit: query.limit + 1,
+  });
+  const [{ all, ruledOut }] = await countItems(db, { search });
   const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
     items: rows.slice(0, query.limit),

@@ -6,7 +6,7 @@ import { deletePhotos, setPhotos } from '../listings/photos/attach';
 import { photos } from '../listings/photos/tables';
 import { recordInteraction, undoInteraction } from '../matching/interactions';
 import { NOW } from '../platform/database/columns';
-
+import { statement, type Given } from '../platform/database/statement';
 import { forbidden, notFound } from '../platform/refusal';
 import type { Work } from '../platform/work';
 import { lockItem } from './items';
@@ -15,6 +15,38 @@ import { recordDeed, tellAbout } from './news';
 import { ratings } from './tables';
 
 const photoIdsOf = (rating: Rating): string => rating.photos.map(({ id }) => id).join();
+
+type RatingKey = Pick<Rating, 'shortlistItemId' | 'userId' | 'stage'>;
+
+const findRating = statement((db, given: Given<RatingKey>) =>
+  db
+    .select({ rating: ratingJson })
+    .from(ratings)
+    .where(
+      and(
+        eq(ratings.shortlistItemId, given('shortlistItemId')),
+        eq(ratings.userId, given('userId')),
+        eq(ratings.stage, given('stage')),
+      ),
+    ),
+);
+
+const putRating = statement((db, given: Given<RatingKey & Pick<Rating, 'stars' | 'comment'>>) => {
+  const verdict = { stars: given('stars'), comment: given('comment') };
+  return db
+    .insert(ratings)
+    .values({
+      shortlistItemId: given('shortlistItemId'),
+      userId: given('userId'),
+      stage: given('stage'),
+      ...verdict,
+    })
+    .onConflictDoUpdate({
+      target: [ratings.shortlistItemId, ratings.userId, ratings.stage],
+      set: { ...verdict, editedAt: NOW },
+    })
+    .returning({ rating: ratingJson });
+});
 
 export async function saveRating(
   context: AppContext,
@@ -26,13 +58,8 @@ export async function saveRating(
   const { stage, stars, photoIds } = input;
   const place = await lockItem(tx, input.shortlistItemId, caller.id, { as: 'member' });
   const { shortlistItemId, searchId, propertyId } = place;
-  const theirs = and(
-    eq(ratings.shortlistItemId, shortlistItemId),
-    eq(ratings.userId, caller.id),
-    eq(ratings.stage, stage),
-  );
-  const read = async (): Promise<Rating | undefined> =>
-    (await tx.select({ rating: ratingJson }).from(ratings).where(theirs))[0]?.rating;
+  const key = { shortlistItemId, userId: caller.id, stage };
+  const read = async (): Promise<Rating | undefined> => (await findRating(tx, key))[0]?.rating;
 
   const before = await read();
   const comment = input.comment ?? before?.comment ?? '';
@@ -43,21 +70,15 @@ export async function saveRating(
     return before;
   }
 
-  const [{ id }] = await tx
-    .insert(ratings)
-    .values({ shortlistItemId, userId: caller.id, stage, stars, comment })
-    .onConflictDoUpdate({
-      target: [ratings.shortlistItemId, ratings.userId, ratings.stage],
-      set: { stars, comment, editedAt: NOW },
-    })
-    .returning({ id: ratings.id });
+  const [{ rating }] = await putRating(tx, { ...key, stars, comment });
+  const { id } = rating;
   if (newPhotos)
     await setPhotos(work, context.files, { ownerType: 'rating', ownerId: id, searchId }, caller.id, photoIds);
   await recordInteraction(context, work, { userId: caller.id, searchId, propertyId, kind: 'rate' }, stars);
   tellAbout(work, place, 'rating.saved', caller, id);
   if (comment && comment !== before?.comment) tellAbout(work, place, 'comment.added', caller, id);
   await recordDeed(work, place, caller, 'rated');
-  return (await read()) as Rating;
+  return newPhotos ? ((await read()) as Rating) : rating;
 }
 
 /** Allowed in an archived search too: what someone said stays theirs to take back. */

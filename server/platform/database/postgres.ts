@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../refusal';
+import { lazyByObject } from '../remember';
 import type { Database, Db, Listener } from './types';
 
 const START_UP_LOCK = 7_301;
@@ -54,6 +55,22 @@ async function keepListening(
   };
 }
 
+const dbOn = lazyByObject(
+  (client: pg.Pool | pg.PoolClient) => drizzle(client, { casing: 'snake_case' }) as unknown as Db,
+);
+
+/**
+ * In place of Drizzle's own, which never returns a connection whose `begin` fails, so that each restart of PostgreSQL
+ * would shrink the pool. The job is given its connection's one `Db`, on which statements stay prepared.
+ */
+const transactionsOn =
+  (pool: pg.Pool): Db['transaction'] =>
+  async (job, config) => {
+    const client = await pool.connect();
+    const db = dbOn(client);
+    return db.transaction(() => job(db as Parameters<typeof job>[0]), config).finally(() => client.release());
+  };
+
 export async function openPostgres(connectionString: string, migrations: MigrationConfig): Promise<Database> {
   const config = {
     connectionString,
@@ -66,7 +83,7 @@ export async function openPostgres(connectionString: string, migrations: Migrati
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const stops: (() => Promise<void>)[] = [() => pool.end()];
   return {
-    db: drizzle(pool, { casing: 'snake_case' }) as unknown as Db,
+    db: Object.assign(dbOn(pool), { transaction: transactionsOn(pool) }),
     listen: async (channel, listener) => void stops.push(await keepListening(config, channel, listener)),
     alone: (work) => holdingLock(config, work),
     close: async () => void (await Promise.all(stops.map((stop) => stop()))),

@@ -1,0 +1,52 @@
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startPostgres, type LocalPostgres } from '../../testing/postgres';
+import { attempts } from '../tables';
+import { NOW } from './columns';
+import { openPostgres } from './postgres';
+import { statement, type Given } from './statement';
+import { MIGRATIONS, type Database } from './types';
+
+let postgres: LocalPostgres;
+let database: Database;
+beforeAll(async () => {
+  postgres = await startPostgres();
+  database = await openPostgres(await postgres.createDatabase(), MIGRATIONS);
+});
+afterAll(async () => {
+  await database.close();
+  await postgres.stop();
+});
+
+test('transactions that fail to begin give their connections back', async () => {
+  const { db } = database;
+  for (let tries = 0; tries < 30; tries++)
+    await expect(db.transaction(async () => 1, { isolationLevel: 'none' as never })).rejects.toThrow('begin');
+  expect((await db.execute(sql`select 1 as one`)).rows).toEqual([{ one: 1 }]);
+});
+
+test('a statement runs in the transaction that it is given, and in no other', async () => {
+  const { db } = database;
+  const add = statement((db, given: Given<{ key: string }>) =>
+    db.insert(attempts).values({ key: given('key'), count: 1, resetsAt: NOW }),
+  );
+  const find = statement((db, given: Given<{ key: string }>) =>
+    db
+      .select()
+      .from(attempts)
+      .where(eq(attempts.key, given('key'))),
+  );
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 40 }, (_, n) =>
+      db.transaction(async (tx) => {
+        await add(tx, { key: `${n}` });
+        const seen = await find(tx, { key: `${n}` });
+        if (n % 2 || seen.length !== 1) throw new Error('Rolled back');
+      }),
+    ),
+  );
+  for (const [n, { status }] of outcomes.entries())
+    expect([status, (await find(db, { key: `${n}` })).length]).toEqual(
+      n % 2 ? ['rejected', 0] : ['fulfilled', 1],
+    );
+});
