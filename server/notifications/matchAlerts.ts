@@ -7,7 +7,8 @@ import { properties } from '../listings/tables';
 import { factColumns, isRanked } from '../matching/catalogue';
 import { criteriaOf } from '../matching/drafts';
 import { Scorer } from '../matching/ranking/scorer';
-import { sift, type Selection } from '../matching/ranking/sift';
+import { peopleOver, slotsOf, type Selection } from '../matching/ranking/selection';
+import { sift } from '../matching/ranking/sift';
 import { HomeStore } from '../matching/ranking/store';
 import { hiddenIdsColumn, searchColumns } from '../matching/searches';
 import { searches } from '../matching/tables';
@@ -63,12 +64,13 @@ async function columnsOf(db: Db, propertyIds: string[]): Promise<HomeStore> {
 
 /** The whole tribe is told, so nobody's taste counts. */
 function countStrong(selection: Selection, sinceMs: number): number {
-  const { store, slots, over, total } = selection;
+  const { publishedMs } = selection.store.columns;
   const scorer = new Scorer(selection, null);
   const floor = (STRONG_MATCH_SCORE - 0.5) * scorer.scale.perPoint;
   let count = 0;
-  for (let i = 0; i < total; i++) {
-    if (over[i] === 0 && store.columns.publishedMs[slots[i]] > sinceMs && scorer.keyAt(i) >= floor) count++;
+  for (const slot of slotsOf(selection)) {
+    if (peopleOver(selection, slot) === 0 && publishedMs[slot] > sinceMs && scorer.keyAt(slot) >= floor)
+      count++;
   }
   return count;
 }

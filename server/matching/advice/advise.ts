@@ -79,8 +79,8 @@ export function advise(store: HomeStore, subject: Case, viewerId: string): Advic
   const { search, criteria, hiddenIds } = subject;
   const { homesInBox, funnel, tolls } = runFunnel(store, subject);
   const tryWith: Situation['tryWith'] = (changes) => sift(store, { ...criteria, ...changes }, hiddenIds);
-  const { total, withinLimits } = tryWith({});
-  const situation = { search, store, total, withinLimits, tryWith };
+  const { total, withinLimits, results } = tryWith({});
+  const situation = { search, store, total, withinLimits, results: results.slice(), tryWith };
 
   const steps = leversFor(situation, tolls).flatMap((lever) => chooseStep(lever, situation) ?? []);
   const stuck = withinLimits === 0 && !steps.some((step) => step.gain.withinLimits > 0 && !step.forUserId);

@@ -7,7 +7,8 @@ import { formatDay } from '#domain/time';
 import { countOf } from '#domain/words';
 import { dayFromNumber, dayNumber } from '../ranking/columns';
 import type { Toll } from '../ranking/commuteCensus';
-import type { Selection } from '../ranking/sift';
+import { peopleOver, slotsOf, type Selection } from '../ranking/selection';
+import { boxTest } from '../ranking/sift';
 import type { HomeStore } from '../ranking/store';
 
 export interface Counts {
@@ -19,6 +20,8 @@ export interface Counts {
 export interface Situation extends Counts {
   search: Search;
   store: HomeStore;
+  /** The masks of the results that the search has now. */
+  results: Int32Array;
   /** The results that the search would have with these changes. */
   tryWith(changes: Partial<Criteria>): Selection;
 }
@@ -44,20 +47,21 @@ const DAYS = { steps: [7, 14, 21, 30, 45, 60, 90, 180], modest: 30 };
 const KM = { steps: [2, 5, 10], modest: 5 };
 const LAST_DAY = dayNumber('9999-12-31');
 
-/** For each size of step, the homes that it brings in. `needs` says how large a step a home takes. */
+/** For each size of step, the homes that it brings in. `largest` is the last, and `needs` says how large a one a home takes. */
 function gainsBy(
-  { slots, over, total }: Selection,
+  { tryWith, results }: Situation,
+  largest: Partial<Criteria>,
   sizes: number[],
   needs: (slot: number) => number,
 ): Counts[] {
+  const selection = tryWith(largest);
   const gains = sizes.map(() => ({ total: 0, withinLimits: 0 }));
-  for (let i = 0; i < total; i++) {
-    const needed = needs(slots[i]);
-    if (needed <= 0) continue;
+  for (const slot of slotsOf(selection, results)) {
+    const needed = needs(slot);
     let step = 0;
     while (sizes[step] < needed) step++;
     gains[step].total++;
-    gains[step].withinLimits += +(over[i] === 0);
+    gains[step].withinLimits += +(peopleOver(selection, slot) === 0);
   }
   for (let step = 1; step < gains.length; step++) {
     gains[step].total += gains[step - 1].total;
@@ -75,11 +79,12 @@ export const gainOver = (before: Counts, after: Counts): Counts => ({
   withinLimits: after.withinLimits - before.withinLimits,
 });
 
-function higherRent({ search: { rentMax }, tryWith }: Situation): Lever {
+function higherRent(situation: Situation): Lever {
+  const { rentMax } = situation.search;
   const sizes = stepsWithin(POUNDS.steps, SEARCH_LIMITS.rent.max - rentMax);
-  const dearer = tryWith({ rentMin: rentMax + 1, rentMax: rentMax + Math.max(0, ...sizes) });
-  const { rent } = dearer.store.columns;
-  return gainsBy(dearer, sizes, (slot) => rent[slot] - rentMax).map((gain, i) => ({
+  const dearer = { rentMin: rentMax + 1, rentMax: rentMax + Math.max(0, ...sizes) };
+  const { rent } = situation.store.columns;
+  return gainsBy(situation, dearer, sizes, (slot) => rent[slot] - rentMax).map((gain, i) => ({
     action: `Raise the budget by ${formatPounds(sizes[i])}`,
     patch: { rentMax: rentMax + sizes[i] },
     drastic: i > 1 && sizes[i] > rentMax * POUNDS.modestShare,
@@ -87,11 +92,12 @@ function higherRent({ search: { rentMax }, tryWith }: Situation): Lever {
   }));
 }
 
-function lowerRent({ search: { rentMin }, tryWith }: Situation): Lever {
+function lowerRent(situation: Situation): Lever {
+  const { rentMin } = situation.search;
   const sizes = stepsWithin(POUNDS.steps, rentMin - SEARCH_LIMITS.rent.min);
-  const cheaper = tryWith({ rentMin: rentMin - Math.max(0, ...sizes), rentMax: rentMin - 1 });
-  const { rent } = cheaper.store.columns;
-  return gainsBy(cheaper, sizes, (slot) => rentMin - rent[slot]).map((gain, i) => ({
+  const cheaper = { rentMin: rentMin - Math.max(0, ...sizes), rentMax: rentMin - 1 };
+  const { rent } = situation.store.columns;
+  return gainsBy(situation, cheaper, sizes, (slot) => rentMin - rent[slot]).map((gain, i) => ({
     action: `Include rents from ${formatPounds(rentMin - sizes[i])}`,
     patch: { rentMin: rentMin - sizes[i] },
     drastic: i > 1 && sizes[i] > rentMin * POUNDS.modestShare,
@@ -102,17 +108,19 @@ function lowerRent({ search: { rentMin }, tryWith }: Situation): Lever {
 export const acceptBedrooms = (bedrooms: number): string =>
   bedrooms === 0 ? 'Accept a studio' : `Accept ${countOf(bedrooms, 'bedroom')}`;
 
-function fewerBedrooms({ search: { bedroomsMin }, tryWith }: Situation): Lever {
+function fewerBedrooms(situation: Situation): Lever {
+  const { bedroomsMin } = situation.search;
   if (bedroomsMin === 0) return [];
   const sizes = Array.from({ length: bedroomsMin }, (_, i) => i + 1);
-  const anySize = tryWith({ bedroomsMin: 0 });
-  const { bedrooms } = anySize.store.columns;
-  return gainsBy(anySize, sizes, (slot) => bedroomsMin - bedrooms[slot]).map((gain, i) => ({
-    action: acceptBedrooms(bedroomsMin - sizes[i]),
-    patch: { bedroomsMin: bedroomsMin - sizes[i] },
-    drastic: i > 0,
-    gain,
-  }));
+  const { bedrooms } = situation.store.columns;
+  return gainsBy(situation, { bedroomsMin: 0 }, sizes, (slot) => bedroomsMin - bedrooms[slot]).map(
+    (gain, i) => ({
+      action: acceptBedrooms(bedroomsMin - sizes[i]),
+      patch: { bedroomsMin: bedroomsMin - sizes[i] },
+      drastic: i > 0,
+      gain,
+    }),
+  );
 }
 
 export const ANY_TYPE = 'Consider any type of home';
@@ -125,13 +133,14 @@ function anyType(situation: Situation): Lever {
 
 export const moveInBy = (day: string): string => `Move in by ${formatDay(day)}`;
 
-function laterMove({ search: { moveIn }, tryWith }: Situation): Lever {
+function laterMove(situation: Situation): Lever {
+  const { moveIn } = situation.search;
   if (!moveIn) return [];
   const day = dayNumber(moveIn);
   const sizes = stepsWithin(DAYS.steps, LAST_DAY - day);
-  const later = tryWith({ moveIn: dayFromNumber(day + Math.max(0, ...sizes)) });
-  const { availableDay } = later.store.columns;
-  return gainsBy(later, sizes, (slot) => availableDay[slot] - day).map((gain, i) => ({
+  const later = { moveIn: dayFromNumber(day + Math.max(0, ...sizes)) };
+  const { availableDay } = situation.store.columns;
+  return gainsBy(situation, later, sizes, (slot) => availableDay[slot] - day).map((gain, i) => ({
     action: `Move in ${countOf(sizes[i], 'day')} later`,
     patch: { moveIn: dayFromNumber(day + sizes[i]) },
     drastic: sizes[i] > DAYS.modest,
@@ -139,16 +148,14 @@ function laterMove({ search: { moveIn }, tryWith }: Situation): Lever {
   }));
 }
 
-function widerBox({ search: { bbox, widenKm }, tryWith }: Situation): Lever {
+function widerBox(situation: Situation): Lever {
+  const { bbox, widenKm } = situation.search;
   const sizes = stepsWithin(KM.steps, SEARCH_LIMITS.widenKm - widenKm);
-  const boxes = [0, ...sizes].map((km) => widenBbox(bbox, km));
-  const wider = tryWith({ bbox: boxes[sizes.length] });
-  const { lat, lon } = wider.store.columns;
-  const holds = (box: number[], slot: number): boolean =>
-    lon[slot] >= box[0] && lat[slot] >= box[1] && lon[slot] <= box[2] && lat[slot] <= box[3];
-  const needs = (slot: number): number =>
-    holds(bbox, slot) ? 0 : sizes[boxes.findIndex((box) => holds(box, slot)) - 1];
-  return gainsBy(wider, sizes, needs).map((gain, i) => ({
+  if (sizes.length === 0) return [];
+  const boxes = sizes.map((km) => widenBbox(bbox, km));
+  const tests = boxes.map((box) => boxTest(situation.store, box));
+  const needs = (slot: number): number => sizes[tests.findIndex((holds) => holds(slot))];
+  return gainsBy(situation, { bbox: boxes.at(-1) }, sizes, needs).map((gain, i) => ({
     action: `Look ${sizes[i]} km further out`,
     patch: { widenKm: widenKm + sizes[i] },
     drastic: sizes[i] > KM.modest,

@@ -4,6 +4,7 @@ import { listOf } from '#domain/words';
 import { editableBy } from '../drafts';
 import { dayFromNumber, dayNumber, STYLES } from '../ranking/columns';
 import { minutesAt, reachOf } from '../ranking/reach';
+import { slotsOf } from '../ranking/selection';
 import {
   acceptBedrooms,
   ANY_TYPE,
@@ -31,13 +32,13 @@ const roundUp = (amount: number, unit: number): number => Math.ceil(amount / uni
 /** The slot of the home that the owner could bring within everyone's limit most cheaply, or -1. */
 function findNearestMiss({ search, tryWith }: Situation): number {
   const { rent: rents, minutes } = SEARCH_LIMITS;
-  const { store, slots, total } = tryWith({
+  const everything = tryWith({
     ...NO_REQUIREMENTS,
     rentMin: rents.min,
     rentMax: rents.max,
     commuters: [],
   });
-  const { columns } = store;
+  const { columns } = everything.store;
   const reaches = search.commuters.map(reachOf);
   const ownersTo = editableBy(search, search.ownerId);
   const longest = search.commuters.map((commuter) =>
@@ -49,8 +50,7 @@ function findNearestMiss({ search, tryWith }: Situation): number {
   const lastDay = search.moveIn ? dayNumber(search.moveIn) : Infinity;
   let nearest = -1;
   let lowest = Infinity;
-  for (let i = 0; i < total; i++) {
-    const slot = slots[i];
+  for (const slot of slotsOf(everything)) {
     const rent = columns.rent[slot];
     let cost =
       Math.max(0, rent - search.rentMax, search.rentMin - rent) / (search.rentMax * CONCESSION.rentShare) +

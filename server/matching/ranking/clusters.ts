@@ -1,10 +1,10 @@
 import type { HomeCluster } from '#domain/matching/insights';
 import type { Taste } from '#domain/matching/taste';
 import type { Bbox } from '#domain/places/geo';
-import { blockCount } from './blocks';
 import { readId } from './columns';
+import { firstSlot, homesIn } from './masks';
 import { Scorer } from './scorer';
-import type { Selection } from './sift';
+import type { Selection } from './selection';
 
 const MAX_COLUMNS = 7;
 const MAX_ROWS = 10;
@@ -15,7 +15,7 @@ const SMALLEST_CELL = 2 ** -21;
 
 class Heap {
   count = 0;
-  /** Any one of its homes, as an index into the selection. */
+  /** The slot of any one of its homes. */
   member = 0;
   latSum = 0;
   lonSum = 0;
@@ -62,22 +62,21 @@ class Grid {
 
 /** Groups a selection that lies inside `view`. Clusters' boxes never overlap, so each lists exactly its own homes. */
 export function clustersOf(selection: Selection, view: Bbox, taste: Taste | null): HomeCluster[] {
-  const { store, slots, ends } = selection;
+  const { store, results } = selection;
   const { columns, blocks } = store;
   const { lat, lon } = columns;
   const grid = new Grid(view);
-  const firstOf = (block: number): number => (block === 0 ? 0 : ends[block - 1]);
   const addHomes = (block: number): void => {
-    for (let i = firstOf(block), to = ends[block]; i < to; i++) {
-      const slot = slots[i];
-      grid.heapAt(lat[slot], lon[slot]).add(i, lat[slot], lon[slot]);
+    for (let rest = results[block]; rest; rest &= rest - 1) {
+      const slot = firstSlot(block, rest);
+      grid.heapAt(lat[slot], lon[slot]).add(slot, lat[slot], lon[slot]);
     }
   };
 
   // Blocks that straddle cells go first. They stretch the heaps' boxes, inside which most others then count whole.
   const whole: number[] = [];
-  for (let block = 0; block < blockCount(store.size); block++) {
-    if (ends[block] === firstOf(block)) continue;
+  for (let block = 0; block < results.length; block++) {
+    if (!results[block]) continue;
     const corner = grid.heapAt(blocks.south[block], blocks.west[block]);
     if (corner && corner === grid.heapAt(blocks.north[block], blocks.east[block])) whole.push(block);
     else addHomes(block);
@@ -86,7 +85,7 @@ export function clustersOf(selection: Selection, view: Bbox, taste: Taste | null
     const heap = grid.heapAt(blocks.south[block], blocks.west[block]);
     const across = blocks.west[block] >= heap.west && blocks.east[block] <= heap.east;
     if (across && blocks.south[block] >= heap.south && blocks.north[block] <= heap.north) {
-      const homes = ends[block] - firstOf(block);
+      const homes = homesIn(results[block]);
       heap.count += homes;
       heap.latSum += (homes * (blocks.south[block] + blocks.north[block])) / 2;
       heap.lonSum += (homes * (blocks.west[block] + blocks.east[block])) / 2;
@@ -95,8 +94,8 @@ export function clustersOf(selection: Selection, view: Bbox, taste: Taste | null
 
   const scorer = new Scorer(selection, taste);
   const homeAt = (member: number): HomeCluster['home'] => ({
-    id: readId(columns, slots[member]),
-    rentPcm: columns.rent[slots[member]],
+    id: readId(columns, member),
+    rentPcm: columns.rent[member],
     score: Math.round(scorer.keyAt(member) / scorer.scale.perPoint),
   });
   return grid.heaps

@@ -2,9 +2,11 @@ import { HOME_TYPES } from '#domain/listings/home';
 import { countedPreferences, keyScale, type KeyScale } from '#domain/matching/formula';
 import { bedroomBand, clampFit, NEUTRAL_FIT, SCALES, type Taste } from '#domain/matching/taste';
 import { FACILITY_CATEGORIES } from '#domain/places/facilities';
-import { BLOCK } from './blocks';
+import type { Bounds } from './bounds';
 import { FEATURE_BITS, KINDS, STYLES, type Columns } from './columns';
-import type { Selection } from './sift';
+import { firstSlot, lowestBit } from './masks';
+import { HAS, LACKS, PLANE, PLANES_A_BLOCK } from './planes';
+import { peopleOver, type Selection } from './selection';
 
 /** A taste as look-up tables, so that a home's personalFit costs the same whatever has been learned. */
 interface TasteTables {
@@ -12,10 +14,24 @@ interface TasteTables {
   weights: Int32Array;
   rare: Taste['features'];
   mostFromRare: number;
+  /** No home's weights add up to more. */
+  most: number;
+  /** Threes, dearest first: what a style or a feature can cost against that, its plane, and `HAS` or `LACKS` to escape it. */
+  costs: Int32Array;
 }
 
 const sumOfGains = (features: Taste['features']): number =>
   features.reduce((sum, [, weight]) => sum + Math.max(0, weight), 0);
+
+function costsOf(taste: Taste, weights: Int32Array): Int32Array {
+  const bestStyle = Math.max(...weights.subarray(0, STYLES.length));
+  const costs = STYLES.map((_, style) => [bestStyle - weights[style], PLANE.style + style, LACKS]);
+  for (const [feature, weight] of taste.features) {
+    const bit = FEATURE_BITS.get(feature);
+    if (bit) costs.push([Math.abs(weight), PLANE.features + lowestBit(bit), weight < 0 ? LACKS : HAS]);
+  }
+  return new Int32Array(costs.sort((a, b) => b[0] - a[0]).flat());
+}
 
 function tabulate(taste: Taste): TasteTables {
   const weights = new Int32Array(7 * 256);
@@ -32,7 +48,11 @@ function tabulate(taste: Taste): TasteTables {
       if ((bits << (8 * byte)) & bit) weights[768 + byte * 256 + bits] += weight;
   }
   const rare = taste.features.filter(([feature]) => !FEATURE_BITS.has(feature));
-  return { weights, rare, mostFromRare: sumOfGains(rare) };
+  const most = SCALES.reduce(
+    (sum, scale) => sum + Math.max(...taste[scale]),
+    taste.base + sumOfGains(taste.features),
+  );
+  return { weights, rare, mostFromRare: sumOfGains(rare), most, costs: costsOf(taste, weights) };
 }
 
 const weigh = (
@@ -51,15 +71,9 @@ const weigh = (
     weights[1536 + (features >>> 24)]) |
   0;
 
-const bestFit = (taste: Taste): number =>
-  clampFit(
-    SCALES.reduce((sum, scale) => sum + Math.max(...taste[scale]), taste.base) + sumOfGains(taste.features),
-  );
-
-/** Works out order keys from the columns, and bounds on them from the blocks. */
+/** Works out order keys from the columns, and limits on them from the bounds. */
 export class Scorer {
   readonly scale: KeyScale;
-  readonly hopefuls = new Int32Array(BLOCK);
   private readonly columns: Columns;
   private readonly rareFeatures: string[][];
   private readonly tables: TasteTables | null;
@@ -79,7 +93,7 @@ export class Scorer {
     this.rareFeatures = store.rareFeatures.values;
     this.tables = taste && tabulate(taste);
     this.allWithin = scale.fixed + scale.perCommuter * criteria.commuters.length;
-    this.bestPersonal = scale.perThousandth * (taste ? bestFit(taste) : NEUTRAL_FIT);
+    this.bestPersonal = scale.perThousandth * (this.tables ? clampFit(this.tables.most) : NEUTRAL_FIT);
     this.wishes = new Int32Array(
       countedPreferences(criteria).flatMap(({ category, maxDistanceM, importance }) => [
         FACILITY_CATEGORIES.indexOf(category),
@@ -89,41 +103,36 @@ export class Scorer {
     );
   }
 
-  /** No home in the block has a higher key. */
-  bestIn(block: number): number {
-    const { fewestOver, store } = this.selection;
-    return this.placePoints(fewestOver[block], store.blocks.nearest, block) + this.bestPersonal;
+  /** No home within the bounds, with at least `over` people over their limit, has a higher key. */
+  bestIn(bounds: Bounds, at: number, over: number): number {
+    return this.placePoints(over, bounds.nearest, at) + this.bestPersonal;
   }
 
   /**
-   * Puts in `hopefuls` those of the selection's `from` to `to` that appeal enough to reach `floor`, in a block whose
-   * best key is `best`. Returns how many. Taste varies from door to door, so no bound on the block can do this.
+   * The results that appeal enough to reach `floor`, in a block whose best key is `best`.
+   * Taste varies from door to door, so no bound on the block can do this.
    */
-  findHopefuls(from: number, to: number, best: number, floor: number): number {
-    const { tables, hopefuls, columns } = this;
-    const { slots } = this.selection;
+  hopefulsIn(block: number, best: number, floor: number): number {
+    const { tables, selection } = this;
+    let homes = selection.results[block];
     const needed = Math.ceil((floor - best + this.bestPersonal) / this.scale.perThousandth);
-    let count = 0;
-    if (!tables || needed <= 0) {
-      for (let i = from; i < to; i++) hopefuls[count++] = i;
-      return count;
-    }
+    if (!tables || needed <= 0) return homes;
+    const { weights, costs } = tables;
+    const { planes } = selection.store;
+    for (let i = 0; i < costs.length && costs[i] > tables.most - needed; i += 3)
+      homes &= planes[block * PLANES_A_BLOCK + costs[i + 1]] ^ costs[i + 2];
     const bar = (needed - tables.mostFromRare) | 0;
-    const { style, bedrooms, rentBand, features } = columns;
-    const { weights } = tables;
-    for (let i = from; i < to; i++) {
-      const slot = slots[i];
-      hopefuls[count] = i;
-      count +=
-        1 + ((weigh(weights, style[slot], bedrooms[slot], rentBand[slot], features[slot]) - bar) >> 31);
+    const { style, bedrooms, rentBand, features } = this.columns;
+    for (let rest = homes; rest; rest &= rest - 1) {
+      const slot = firstSlot(block, rest);
+      const appeal = weigh(weights, style[slot], bedrooms[slot], rentBand[slot], features[slot]);
+      homes ^= ((appeal - bar) >>> 31) << slot;
     }
-    return count;
+    return homes;
   }
 
-  /** The key of the selection's `i`th home. */
-  keyAt(i: number): number {
-    const slot = this.selection.slots[i];
-    const points = this.placePoints(this.selection.over[i], this.columns.nearest, slot);
+  keyAt(slot: number): number {
+    const points = this.placePoints(peopleOver(this.selection, slot), this.columns.nearest, slot);
     return (
       points + (this.tables ? this.scale.perThousandth * this.personal(this.tables, slot) : this.bestPersonal)
     );

@@ -1,118 +1,71 @@
 import type { ResultFilters } from '#domain/matching/filters';
 import type { Criteria } from '#domain/matching/formula';
-import type { Bbox } from '#domain/places/geo';
-import { dayNumber, FEATURE_BITS, OUT_OF_RANGE, STYLES, VACANT, type Columns } from './columns';
+import { dayNumber, FEATURE_BITS, STYLES } from './columns';
+import { firstSlot, lowestBit } from './masks';
+import { atLeast, HAS, LACKS, PLANE, PLANES_A_BLOCK } from './planes';
 import type { HomeStore } from './store';
 
-const ANY_DAY = 2 ** 29;
-
-/** The search and its filters, as the whole numbers that the columns hold. */
-interface Sieve {
-  rentMin: number;
-  rentMax: number;
-  bedroomsMin: number;
-  lastDay: number;
-  /** A bit for each style that is not wanted. */
-  refusedStyles: number;
+/** The search and its filters, as tests on a block's planes. */
+export interface Sieve {
+  /** Pairs: a plane, and `HAS` or `LACKS`. */
+  flags: Int32Array;
+  /** Threes: a number's planes, the least that passes, and the least that is too much. */
+  ranges: Int32Array;
 }
+
+const UNBOUNDED = 2 ** 29;
+const between = (plane: number, least: number, most: number): number[] => [
+  plane,
+  least,
+  Math.min(most + 1, UNBOUNDED),
+];
 
 export function sieveOf(criteria: Criteria, filters: ResultFilters): Sieve {
-  const refused = STYLES.map(
-    ({ type, furnished }) =>
-      (criteria.propertyType !== 'any' && type !== criteria.propertyType) ||
-      type !== (filters.type ?? type) ||
-      furnished !== (filters.furnished ?? furnished),
+  const { rentMin = 0, rentMax = Infinity, bedroomsMin = 0, bedroomsMax = Infinity } = filters;
+  const styles = STYLES.flatMap(({ type, furnished }, style) =>
+    [type, 'any'].includes(criteria.propertyType) &&
+    type === (filters.type ?? type) &&
+    furnished === (filters.furnished ?? furnished)
+      ? []
+      : [PLANE.style + style, LACKS],
   );
-  return {
-    rentMin: Math.max(VACANT + 1, criteria.rentMin, filters.rentMin ?? 0),
-    rentMax: Math.min(OUT_OF_RANGE, criteria.rentMax, filters.rentMax ?? Infinity),
-    bedroomsMin: Math.max(criteria.bedroomsMin, filters.bedroomsMin ?? 0),
-    lastDay: criteria.moveIn ? dayNumber(criteria.moveIn) | 0 : ANY_DAY,
-    refusedStyles: refused.reduce((bits, no, style) => bits | (Number(no) << style), 0),
-  };
+  const features = (filters.features ?? [])
+    .flatMap((feature) => FEATURE_BITS.get(feature) ?? [])
+    .flatMap((bit) => [PLANE.features + lowestBit(bit), HAS]);
+  const ranges = [
+    between(PLANE.rent, Math.max(criteria.rentMin, rentMin), Math.min(criteria.rentMax, rentMax)),
+    between(PLANE.bedrooms, Math.max(criteria.bedroomsMin, bedroomsMin), bedroomsMax),
+    filters.bathroomsMin ? between(PLANE.bathrooms, filters.bathroomsMin, Infinity) : [],
+    criteria.moveIn ? between(PLANE.availableDay, -UNBOUNDED, dayNumber(criteria.moveIn)) : [],
+  ];
+  return { flags: new Int32Array([...styles, ...features]), ranges: new Int32Array(ranges.flat()) };
 }
 
-/** Appends the slots from `start` to `end` that pass. It has no branch to mispredict: a failed test sets the sign bit. */
-export function gather(
-  columns: Columns,
-  sieve: Sieve,
-  start: number,
-  end: number,
-  slots: Int32Array,
-  count: number,
-): number {
-  const { rent, bedrooms, availableDay, style } = columns;
-  const { rentMin, rentMax, bedroomsMin, lastDay, refusedStyles } = sieve;
-  for (let slot = start; slot < end; slot++) {
-    const pounds = rent[slot];
-    const failed =
-      (pounds - rentMin) |
-      (rentMax - pounds) |
-      (bedrooms[slot] - bedroomsMin) |
-      (lastDay - availableDay[slot]) |
-      ((refusedStyles >> style[slot]) << 31);
-    slots[count] = slot;
-    count = (count + 1 + (failed >> 31)) | 0;
-  }
-  return count;
+export function passing(planes: Int32Array, block: number, { flags, ranges }: Sieve): number {
+  const at = block * PLANES_A_BLOCK;
+  let mask = planes[at + PLANE.present];
+  for (let i = 0; i < flags.length; i += 2) mask &= planes[at + flags[i]] ^ flags[i + 1];
+  for (let i = 0; mask && i < ranges.length; i += 3)
+    mask &= atLeast(planes, at + ranges[i], ranges[i + 1]) & ~atLeast(planes, at + ranges[i], ranges[i + 2]);
+  return mask;
 }
 
-/** Keeps some of `slots[from..to]`, and returns where they now end. */
-type Narrowing = (slots: Int32Array, from: number, to: number) => number;
+export type HomeTest = (slot: number) => boolean;
 
-export function boxNarrowing({ lat, lon }: Columns, [west, south, east, north]: Bbox): Narrowing {
-  return (slots, from, to) => {
-    let count = from;
-    for (let i = from; i < to; i++) {
-      const slot = slots[i];
-      slots[count] = slot;
-      count += +(lon[slot] >= west) & +(lon[slot] <= east) & +(lat[slot] >= south) & +(lat[slot] <= north);
-    }
-    return count;
-  };
+export function narrowed(block: number, mask: number, test: HomeTest): number {
+  let kept = mask;
+  for (let rest = mask; rest; rest &= rest - 1) if (!test(firstSlot(block, rest))) kept ^= rest & -rest;
+  return kept;
 }
 
-/** The filters that most requests don't have, kept out of `gather`. */
-export function filterNarrowing(store: HomeStore, filters: ResultFilters): Narrowing | null {
-  const { bedroomsMax = 255, bathroomsMin = 0, features: wanted = [], area: areaName } = filters;
-  if (bedroomsMax === 255 && bathroomsMin === 0 && wanted.length === 0 && areaName === undefined) return null;
-  const { bedrooms, bathrooms, features, rareFeatures, area } = store.columns;
-  const bits = wanted.reduce((all, feature) => all | (FEATURE_BITS.get(feature) ?? 0), 0);
-  const rare = wanted.filter((feature) => !FEATURE_BITS.has(feature));
-  const hasRare = (slot: number): boolean =>
+/** The filters that no plane holds, or null when there are none. */
+export function unusualFilters(store: HomeStore, filters: ResultFilters): HomeTest | null {
+  const rare = (filters.features ?? []).filter((feature) => !FEATURE_BITS.has(feature));
+  const anyArea = filters.area === undefined;
+  if (anyArea && rare.length === 0) return null;
+  const { rareFeatures, area } = store.columns;
+  const wantedArea = store.areas.find(filters.area ?? '');
+  return (slot) =>
+    (anyArea || area[slot] === wantedArea) &&
     rare.every((feature) => store.rareFeatures.values[rareFeatures[slot]].includes(feature));
-  const anyArea = areaName === undefined;
-  const wantedArea = store.areas.find(areaName ?? '');
-  return (slots, from, to) => {
-    let count = from;
-    for (let i = from; i < to; i++) {
-      const slot = slots[i];
-      if (!anyArea && area[slot] !== wantedArea) continue;
-      const passes =
-        +(bedrooms[slot] <= bedroomsMax) &
-        +(bathrooms[slot] >= bathroomsMin) &
-        +((features[slot] & bits) === bits);
-      slots[count] = slot;
-      count += rare.length === 0 ? passes : passes && +hasRare(slot);
-    }
-    return count;
-  };
-}
-
-/** Blocks are visited in order, so one walk through the sorted hidden slots serves them all. */
-export function hiddenNarrowing(store: HomeStore, hiddenIds: readonly string[]): Narrowing | null {
-  if (hiddenIds.length === 0) return null;
-  const hidden = new Int32Array(hiddenIds.length + 1).fill(store.size);
-  hiddenIds.forEach((id, i) => (hidden[i] = store.slotOf(id)));
-  hidden.sort();
-  let next = 0;
-  return (slots, from, to) => {
-    if (from === to || hidden[next] > slots[to - 1]) return to;
-    let count = from;
-    for (let i = from; i < to; i++) {
-      while (hidden[next] < slots[i]) next++;
-      if (hidden[next] !== slots[i]) slots[count++] = slots[i];
-    }
-    return count;
-  };
 }

@@ -1,72 +1,13 @@
-import { toleratedMinutes } from '#domain/matching/commute';
 import type { ResultFilters } from '#domain/matching/filters';
 import type { Criteria } from '#domain/matching/formula';
 import type { Bbox } from '#domain/places/geo';
-import { BLOCK, blockCount } from './blocks';
-import type { Columns } from './columns';
-import { judgeBlock, plainMinutes, reachOf, type Reach } from './reach';
-import { boxNarrowing, filterNarrowing, gather, hiddenNarrowing, sieveOf } from './sieve';
+import { liesWithin, REGION_BLOCKS, touches } from './bounds';
+import { bitOf, blockOf, homesIn, lowestBit } from './masks';
+import { reachOf } from './reach';
+import { limitRing, outerRing, outside, sideOf, type Ring } from './rings';
+import { addOver, anyOver, type Selection } from './selection';
+import { narrowed, passing, sieveOf, unusualFilters, type HomeTest } from './sieve';
 import type { HomeStore } from './store';
-
-/** A search's results, unordered. It lives in the store's scratch arrays, so use it before the next `sift` or `await`. */
-export interface Selection {
-  store: HomeStore;
-  criteria: Criteria;
-  reaches: Reach[];
-  total: number;
-  withinLimits: number;
-  /** The first `total` are the results' slots. */
-  slots: Int32Array;
-  /** For each of `slots`, how many people are over their limit. */
-  over: Uint8Array;
-  /** For each block, where its results end in `slots`. */
-  ends: Int32Array;
-  /** For each block, a number of people who are certainly over. */
-  fewestOver: Uint8Array;
-}
-
-/** Added to a home's `over` count when it is too far for someone. It exceeds any count of people. */
-const TOO_FAR = 16;
-/** Squared chords this near a threshold are left to the plain formula, so that rounding can't make the two differ. */
-const TOO_CLOSE_TO_CALL = 1e-15;
-
-/** Adds one person's verdict on each of `slots[from..to]` to `over`. */
-function judge(columns: Columns, reach: Reach, { slots, over }: Selection, from: number, to: number): void {
-  const { x, y, z } = columns;
-  const { x: toX, y: toY, z: toZ } = reach;
-  const within = reach.within * Math.abs(reach.within);
-  const tolerated = reach.tolerated * Math.abs(reach.tolerated);
-  for (let i = from; i < to; i++) {
-    const slot = slots[i];
-    const dx = x[slot] - toX;
-    const dy = y[slot] - toY;
-    const dz = z[slot] - toZ;
-    const square = dx * dx + dy * dy + dz * dz;
-    if (Math.abs(square - within) > TOO_CLOSE_TO_CALL && Math.abs(square - tolerated) > TOO_CLOSE_TO_CALL) {
-      over[i] += +(square > within) + TOO_FAR * +(square > tolerated);
-    } else {
-      const minutes = plainMinutes(columns, slot, reach);
-      const limit = reach.journey.maxMinutes;
-      over[i] += +(minutes > limit) + TOO_FAR * +(minutes > toleratedMinutes(limit));
-    }
-  }
-}
-
-/** Keeps the homes whose `over` count is below `bar`, and counts those that suit everyone. */
-function dropOver(selection: Selection, from: number, to: number, bar: number): number {
-  const { slots, over } = selection;
-  let count = from;
-  let withinLimits = 0;
-  for (let i = from; i < to; i++) {
-    const people = over[i];
-    slots[count] = slots[i];
-    over[count] = people;
-    count -= (people - bar) >> 31;
-    withinLimits -= (people - 1) >> 31;
-  }
-  selection.withinLimits += withinLimits;
-  return count;
-}
 
 const overlap = (a: Bbox, b: Bbox = a): Bbox => [
   Math.max(a[0], b[0]),
@@ -74,6 +15,31 @@ const overlap = (a: Bbox, b: Bbox = a): Bbox => [
   Math.min(a[2], b[2]),
   Math.min(a[3], b[3]),
 ];
+
+export function boxTest({ columns: { lat, lon } }: HomeStore, [west, south, east, north]: Bbox): HomeTest {
+  return (slot) => lon[slot] >= west && lon[slot] <= east && lat[slot] >= south && lat[slot] <= north;
+}
+
+/** A bit for each ring that has the region on this side. */
+function ringsWith(
+  { regions }: HomeStore,
+  region: number,
+  rings: Ring[],
+  side: 'outside' | 'across',
+): number {
+  let found = 0;
+  for (let i = 0; i < rings.length; i++) found |= +(sideOf(regions, region, rings[i]) === side) << i;
+  return found;
+}
+
+function counted(selection: Selection): Selection {
+  const { results, over } = selection;
+  for (let block = 0; block < results.length; block++) {
+    selection.total += homesIn(results[block]);
+    selection.withinLimits += homesIn(results[block] & ~anyOver(over, block));
+  }
+  return selection;
+}
 
 /** Finds a search's results. Only blocks that straddle someone's limit have their homes' distances worked out. */
 export function sift(
@@ -83,51 +49,39 @@ export function sift(
   filters: ResultFilters = {},
 ): Selection {
   store.settle();
-  const { columns, blocks, size } = store;
-  const { slots, over, ends, fewestOver } = store.scratch;
+  const { planes, blocks, regions } = store;
+  const { results, over } = store.blankMasks();
   const reaches = criteria.commuters.map(reachOf);
-  const selection = { store, criteria, reaches, total: 0, withinLimits: 0, slots, over, ends, fewestOver };
+  const excluding = reaches.map(filters.withinLimits ? limitRing : outerRing);
+  const limits = filters.withinLimits ? [] : reaches.map(limitRing);
   const sieve = sieveOf(criteria, filters);
   const box = overlap(criteria.bbox, filters.bbox);
-  const [west, south, east, north] = box;
-  const keepInBox = boxNarrowing(columns, box);
-  const keepFiltered = filterNarrowing(store, filters);
-  const keepShown = hiddenNarrowing(store, hiddenIds);
-  const bar = filters.withinLimits ? 1 : TOO_FAR;
-  let count = 0;
+  const inBox = boxTest(store, box);
+  const unusual = unusualFilters(store, filters);
 
-  for (let block = 0, last = blockCount(size); block < last; ends[block++] = count) {
-    if (blocks.east[block] < west || blocks.west[block] > east) continue;
-    if (blocks.north[block] < south || blocks.south[block] > north) continue;
-    let surelyOver = 0;
-    let unsure = 0;
-    for (let person = 0; person < reaches.length && surelyOver < bar; person++) {
-      const verdict = judgeBlock(blocks, block, reaches[person]);
-      if (verdict === 'tooFar') surelyOver = TOO_FAR;
-      else if (verdict === 'over') surelyOver++;
-      else if (verdict === 'mixed') unsure |= 1 << person;
+  for (let region = 0; region * REGION_BLOCKS < results.length; region++) {
+    if (!touches(regions, region, box) || ringsWith(store, region, excluding, 'outside')) continue;
+    const allInBox = liesWithin(regions, region, box);
+    const mayExclude = ringsWith(store, region, excluding, 'across');
+    const mayBeOver = ringsWith(store, region, limits, 'across');
+    const surelyOver = ringsWith(store, region, limits, 'outside');
+    const end = Math.min(results.length, (region + 1) * REGION_BLOCKS);
+    for (let block = region * REGION_BLOCKS; block < end; block++) {
+      if (!allInBox && !touches(blocks, block, box)) continue;
+      let homes = passing(planes, block, sieve);
+      if (!allInBox && !liesWithin(blocks, block, box)) homes = narrowed(block, homes, inBox);
+      if (unusual) homes = narrowed(block, homes, unusual);
+      for (let rest = mayExclude; rest && homes; rest &= rest - 1)
+        homes ^= outside(store, block, homes, excluding[lowestBit(rest)]);
+      for (let rest = mayBeOver; rest && homes; rest &= rest - 1)
+        addOver(over, block, outside(store, block, homes, limits[lowestBit(rest)]));
+      for (let rest = surelyOver; rest; rest &= rest - 1) addOver(over, block, homes);
+      results[block] = homes;
     }
-    if (surelyOver >= bar) continue;
-
-    const from = count;
-    count = gather(columns, sieve, block * BLOCK, Math.min(size, (block + 1) * BLOCK), slots, count);
-    const inside =
-      blocks.west[block] >= west &&
-      blocks.east[block] <= east &&
-      blocks.south[block] >= south &&
-      blocks.north[block] <= north;
-    if (!inside) count = keepInBox(slots, from, count);
-    if (keepFiltered) count = keepFiltered(slots, from, count);
-    if (keepShown) count = keepShown(slots, from, count);
-    if (count === from) continue;
-
-    fewestOver[block] = surelyOver;
-    over.fill(surelyOver, from, count);
-    for (let person = 0; unsure >> person; person++)
-      if (unsure & (1 << person)) judge(columns, reaches[person], selection, from, count);
-    if (unsure) count = dropOver(selection, from, count, bar);
-    else if (surelyOver === 0) selection.withinLimits += count - from;
   }
-  selection.total = count;
-  return selection;
+  for (const id of hiddenIds) {
+    const slot = store.slotOf(id);
+    if (slot >= 0) results[blockOf(slot)] &= ~bitOf(slot);
+  }
+  return counted({ store, criteria, reaches, total: 0, withinLimits: 0, results, over });
 }

@@ -2,7 +2,7 @@ import { featureKey } from '#domain/matching/features';
 import type { HomeFacts } from '#domain/matching/formula';
 import { rentBand } from '#domain/matching/taste';
 import { FACILITY_CATEGORIES } from '#domain/places/facilities';
-import { allocateBlocks, BLOCK, blockCount, measureBlock, neighbourlyOrder } from './blocks';
+import { allocateBounds, measure, REGION_BLOCKS, regionCount } from './bounds';
 import {
   allocateColumns,
   copyColumns,
@@ -16,6 +16,10 @@ import {
   VACANT,
   writeId,
 } from './columns';
+import { neighbourlyOrder } from './curve';
+import { bitOf, BLOCK, blockCount, blockOf } from './masks';
+import { PLANE, PLANES_A_BLOCK, slicePlanes } from './planes';
+import { OVER_BITS, type Selection } from './selection';
 
 /** Numbers each distinct value, so that a column can hold the number. */
 class Dictionary<T> {
@@ -38,13 +42,10 @@ const LOOSE_SHARE = 32;
 const REMEMBERED_SPELLINGS = 10_000;
 
 /** Working memory for one query at a time: see `Selection`. */
-const allocateScratch = (
-  capacity: number,
-): Record<'slots' | 'ends', Int32Array> & Record<'over' | 'fewestOver', Uint8Array> => ({
-  slots: new Int32Array(capacity + 1),
-  over: new Uint8Array(capacity + 1),
-  ends: new Int32Array(blockCount(capacity)),
-  fewestOver: new Uint8Array(blockCount(capacity)),
+const allocateScratch = (capacity: number): Record<'slots' | 'results' | 'over', Int32Array> => ({
+  slots: new Int32Array(capacity),
+  results: new Int32Array(blockCount(capacity)),
+  over: new Int32Array(blockCount(capacity) * OVER_BITS),
 });
 
 /**
@@ -53,7 +54,9 @@ const allocateScratch = (
  */
 export class HomeStore {
   columns = allocateColumns(0);
-  blocks = allocateBlocks(0);
+  planes = new Int32Array(0);
+  blocks = allocateBounds(0);
+  regions = allocateBounds(0);
   scratch = allocateScratch(0);
   /** Slots in use, vacant ones included. */
   size = 0;
@@ -73,8 +76,15 @@ export class HomeStore {
 
   /** Bytes held in typed arrays. */
   get bytes(): number {
-    const arrays = [this.columns, this.blocks, this.scratch].flatMap(Object.values) as ArrayBufferView[];
-    return arrays.reduce((sum, array) => sum + array.byteLength, this.index.byteLength);
+    const { columns, blocks, regions, scratch, planes, index } = this;
+    const arrays = [columns, blocks, regions, scratch, { planes, index }].flatMap(Object.values);
+    return (arrays as ArrayBufferView[]).reduce((sum, array) => sum + array.byteLength, 0);
+  }
+
+  /** The scratch masks, emptied for a new selection. */
+  blankMasks(): Pick<Selection, 'results' | 'over'> {
+    const { results, over } = this.scratch;
+    return { results: results.subarray(0, blockCount(this.size)).fill(0), over: over.fill(0) };
   }
 
   /** -1 when it is not here. */
@@ -88,6 +98,7 @@ export class HomeStore {
     const slot = this.slotOf(id);
     if (slot < 0) return;
     this.columns.rent[slot] = VACANT;
+    this.planes[blockOf(slot) * PLANES_A_BLOCK + PLANE.present] &= ~bitOf(slot);
     this.loose++;
   }
 
@@ -122,7 +133,7 @@ export class HomeStore {
     this.putFeatures(slot, home.features);
   }
 
-  /** Brings the blocks up to date with the changes. Every query starts with it. */
+  /** Brings the planes and bounds up to date with the changes. Every query starts with it. */
   settle(): void {
     const allowance = Math.max(MIN_LOOSE, Math.ceil(this.size / LOOSE_SHARE));
     if (this.loose > allowance) {
@@ -132,8 +143,14 @@ export class HomeStore {
       this.resize(order.length + 2 * allowance, order);
     }
     if (this.measured === this.size) return;
-    for (let block = Math.floor(this.measured / BLOCK); block < blockCount(this.size); block++)
-      measureBlock(this.columns, this.size, this.blocks, block);
+    const { columns, size } = this;
+    for (let block = blockOf(this.measured); block < blockCount(size); block++) {
+      measure(columns, block * BLOCK, Math.min(size, (block + 1) * BLOCK), this.blocks, block);
+      slicePlanes(columns, size, this.planes, block);
+    }
+    const span = REGION_BLOCKS * BLOCK;
+    for (let region = Math.floor(this.measured / span); region < regionCount(size); region++)
+      measure(columns, region * span, Math.min(size, (region + 1) * span), this.regions, region);
     this.measured = this.size;
   }
 
@@ -154,7 +171,9 @@ export class HomeStore {
 
   private resize(capacity: number, order?: Int32Array): void {
     this.columns = copyColumns(this.columns, capacity, order);
-    this.blocks = allocateBlocks(blockCount(capacity));
+    this.planes = new Int32Array(blockCount(capacity) * PLANES_A_BLOCK);
+    this.blocks = allocateBounds(blockCount(capacity));
+    this.regions = allocateBounds(regionCount(capacity));
     this.scratch = allocateScratch(capacity);
     this.measured = 0;
     this.index = new Int32Array(2 ** Math.ceil(Math.log2(capacity * 1.5)));

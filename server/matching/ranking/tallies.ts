@@ -4,9 +4,11 @@ import type { Lesson, OnOffer } from '#domain/matching/learning';
 import { bedroomBand, SCALE_SIZES, SCALES, type Traits } from '#domain/matching/taste';
 import type { Point } from '#domain/places/geo';
 import { STYLES } from './columns';
-import type { Selection } from './sift';
+import { slotsOf, type Selection } from './selection';
 
-export function countPublishedSince({ store, slots, total }: Selection, sinceMs: number): number {
+export function countPublishedSince(selection: Selection, sinceMs: number): number {
+  const { store, total } = selection;
+  const slots = slotsOf(selection);
   const { publishedMs } = store.columns;
   let count = 0;
   for (let i = 0; i < total; i++) count += +(publishedMs[slots[i]] > sinceMs);
@@ -18,7 +20,9 @@ const SAMPLE = 2000;
 const FEATURES_KEPT = 60;
 
 /** How common each trait is among the results. */
-export function surveyOffer({ store, slots, total }: Selection): OnOffer {
+export function surveyOffer(selection: Selection): OnOffer {
+  const { store, total } = selection;
+  const slots = slotsOf(selection);
   const { columns } = store;
   const [type, furnished, bedrooms, rent] = SCALES.map((scale) =>
     new Array<number>(SCALE_SIZES[scale]).fill(0),
@@ -68,7 +72,9 @@ export interface AreaHomes {
 }
 
 /** The results by the name of their area. */
-export function groupByArea({ store, slots, total }: Selection): Map<string, AreaHomes> {
+export function groupByArea(selection: Selection): Map<string, AreaHomes> {
+  const { store, total } = selection;
+  const slots = slotsOf(selection);
   const { area, rent, lat, lon } = store.columns;
   const names = store.areas.values;
   const starts = new Int32Array(names.length + 1);

@@ -1,11 +1,12 @@
 import type { ResultSort } from '#domain/matching/filters';
 import { compareStandings, leadOf, type Standing } from '#domain/matching/formula';
 import type { Taste } from '#domain/matching/taste';
-import { blockCount } from './blocks';
+import { REGION_BLOCKS, type Bounds } from './bounds';
 import { readId, type Columns } from './columns';
+import { firstSlot } from './masks';
 import { fewestMinutes, minutesAt } from './reach';
 import { Scorer } from './scorer';
-import type { Selection } from './sift';
+import { fewestOver, type Selection } from './selection';
 
 /** A standing whose id is spelled out only when a tie gets that far. */
 class Entrant implements Standing {
@@ -68,10 +69,10 @@ function strainAt({ store, reaches }: Selection, slot: number, ceiling: number):
   return strain;
 }
 
-function leastStrainIn({ store, reaches }: Selection, block: number): number {
+function leastStrainIn({ reaches }: Selection, bounds: Bounds, at: number): number {
   let strain = 0;
   for (const reach of reaches)
-    strain = Math.max(strain, fewestMinutes(store.blocks, block, reach) / reach.journey.maxMinutes);
+    strain = Math.max(strain, fewestMinutes(bounds, at, reach) / reach.journey.maxMinutes);
   return strain;
 }
 
@@ -82,63 +83,68 @@ export interface Order {
   after?: Standing;
 }
 
-const BLOCK_NUMBERS = 2 ** 20;
-const STRAIN_STEPS = 1024;
+/** The best that any of a region's results could do. */
+interface Prospect {
+  region: number;
+  key: number;
+  strain: number;
+}
 
-/** The first `size` results after a standing. Promising blocks go first, so that most others are shut out whole. */
-export function topOf(selection: Selection, { sort, taste, after }: Order, size: number): Standing[] {
-  const { store, slots, ends } = selection;
-  const { columns, blocks } = store;
-  const { rent, publishedMs } = columns;
-  const scorer = new Scorer(selection, taste);
-  const podium = new Podium(size);
-  const afterLead = after?.lead ?? -Infinity;
-  const afterKey = after?.key ?? Infinity;
-
-  const count = blockCount(store.size);
-  const bestKeys = new Int32Array(count);
-  const leastStrains = new Float64Array(count);
-  const queue = new Float64Array(count);
-  let queued = 0;
-  for (let block = 0, from = 0; block < count; from = ends[block++]) {
-    if (ends[block] === from) continue;
-    bestKeys[block] = scorer.bestIn(block);
-    leastStrains[block] = leastStrainIn(selection, block);
-    const shortfall = Math.floor(10 * (100 - bestKeys[block] / scorer.scale.perPoint));
-    const promise = shortfall * 2 * STRAIN_STEPS + Math.floor(leastStrains[block] * STRAIN_STEPS);
-    queue[queued++] = promise * BLOCK_NUMBERS + block;
+function prospectsOf(selection: Selection, scorer: Scorer): Prospect[] {
+  const { results, store } = selection;
+  const prospects: Prospect[] = [];
+  for (let region = 0, block = 0; block < results.length; region++) {
+    let over = Infinity;
+    const end = Math.min(results.length, block + REGION_BLOCKS);
+    for (; block < end; block++)
+      if (over > 0 && results[block]) over = Math.min(over, fewestOver(selection, block));
+    if (over === Infinity) continue;
+    const key = scorer.bestIn(store.regions, region, over);
+    prospects.push({ region, key, strain: leastStrainIn(selection, store.regions, region) });
   }
-  queue.subarray(0, queued).sort();
+  return prospects.sort((a, b) => b.key - a.key || a.strain - b.strain);
+}
 
-  for (let turn = 0; turn < queued; turn++) {
-    const block = queue[turn] & (BLOCK_NUMBERS - 1);
-    const lowestRent = blocks.lowestRent[block];
-    const bestLead = leadOf(sort, lowestRent, blocks.latestMs[block]);
-    if (podium.shutsOut(bestLead, bestKeys[block], leastStrains[block], lowestRent)) continue;
-    const floor = bestLead === podium.lead ? podium.key : 0;
-    const hopefuls = scorer.findHopefuls(
-      block === 0 ? 0 : ends[block - 1],
-      ends[block],
-      bestKeys[block],
-      floor,
+function enterBlock(selection: Selection, scorer: Scorer, order: Order, podium: Podium, block: number): void {
+  const { sort, after } = order;
+  const { columns, blocks } = selection.store;
+  const { rent, publishedMs } = columns;
+  const lowestRent = blocks.lowestRent[block];
+  const bestLead = leadOf(sort, lowestRent, blocks.latestMs[block]);
+  const bestKey = scorer.bestIn(blocks, block, fewestOver(selection, block));
+  const floor = bestLead === podium.lead ? podium.key : 0;
+  const leastStrain = bestKey === floor ? leastStrainIn(selection, blocks, block) : 0;
+  if (podium.shutsOut(bestLead, bestKey, leastStrain, lowestRent)) return;
+  for (let rest = scorer.hopefulsIn(block, bestKey, floor); rest; rest &= rest - 1) {
+    const slot = firstSlot(block, rest);
+    const lead = leadOf(sort, rent[slot], publishedMs[slot]);
+    if (lead > podium.lead || (after && lead < after.lead)) continue;
+    const key = scorer.keyAt(slot);
+    if (lead === after?.lead && key > after.key) continue;
+    if (podium.shutsOut(lead, key, leastStrain, rent[slot])) continue;
+    const strain = strainAt(
+      selection,
+      slot,
+      lead === podium.lead && key === podium.key ? podium.strain : Infinity,
     );
-    for (let hopeful = 0; hopeful < hopefuls; hopeful++) {
-      const i = scorer.hopefuls[hopeful];
-      const slot = slots[i];
-      const lead = leadOf(sort, rent[slot], publishedMs[slot]);
-      if (lead > podium.lead || lead < afterLead) continue;
-      const key = scorer.keyAt(i);
-      if (lead === afterLead && key > afterKey) continue;
-      if (podium.shutsOut(lead, key, leastStrains[block], rent[slot])) continue;
-      const strain = strainAt(
-        selection,
-        slot,
-        lead === podium.lead && key === podium.key ? podium.strain : Infinity,
-      );
-      if (podium.shutsOut(lead, key, strain, rent[slot])) continue;
-      const entrant = new Entrant(lead, key, strain, rent[slot], columns, slot);
-      if (!after || compareStandings(entrant, after) > 0) podium.admit(entrant);
-    }
+    if (podium.shutsOut(lead, key, strain, rent[slot])) continue;
+    const entrant = new Entrant(lead, key, strain, rent[slot], columns, slot);
+    if (!after || compareStandings(entrant, after) > 0) podium.admit(entrant);
+  }
+}
+
+/** The first `size` results after a standing. Promising regions go first, so that most others are shut out whole. */
+export function topOf(selection: Selection, order: Order, size: number): Standing[] {
+  const { results } = selection;
+  const { lowestRent, latestMs } = selection.store.regions;
+  const scorer = new Scorer(selection, order.taste);
+  const podium = new Podium(size);
+  for (const { region, key, strain } of prospectsOf(selection, scorer)) {
+    const lead = leadOf(order.sort, lowestRent[region], latestMs[region]);
+    if (podium.shutsOut(lead, key, strain, lowestRent[region])) continue;
+    const end = Math.min(results.length, (region + 1) * REGION_BLOCKS);
+    for (let block = region * REGION_BLOCKS; block < end; block++)
+      if (results[block]) enterBlock(selection, scorer, order, podium, block);
   }
   return podium.entrants.map(({ lead, key, strain, rent, id }) => ({ lead, key, strain, rent, id }));
 }
