@@ -3,6 +3,7 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Role } from '#domain/accounts/user';
 import { NOW } from '../platform/database/columns';
+import { statement, type Given } from '../platform/database/statement';
 import type { Db } from '../platform/database/types';
 import { forbidden } from '../platform/refusal';
 import type { Caller } from '../platform/route';
@@ -11,8 +12,17 @@ import { sessions, users } from './tables';
 import { lockUser } from './users';
 
 const SESSION_DAYS = 180;
+const TOKENS_REMEMBERED = 50_000;
 
 export const sessionIsCurrent: SQL = gt(sessions.expiresAt, NOW);
+
+const findCaller = statement((db, given: Given<{ sessionId: string }>) =>
+  db
+    .select({ id: users.id, role: users.role, displayName: users.displayName, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, given('sessionId')), sessionIsCurrent)),
+);
 
 export interface Sessions {
   /** Starts a session and returns its token. */
@@ -28,12 +38,18 @@ export async function createSessions(db: Db, secret: string): Promise<Sessions> 
     false,
     ['sign', 'verify'],
   );
-  const findCaller = db
-    .select({ id: users.id, role: users.role, displayName: users.displayName, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), sessionIsCurrent))
-    .prepare('find_caller');
+  // Only the signature is remembered. The database says at every call whether the session still stands.
+  const signed = new Map<string, string>();
+  async function sessionIdOf(token: string): Promise<string | undefined> {
+    if (!signed.has(token)) {
+      const verified = await jwtVerify<{ sid: string }>(token, key, { algorithms: ['HS256'] }).catch(
+        () => null,
+      );
+      if (signed.size >= TOKENS_REMEMBERED) signed.clear();
+      if (verified) signed.set(token, verified.payload.sid);
+    }
+    return signed.get(token);
+  }
   return {
     async start({ tx }, { id }) {
       // Under the lock, so that no session slips past a suspension or a deletion.
@@ -51,9 +67,9 @@ export async function createSessions(db: Db, secret: string): Promise<Sessions> 
         .sign(key);
     },
     async identify(token) {
-      const verified = await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => null);
-      if (!verified) return null;
-      const [caller] = await findCaller.execute({ sessionId: verified.payload.sid });
+      const sessionId = await sessionIdOf(token);
+      if (!sessionId) return null;
+      const [caller] = await findCaller(db, { sessionId });
       return caller ?? null;
     },
   };

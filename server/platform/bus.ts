@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { LiveEvent } from '#domain/live';
+import { statement, type Given } from './database/statement';
 import type { Database, Db } from './database/types';
 
 /** Everyone who may read a search when the event is sent, and named people. */
@@ -38,6 +39,12 @@ function inParts(notice: Notice): Notice[] {
   ];
 }
 
+const notifyAll = statement((db, given: Given<{ payloads: string[] }>) =>
+  db
+    .select({ sent: sql`pg_notify(${CHANNEL}, payload)` })
+    .from(sql`unnest(${given('payloads')}::text[]) payload`),
+);
+
 export async function openBus({ listen }: Database): Promise<Bus> {
   const emitter = new EventEmitter<{ notice: [Notice] }>();
   const origin = randomUUID();
@@ -54,10 +61,8 @@ export async function openBus({ listen }: Database): Promise<Bus> {
     deliverHere,
     async sendOnCommit(tx, notices) {
       if (!listen || notices.length === 0) return;
-      const payloads = JSON.stringify(notices.flatMap(inParts).map((notice) => ({ origin, notice })));
-      await tx.execute(
-        sql`select pg_notify(${CHANNEL}, value::text) from json_array_elements(${payloads}::json)`,
-      );
+      const payloads = notices.flatMap(inParts).map((notice) => JSON.stringify({ origin, notice }));
+      await notifyAll(tx, { payloads });
     },
   };
 }
