@@ -8,7 +8,7 @@ const outdir = join(ROOT, 'dist', 'server');
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: ['server/cli.ts'],
+  entryPoints: { cli: 'server/cli.ts', utf8Worker: 'server/platform/utf8Worker.js' },
   outdir,
   bundle: true,
   splitting: true,

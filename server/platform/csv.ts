@@ -1,5 +1,7 @@
 import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+import { Tinypool } from 'tinypool';
+import { MINUTE_MS } from '#domain/time';
+import { lazy } from './remember';
 
 /** For files that people save from spreadsheets or type by hand. */
 export const LENIENT_CSV = {
@@ -15,16 +17,18 @@ export const LENIENT_CSV = {
 const DELIMITERS = [',', ';', '\t', '|'];
 const OPENING_BYTES = 32 * 1024;
 
-/** Excel saves "CSV" as Windows-1252 and "Unicode text" as UTF-16. A file's only £ may be in its last row. */
-const SPREADSHEET_TEXT = {
-  includeEncodings: ['utf-8', 'utf-16', 'cp1252'],
-  maxBytes: Number.MAX_SAFE_INTEGER,
-};
+/** A large file takes a second, which would hold up everyone else. */
+const decoder = lazy(
+  () =>
+    new Tinypool({
+      filename: new URL('./utf8Worker.js', import.meta.url).href,
+      ...{ minThreads: 0, maxThreads: 1, idleTimeout: MINUTE_MS },
+    }),
+);
 
 export async function asUtf8(bytes: Buffer): Promise<Buffer> {
-  const { chardet } = await import('jschardet');
-  const { encoding } = chardet.detect(bytes, SPREADSHEET_TEXT);
-  return Buffer.from(iconv.decode(bytes, encoding ?? 'utf-8'));
+  const { buffer }: Uint8Array = await decoder().run(bytes);
+  return Buffer.from(buffer);
 }
 
 /** The delimiter that makes a header of one of the first rows. */

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 import { importApi, MAX_IMPORT_BYTES, type ImportReport } from '#domain/listings/importing';
 import type { AppContext, Topic } from '../../context';
@@ -8,7 +7,7 @@ import { properties } from '../tables';
 import { withdrawHomes } from '../withdrawing';
 import { TEMPLATE } from './columns';
 import { missingHomes } from './missing';
-import { pacedBeside, type Paced } from './pacing';
+import { paceBeside, type Pace } from './pacing';
 import { digestOf, referenceIn } from './rows';
 import { saveRows, withKeys, type KeyedRow, type Run } from './saveRows';
 import { readSheet } from './sheet';
@@ -31,7 +30,7 @@ function withoutRepeats(rows: KeyedRow[]): KeyedRow[][] {
 
 async function importRows(
   context: AppContext,
-  inPacedBatches: Paced,
+  pace: Pace,
   run: Run,
   report: ImportReport,
 ): Promise<Set<string>> {
@@ -40,7 +39,7 @@ async function importRows(
   const listedKeys = new Set<string>();
   // The first pass only reads, so that unchanged rows cost no validation, no lock and no write.
   const changed: KeyedRow[] = [];
-  await inPacedBatches(sheet.rows, async (batch) => {
+  await pace.inBatches(sheet.rows, async (batch) => {
     const rows = batch.map((row) => ({
       ...row,
       key: keyOf(referenceIn(sheet, row.cells)),
@@ -59,9 +58,9 @@ async function importRows(
   });
   report.updated = report.unchanged;
 
-  await inPacedBatches(changed, async (batch) => {
+  await pace.inBatches(changed, async (batch) => {
     for (const [index, rows] of withoutRepeats(batch).entries()) {
-      if (index > 0) await setImmediate();
+      if (index > 0) await pace.giveWay();
       const { created, updated, rejections } = await context.write((work) =>
         saveRows(context, work, run, rows),
       );
@@ -78,7 +77,7 @@ async function importRows(
 
 export const serveImport: Topic = (context, route, app) => {
   const { db, write, throttle } = context;
-  const inPacedBatches = pacedBeside(app.server);
+  const pace = paceBeside(app.server);
 
   route(importApi.template, ({ reply }) => {
     reply.header('content-disposition', 'attachment; filename="listings-template.csv"');
@@ -90,13 +89,13 @@ export const serveImport: Topic = (context, route, app) => {
     async ({ body, query, caller: { id: agentId } }) => {
       if (!Buffer.isBuffer(body)) throw invalid('file', 'Send the file as the body, with the type text/csv');
       await throttle.spend({ key: `import:${agentId}`, max: 120, minutes: 60 });
-      const sheet = await readSheet(body);
+      const sheet = await readSheet(body, pace);
       const report: ImportReport = {
         ...{ created: 0, updated: 0, unchanged: 0, rejected: 0, unpublished: 0, errors: [] },
         ignoredColumns: sheet.ignoredColumns,
         missing: { count: 0, references: [] },
       };
-      const listedKeys = await importRows(context, inPacedBatches, { agentId, sheet }, report);
+      const listedKeys = await importRows(context, pace, { agentId, sheet }, report);
       // A file that lists nothing is far more likely a failed export than an agent with no homes.
       if (report.created + report.updated === 0) return report;
 
@@ -105,7 +104,7 @@ export const serveImport: Topic = (context, route, app) => {
         count: missing.length,
         references: missing.slice(0, MISSING_NAMED).map((home) => home.reference),
       };
-      await inPacedBatches(query.unpublishMissing ? missing : [], async (batch) => {
+      await pace.inBatches(query.unpublishMissing ? missing : [], async (batch) => {
         const which = and(
           inArray(
             properties.id,

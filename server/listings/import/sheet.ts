@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { MAX_IMPORT_ROWS } from '#domain/listings/importing';
 import { countOf, listOf } from '#domain/words';
 import { asUtf8, delimiterOf, LENIENT_CSV } from '../../platform/csv';
 import { invalid, Refusal } from '../../platform/refusal';
 import { COLUMN_NAMES, columnOf, COLUMNS, type Column } from './columns';
+import type { Pace } from './pacing';
 
 export interface SheetRow {
   /** As a spreadsheet numbers it. */
@@ -50,15 +50,15 @@ function readHeader(cells: string[]): Omit<Sheet, 'rows'> {
   return { columns, ignoredColumns: headings.filter((heading, index) => heading && !columns[index]) };
 }
 
-async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {
+async function* inChunks(bytes: Buffer, pace?: Pace): AsyncGenerator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     yield bytes.subarray(start, start + CHUNK_BYTES);
-    await setImmediate();
+    await pace?.giveWay();
   }
 }
 
 /** Reads the whole file before anything is saved, so that one that is broken or too long changes nothing. */
-export async function readSheet(file: Buffer): Promise<Sheet> {
+export async function readSheet(file: Buffer, pace?: Pace): Promise<Sheet> {
   const bytes = await asUtf8(file);
   let header: Omit<Sheet, 'rows'> | undefined;
   const rows: SheetRow[] = [];
@@ -78,7 +78,7 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
     return null;
   };
   const parser = parse({ ...LENIENT_CSV, delimiter: findDelimiter(bytes), on_record: take });
-  await pipeline(inChunks(bytes), parser.resume()).catch((error: unknown) => {
+  await pipeline(inChunks(bytes, pace), parser.resume()).catch((error: unknown) => {
     if (!(error instanceof CsvError)) throw error;
     throw invalid('file', `Row ${number + 1} has a quotation mark that is never closed, or is far too long`);
   });
