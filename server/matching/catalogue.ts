@@ -43,7 +43,10 @@ const changeColumns = sql.join(
   sql`, `,
 );
 
-type Batch = { changes: Change[]; full: boolean; last: Position | null };
+/** `changes` is the JSON of a `Change[]`, left as text until the next batch has been asked for. */
+type Batch = { changes: string; full: boolean; last: Position | null };
+/** `wanted` is a revision that had been committed before the batch was asked for. */
+type Reading = Batch & { wanted: number };
 
 /**
  * The next writes, as one JSON value, which is read twice as fast as rows are. The inner query has no other
@@ -56,7 +59,7 @@ async function readChanges(db: Db, after: Position, startedAt: number): Promise<
       where (${revision}, ${id}) > (${after.revision}, ${after.id}::uuid)
       order by ${revision}, ${id} limit ${BATCH}
     )
-    select coalesce(json_agg(batch) filter (where ranked or revision > ${startedAt}), '[]') as changes,
+    select coalesce(json_agg(batch) filter (where ranked or revision > ${startedAt}), '[]')::text as changes,
       count(*) = ${BATCH} as full,
       (select to_json(edge) from (select revision, id from batch order by revision desc, id desc limit 1) edge) as last
     from batch`);
@@ -72,6 +75,7 @@ export class Catalogue {
   private startedAt = -1;
   private position: Position = { revision: -1, id: BEFORE_EVERY_ID };
   private reading: Promise<void> | null = null;
+  private readAhead: Reading | null = null;
 
   constructor(private readonly db: Db) {}
 
@@ -90,9 +94,20 @@ export class Catalogue {
   }
 
   private async readBatch(wanted: number): Promise<void> {
-    const { changes, full, last } = await readChanges(this.db, this.position, this.startedAt);
-    if (full) await nextTurn();
-    for (const change of changes) {
+    const readAfter = async (position: Position): Promise<Reading> => ({
+      ...(await readChanges(this.db, position, this.startedAt)),
+      wanted,
+    });
+    const batch = this.readAhead ?? (await readAfter(this.position));
+    // PostgreSQL works on the next batch while this one is taken in. If that fails, it is asked for again in its turn.
+    const next = batch.full && batch.last ? readAfter(batch.last).catch(() => null) : null;
+    if (next) await nextTurn();
+    this.takeIn(batch);
+    this.readAhead = await next;
+  }
+
+  private takeIn({ changes, full, last, wanted }: Reading): void {
+    for (const change of JSON.parse(changes) as Change[]) {
       if (change.ranked) this.store.put(change);
       else this.store.remove(change.id);
     }
