@@ -28,13 +28,19 @@ export interface GatewayModule {
 /** `unknown`: the gateway has never had the key. `silent`: it failed or timed out, so money may or may not have moved. */
 export type Heard = GatewayAnswer | { status: 'unknown' | 'silent' };
 
+/** A gateway's calls, which always resolve in time. */
 type Calls = { [Name in keyof GatewayModule]: (...input: Parameters<GatewayModule[Name]>) => Promise<Heard> };
 
-/** A gateway whose calls always resolve, within `timeoutMs`. */
-export interface Gateway extends Calls {
+export interface Gateway {
+  /** Whether new charges are made with test cards. */
   test: boolean;
   timeoutMs: number;
+  /** The gateway that a transfer began with. After `PAYMENTS` changes, the other kind's word on it means nothing. */
+  of(transfer: { test: boolean }): Calls;
 }
+
+const noAnswer = (): Promise<Heard> => Promise.resolve({ status: 'silent' });
+const OUT_OF_REACH: Calls = { charge: noAnswer, lookup: noAnswer, refund: noAnswer };
 
 const CALLS = ['charge', 'lookup', 'refund'] as const;
 
@@ -51,14 +57,7 @@ async function loadModule(path: string): Promise<GatewayModule> {
   return found;
 }
 
-export async function openGateway(
-  { db, log }: AppContext,
-  { payments, timeoutMs }: ConciergeSettings,
-): Promise<Gateway | null> {
-  if (!payments) return null;
-  const test = payments.toLowerCase() === 'test';
-  const module = test ? testCardGateway(db) : await loadModule(payments);
-
+function guarded(module: GatewayModule, log: AppContext['log'], timeoutMs: number): Calls {
   async function hear(call: keyof GatewayModule, key: string, ask: () => Promise<unknown>): Promise<Heard> {
     // A gateway's error may quote the payment method, so nothing of it is logged.
     const silent = (fault: string): Heard => {
@@ -83,10 +82,19 @@ export async function openGateway(
   }
 
   return {
-    test,
-    timeoutMs,
     charge: (order) => hear('charge', order.key, () => module.charge(order)),
     lookup: (key) => hear('lookup', key, () => module.lookup(key)),
     refund: (order) => hear('refund', order.key, () => module.refund(order)),
   };
+}
+
+export async function openGateway(
+  { db, log }: AppContext,
+  { payments, timeoutMs }: ConciergeSettings,
+): Promise<Gateway | null> {
+  if (!payments) return null;
+  const test = payments.toLowerCase() === 'test';
+  const testCards = guarded(testCardGateway(db, { takesCards: test }), log, timeoutMs);
+  const real = test ? OUT_OF_REACH : guarded(await loadModule(payments), log, timeoutMs);
+  return { test, timeoutMs, of: (transfer) => (transfer.test ? testCards : real) };
 }

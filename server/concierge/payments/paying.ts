@@ -75,7 +75,7 @@ async function nextStep(
 
 async function sendCharge(till: Till, charge: Transfer, { requestId, paymentMethod }: Payer): Promise<void> {
   const order = { key: charge.key, amountPence: charge.amountPence, ...(paymentMethod && { paymentMethod }) };
-  const { status } = await spendTurn(till, charge, till.gateway.charge(order));
+  const { status } = await spendTurn(till, charge, till.gateway.of(charge).charge(order));
   if (status === 'declined')
     throw new Refusal(
       402,

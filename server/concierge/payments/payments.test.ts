@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { hiringApi } from '#domain/concierge/api';
 import { deskApi } from '#domain/concierge/desk';
 import { conciergeOperatorApi } from '#domain/concierge/operator';
@@ -306,8 +306,25 @@ describe('settings', () => {
     });
   });
 
+  test('when PAYMENTS changes, each payment stays with the gateway that it began with', async () => {
+    const trial = await startTestServer({ env: { ...shared, PAYMENTS: 'test' } });
+    onTestFinished(trial.close);
+
+    const real = await order();
+    expect((await real.pay('blackout', hasty.url)).body.error.code).toBe('payment_unconfirmed');
+    expect((await real.pay('4000000000000002', trial.url)).body.error.code).toBe('payment_unconfirmed');
+    gateway.set('down', null);
+    expect((await real.pay('card')).body.status).toBe('paid');
+    expect(real.charges()).toHaveLength(1);
+
+    const pretend = await order();
+    await pretend.pay('4242424242424242', trial.url);
+    const entry = await server.admin.call(conciergeOperatorApi.refund, { params: pretend.params });
+    expect([entry.status, pretend.refunds()]).toEqual(['refunded', []]);
+  });
+
   test('the test-card gateway keeps a key, and refunds a charge once, across servers', async () => {
-    const [one, two] = [(await open('test'))!, (await open('test'))!];
+    const [one, two] = await many(2, async () => (await open('test'))!.of({ test: true }));
     const first = await one.charge({ key: 'a', amountPence: 100, paymentMethod: '4242 4242 4242 4242' });
     expect(await two.charge({ key: 'a', amountPence: 100, paymentMethod: 'another' })).toEqual(first);
     expect([await two.lookup('a'), await two.lookup('b')]).toEqual([first, { status: 'unknown' }]);

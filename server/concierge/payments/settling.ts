@@ -53,7 +53,7 @@ async function takeIn({ context }: Till, transfer: Transfer, heard: Heard): Prom
 }
 
 export const lookUp = async (till: Till, transfer: Transfer): Promise<Heard> =>
-  takeIn(till, transfer, await till.gateway.lookup(transfer.key));
+  takeIn(till, transfer, await till.gateway.of(transfer).lookup(transfer.key));
 
 /** Makes the call that a turn was taken for. With no answer, it asks whether the call got through all the same. */
 export async function spendTurn(till: Till, transfer: Transfer, call: Promise<Heard>): Promise<Heard> {
@@ -70,7 +70,7 @@ async function pressRefund(till: Till, refund: Transfer, reference: string): Pro
   if (status !== 'unknown' && status !== 'silent') return;
   const turn = await takeTurn(till.context.db, till.gateway, refund.key);
   await (turn
-    ? spendTurn(till, turn, till.gateway.refund({ key: refund.key, reference }))
+    ? spendTurn(till, turn, till.gateway.of(refund).refund({ key: refund.key, reference }))
     : waitForTurn(till, refund.key));
 }
 
