@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import fs, { rmSync } from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { sql } from 'drizzle-orm';
@@ -44,4 +45,32 @@ test('space is reclaimed and sizes are learned, though there is no autovacuum', 
       (await db.execute(sql`select reltuples, relpages from pg_class where relname = 'churn'`)).rows,
     ).toEqual([{ reltuples: 100, relpages: 1 }]);
   }, 10_000);
+});
+
+test('a commit that the disk refuses is never acknowledged: the process ends, and the next one recovers', async () => {
+  await database.db.execute(sql`create table kept as select 1 as n`);
+  await database.close();
+  const program = `
+    import fs from 'node:fs';
+    import { syncBuiltinESMExports } from 'node:module';
+    import { openEmbedded } from './embedded';
+    import { MIGRATIONS } from './types';
+    const { db } = await openEmbedded(process.argv[1], MIGRATIONS);
+    fs.fsyncSync = () => { throw new Error('EIO'); };
+    syncBuiltinESMExports();
+    await db.transaction((tx) => tx.execute('insert into kept values (2)'));
+    console.log('acknowledged');`;
+  const ended = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', '--input-type=module', '-e', program, folder],
+    {
+      cwd: import.meta.dirname,
+      encoding: 'utf8',
+      timeout: 60_000,
+      killSignal: 'SIGKILL',
+    },
+  );
+  database = await openEmbedded(folder, MIGRATIONS);
+  expect(ended).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('could not fsync') });
+  expect((await database.db.execute(sql`select n from kept`)).rows).toContainEqual({ n: 1 });
 });
