@@ -1,9 +1,16 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { databaseFault } from './database/errors';
+import { outageOf, type Outage } from './outages';
 import { conflict, notFound, Refusal } from './refusal';
 
 const MAX_FIELDS = 50;
+const RETRY_SECONDS = 5;
+
+const OUTAGES: Record<Outage, string> = {
+  database: "The database isn't answering. Try again in a moment",
+  disk: "The server's disk is full. Try again later",
+};
 
 function fromIssues({ issues }: ZodError): Refusal {
   const fields = new Map<string, string>();
@@ -43,7 +50,11 @@ export function answerFailure(error: FastifyError, request: FastifyRequest, repl
   let refusal = asRefusal(error);
   if (!refusal) {
     request.log.error({ failure: loggable(error), route: request.routeOptions.url }, 'Request failed');
-    refusal = new Refusal(500, 'server_error', 'Something went wrong on our side. Try again in a moment');
+    const outage = outageOf(error);
+    if (outage) reply.header('retry-after', RETRY_SECONDS);
+    refusal = outage
+      ? new Refusal(503, 'unavailable', OUTAGES[outage])
+      : new Refusal(500, 'server_error', 'Something went wrong on our side. Try again in a moment');
   }
   const { status, code, message, fields } = refusal;
   void reply.code(status).type('application/json').send({ error: { code, message, fields } });
