@@ -4,6 +4,7 @@ import { HOUR_MS } from '#domain/time';
 import type { Topic } from '../context';
 import { BEGAN, NOW } from '../platform/database/columns';
 import { notFound } from '../platform/refusal';
+import { addressOf } from '../platform/throttle';
 import type { Work } from '../platform/work';
 import { openApple } from './apple/client';
 import { revokeOnDeletion } from './apple/revocation';
@@ -23,14 +24,16 @@ export const accountsTopic: Topic = (context, route) => {
   const sendMail = openMail(context.env);
 
   route(accountsApi.signInMethods, () => ({ apple: apple !== null, resetByEmail: sendMail !== null }));
-  route(accountsApi.signInWithEmail, ({ body, request }) => signInWithEmail(context, body, request.ip));
+  route(accountsApi.signInWithEmail, ({ body, request }) =>
+    signInWithEmail(context, body, addressOf(request)),
+  );
   route(accountsApi.signInWithApple, ({ body, request }) =>
-    signInWithApple(context, apple, body, request.ip),
+    signInWithApple(context, apple, body, addressOf(request)),
   );
   route(accountsApi.requestResetCode, ({ body, request }) =>
-    emailResetCode(context, sendMail, body.email, request.ip),
+    emailResetCode(context, sendMail, body.email, addressOf(request)),
   );
-  route(accountsApi.resetPassword, ({ body, request }) => resetPassword(context, body, request.ip));
+  route(accountsApi.resetPassword, ({ body, request }) => resetPassword(context, body, addressOf(request)));
   route(accountsApi.signOut, ({ caller }) =>
     write((work) => endSessions(work, caller.id, eq(sessions.id, caller.sessionId))),
   );

@@ -1,21 +1,24 @@
 import { rmSync } from 'node:fs';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient, succeeded, type ApiClient } from '../platform/apiClient';
 import { httpTransport } from '../platform/httpTransport';
 import { startPostgres, type LocalPostgres } from '../testing/postgres';
 import { spawnServer, tempFolder, type ServerProcess } from '../testing/process';
+import { startTestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 
 const folder = tempFolder();
 let postgres: LocalPostgres;
+let DATABASE_URL: string;
 let one: ServerProcess;
 let two: ServerProcess;
 
 beforeAll(async () => {
   postgres = await startPostgres();
+  DATABASE_URL = await postgres.createDatabase();
   const env = {
     DATA_DIR: folder,
-    DATABASE_URL: await postgres.createDatabase(),
+    DATABASE_URL,
     RATE_LIMITS: 'on',
     TRUST_PROXY: '1',
   };
@@ -48,12 +51,13 @@ test('with PostgreSQL restarted under load, events still cross servers, a remove
   await Promise.all([stays.next('rating.saved'), goes.next('rating.saved')]);
 
   const acknowledged: string[] = [];
+  const refusals = new Set<string>();
   let loading = true;
   const load = [one, two].map(async (server) => {
     for (let n = 0; loading && n < 1000; n++) {
       await server.publishHome(at(server, agent), { rentPcm: 600 + n }).then(
         ({ id }) => acknowledged.push(id),
-        () => undefined,
+        ({ message }) => refusals.add(message),
       );
       await at(server, owner).send('GET', `/searches/${search.id}/results`);
     }
@@ -69,6 +73,7 @@ test('with PostgreSQL restarted under load, events still cross servers, a remove
   await vi.waitUntil(() => acknowledged.length >= before + 4, 30_000);
   loading = false;
   await Promise.all(load);
+  expect([...refusals]).toEqual(["The database isn't answering. Try again in a moment (503)"]);
 
   let tries = 0;
   await vi.waitFor(async () => {
@@ -101,12 +106,33 @@ test('sign-in limits hold across servers, and count the address that the proxy r
   for (let n = 0; n < 10; n++) expect(await guess(n % 2 ? one : two, email, '127.0.0.2')).toBe(401);
   expect(await guess(one, email, '127.0.0.2')).toBe(429);
 
-  // Only the last entry is the proxy's own; a client can write the earlier ones.
+  // Only the last entry is the proxy's own; a client can write the earlier ones. One IPv6 network is one address.
   await Promise.all(
     Array.from({ length: 100 }, (_, n) =>
-      guess(n % 2 ? one : two, `${n}@test.example`, `127.0.1.${n}, 127.0.0.3`),
+      guess(n % 2 ? one : two, `${n}@test.example`, `127.0.1.${n}, 2001:db8:0:3::${n}`),
     ),
   );
-  expect(await guess(two, 'next@test.example', '127.0.0.3')).toBe(429);
-  expect(await guess(two, 'next@test.example', '127.0.0.4')).toBe(401);
+  expect(await guess(two, 'next@test.example', '2001:db8:0:3::abc')).toBe(429);
+  expect(await guess(two, 'next@test.example', '2001:db8:0:4::abc')).toBe(401);
+});
+
+test('wrong invite codes are counted across servers', async () => {
+  const person = await one.signUp();
+  const statuses: number[] = [];
+  for (let n = 0; n < 11; n++)
+    statuses.push((await at(n % 2 ? one : two, person).send('POST', '/invites/ABCDEFGH/join')).status);
+  expect(statuses).toEqual([...Array(10).fill(404), 429]);
+});
+
+test('a server with a folder of its own joins the others, and people sign in to it', async () => {
+  const person = await one.signUp();
+  const search = await one.createSearch(person);
+  const third = await startTestServer({ env: { DATABASE_URL } });
+  onTestFinished(third.close);
+  const { email, password } = person;
+  const { token } = succeeded(await third.anonymous.send('POST', '/auth/email', { email, password }));
+  const { items } = succeeded(
+    await createApiClient(httpTransport(third.url), token).send('GET', '/searches'),
+  );
+  expect(items).toMatchObject([{ id: search.id }]);
 });

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+import { normalizeIP } from '@fastify/rate-limit';
 import { eq, lt, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '#domain/time';
 import { countOf } from '#domain/words';
 import { NOW } from './database/columns';
@@ -21,6 +23,9 @@ export interface Throttle {
   refund(allowance: Allowance): Promise<void>;
   sweep(): Promise<unknown>;
 }
+
+/** The address that limits count. One IPv6 subscriber has a whole network of them, which counts as one. */
+export const addressOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
 const digest = (key: string): string => createHash('sha256').update(key).digest('base64url');
 
