@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { scratchPath } from '../platform/scratch';
 import { startPostgres, type LocalPostgres } from '../testing/postgres';
 import { spawnServer, tempFolder, type ServerProcess } from '../testing/process';
 import type { TestPerson } from '../testing/scenes';
@@ -28,24 +29,33 @@ afterAll(async () => {
   rmSync(DATA_DIR, { recursive: true });
 });
 
-/** Announces a gigabyte and sends only its start, so an answer shows that the rest was not waited for. */
-async function statusForGigabyte(path: string, type: string) {
+const MULTIPART = 'multipart/form-data; boundary=x';
+
+/** Sends the start of a body and never ends it, so an answer shows that the rest was not waited for. */
+async function statusOfUnfinished(path: string, type: string, start: string, length?: number) {
   const headers = {
     authorization: `Bearer ${agent.token}`,
     'content-type': type,
-    'content-length': 1024 * MB,
+    ...(length && { 'content-length': length }),
   };
   const call = request(server.url + path, { method: 'POST', headers }).on('error', () => undefined);
-  call.write('x');
+  call.write(start);
   const [{ statusCode }] = await once(call, 'response');
   call.destroy();
   return statusCode;
 }
 
 test('bodies past their limits are refused before they are read', async () => {
-  expect(await statusForGigabyte('/properties', 'application/json')).toBe(413);
-  expect(await statusForGigabyte('/properties/import', 'text/csv')).toBe(413);
-  expect(await statusForGigabyte('/photos', 'multipart/form-data; boundary=x')).toBe(413);
+  expect(await statusOfUnfinished('/properties', 'application/json', 'x', 1024 * MB)).toBe(413);
+  expect(await statusOfUnfinished('/properties/import', 'text/csv', 'x', 1024 * MB)).toBe(413);
+  expect(await statusOfUnfinished('/photos', MULTIPART, 'x', 1024 * MB)).toBe(413);
+});
+
+test('a body of unstated length is refused as it passes its limit, and leaves nothing on disk', async () => {
+  const part = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+  expect(await statusOfUnfinished('/properties', 'application/json', 'a'.repeat(MB))).toBe(413);
+  expect(await statusOfUnfinished('/photos', MULTIPART, part + 'a'.repeat(26 * MB))).toBe(413);
+  expect(readdirSync(scratchPath(DATA_DIR))).toEqual([]);
 });
 
 test('a file with too many rows is refused whole, within a 256 MB heap', async () => {

@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '#domain/time';
 import type { Topic } from '../context';
 import { vacuumWhereDue } from '../platform/database/upkeep';
 import { Refusal } from '../platform/refusal';
+import { scratchPath, sweepAbandoned } from '../platform/scratch';
 import { VERSION } from '../platform/version';
 
 export const operationsTopic: Topic = ({ db, demo, chores, throttle, settings }, route, app) => {
@@ -21,5 +22,6 @@ export const operationsTopic: Topic = ({ db, demo, chores, throttle, settings },
   }));
   route(serviceApi.backup, async () => (await import('./backup')).makeBackup(db, settings.DATA_DIR));
   chores.every(HOUR_MS, throttle.sweep);
+  chores.every(10 * MINUTE_MS, () => sweepAbandoned(scratchPath(settings.DATA_DIR)));
   if (!settings.DATABASE_URL) chores.every(MINUTE_MS, () => vacuumWhereDue(db));
 };

@@ -7,11 +7,10 @@ import { NOW, subquery } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/types';
 import { forbidden, notFound, Refusal } from '../../platform/refusal';
 import type { Caller } from '../../platform/route';
-import { readUpload } from '../../platform/upload';
+import { withUpload } from '../../platform/upload';
 import { accessTo } from '../../tribes/access';
 import { properties } from '../tables';
 import { deletePhotos, photoFile, photoJson } from './attach';
-import { resizePhoto } from './resize';
 import { photos } from './tables';
 
 /** Whether the photo is public. It refuses anyone who may not open it. */
@@ -33,21 +32,23 @@ async function admitToPhoto(db: Db, id: string, caller: Caller | null): Promise<
   return false;
 }
 
-export const photosTopic: Topic = ({ db, files, write, on, chores, throttle }, route) => {
+export const photosTopic: Topic = ({ db, files, write, on, chores, throttle, settings }, route) => {
+  const intake = { dataDir: settings.DATA_DIR, maxBytes: MAX_PHOTO_BYTES };
   route(photosApi.upload, async ({ caller, request }) => {
     await throttle.spend({ key: `upload:${caller.id}`, max: 2000, minutes: 60 });
-    const sizes = await resizePhoto(await readUpload(request, MAX_PHOTO_BYTES));
+    const { resizePhoto } = await import('./resize');
+    const sizes = await withUpload(request, intake, resizePhoto);
     const id = randomUUID();
-    await Promise.all([
-      files.save(photoFile(id, 'full'), sizes.full),
-      files.save(photoFile(id, 'thumb'), sizes.thumb),
-    ]);
     const [{ photo }] = await write(({ tx }) =>
       tx
         .insert(photos)
         .values({ id, uploaderId: caller.id })
         .returning({ photo: subquery<never>(photoJson) }),
     );
+    await Promise.all([
+      files.save(photoFile(id, 'full'), sizes.full),
+      files.save(photoFile(id, 'thumb'), sizes.thumb),
+    ]);
     return photo;
   });
 

@@ -46,11 +46,35 @@ test('what is not a photo is refused, with the cause', async () => {
   expect((await person.send('POST', '/photos', {})).body.error.fields.file).toContain('multipart field');
 });
 
-test('a photo with too many pixels is refused from its header', async () => {
-  const jpeg = await canvas(16, 16).jpeg().toBuffer();
-  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-  jpeg.writeUInt16BE(12_000, frame + 5);
-  jpeg.writeUInt16BE(12_000, frame + 7);
-  const { status, body } = await (await server.signUp()).upload('/photos', jpeg);
-  expect([status, body.error.message]).toEqual([413, 'A photo can have up to 110 million pixels']);
+test.each([
+  [12_000, 12_000, false, 'A photo can have up to 110 million pixels'],
+  [30_001, 16, false, "A photo's side can be up to 30,000 pixels"],
+  [8000, 7000, true, 'A photo in this format can have up to 55 million pixels'],
+])(
+  'a photo of %i by %i is refused from its header (progressive: %s)',
+  async (width, height, progressive, message) => {
+    const jpeg = await canvas(16, 16).jpeg({ progressive, chromaSubsampling: '4:4:4' }).toBuffer();
+    const frame = jpeg.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
+    jpeg.writeUInt16BE(height, frame + 5);
+    jpeg.writeUInt16BE(width, frame + 7);
+    const { status, body } = await (await server.signUp()).upload('/photos', jpeg);
+    expect([status, body.error.message]).toEqual([413, message]);
+  },
+);
+
+test('photos of every kind sent at once are each answered with their own picture', async () => {
+  const person = await server.signUp();
+  const formats = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'avif'] as const;
+  const widths = await Promise.all(
+    formats.map(async (format, index) => {
+      const { body } = await person.upload(
+        '/photos',
+        await canvas(20 + index, 20)
+          .toFormat(format)
+          .toBuffer(),
+      );
+      return (await sharp((await person.send('GET', body.url)).bytes).metadata()).width;
+    }),
+  );
+  expect(widths).toEqual([20, 21, 22, 23, 24, 25]);
 });

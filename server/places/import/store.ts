@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { HOUR_MS } from '#domain/time';
+import { syncFolder } from '../../platform/files';
+import { sweepAbandoned } from '../../platform/scratch';
 import type { Layer } from '../records';
 
 /** Raise it when `Layer` or an importer changes, so that files are imported again. */
 const FORMAT = 2;
 const SUFFIX = `.v${FORMAT}.bin`;
 const DRAFT_SUFFIX = '.draft';
-const ABANDONED_MS = HOUR_MS;
 
 export interface Stored {
   layer: Layer;
@@ -41,19 +41,10 @@ export interface LayerStore {
 export function openLayerStore(dataDir: string): LayerStore {
   const folder = join(dataDir, 'places');
 
-  async function sweep(names: string[]): Promise<void> {
-    for (const path of names
-      .filter((name) => name.endsWith(DRAFT_SUFFIX))
-      .map((name) => join(folder, name))) {
-      const found = await stat(path).catch(() => null);
-      if (found && Date.now() - found.mtimeMs > ABANDONED_MS) await rm(path, { force: true });
-    }
-  }
-
   return {
     async readAll(warn) {
       const names = await readdir(folder).catch(() => []);
-      await sweep(names);
+      await sweepAbandoned(folder, DRAFT_SUFFIX);
       const all = new Map<string, Stored>();
       for (const name of names.filter((one) => one.endsWith(SUFFIX))) {
         try {
@@ -70,6 +61,7 @@ export function openLayerStore(dataDir: string): LayerStore {
       const draft = join(folder, randomUUID() + DRAFT_SUFFIX);
       await writeFile(draft, pack(stored), { flush: true });
       await rename(draft, join(folder, stored.layer.name + SUFFIX));
+      syncFolder(folder);
     },
   };
 }
