@@ -1,12 +1,15 @@
-import { appendFile, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { create } from 'tar';
 import type { Db } from '../platform/database/types';
+import { OperatorError } from '../platform/refusal';
+import { openScratch } from '../platform/scratch';
 import { VERSION } from '../platform/version';
-import { linkKeptFiles, MANIFEST, scratchFolder, tableFile, type Manifest } from './archive';
-import { formatVersion, tableNames } from './catalogue';
+import { gatherKeptFiles, MANIFEST, tableFile, type Manifest } from './archive';
+import { sequenceValues, tableNames } from './catalogue';
+import { knownFormat } from './format';
 
 async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
   await writeFile(file, '');
@@ -25,39 +28,31 @@ async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
 }
 
 async function dumpDatabase(tx: Db, folder: string): Promise<Manifest> {
+  const format = await knownFormat(tx);
+  if (format === 0) throw new OperatorError('No server has used this database. Check DATABASE_URL.');
   await mkdir(join(folder, 'tables'));
   const tables: Manifest['tables'] = {};
   for (const name of await tableNames(tx)) tables[name] = await dumpTable(tx, name, tableFile(folder, name));
-  const { rows } = await tx.execute<{ name: string; value: string }>(
-    sql`select sequencename as name, last_value::text as value from pg_sequences where schemaname = 'public' and last_value is not null`,
-  );
-  const sequences = Object.fromEntries(rows.map(({ name, value }) => [name, value]));
-  return {
-    release: VERSION,
-    format: await formatVersion(tx),
-    createdAt: new Date().toISOString(),
-    tables,
-    sequences,
-  };
+  const sequences = await sequenceValues(tx, Object.keys(tables));
+  return { release: VERSION, format, createdAt: new Date().toISOString(), tables, sequences };
 }
 
 /** The database at one moment, with every file that it refers to, as a stream. */
 export async function makeBackup(db: Db, dataDir: string): Promise<Readable> {
-  const folder = await scratchFolder(dataDir);
-  const tidy = (): Promise<void> => rm(folder, { recursive: true, force: true });
+  const { folder, remove } = await openScratch(dataDir);
   try {
     // Linking before and after keeps both the files deleted and the files added around the snapshot.
-    await linkKeptFiles(dataDir, folder);
+    await gatherKeptFiles(dataDir, folder);
     const manifest = await db.transaction((tx) => dumpDatabase(tx, folder), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     });
-    await linkKeptFiles(dataDir, folder);
+    await gatherKeptFiles(dataDir, folder);
     await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2));
     const tar = create({ cwd: folder, gzip: { level: 1 }, portable: true }, await readdir(folder));
-    return Readable.from(tar, { objectMode: false }).on('close', () => void tidy());
+    return Readable.from(tar, { objectMode: false }).on('close', () => void remove());
   } catch (error) {
-    await tidy();
+    await remove();
     throw error;
   }
 }

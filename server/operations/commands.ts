@@ -1,6 +1,10 @@
 import type { Command } from 'commander';
 import { countOf } from '#domain/words';
 import { loadSettings } from '../platform/settings';
+import { onStopSignal } from './signals';
+
+/** Exiting, unlike dying of the signal, clears away working files. */
+const exitWhenStopped = (): void => onStopSignal(() => process.exit(1));
 
 export function addOperationsCommands(program: Command): void {
   const run = (demo: boolean) => async () => (await import('./serve')).serve(demo);
@@ -10,6 +14,7 @@ export function addOperationsCommands(program: Command): void {
     .command('backup <file>')
     .description('save the database, uploads, places and secrets, whether or not the server is running')
     .action(async (file: string) => {
+      exitWhenStopped();
       await (await import('./backupCommand')).saveBackup(file, process.env);
       console.log(`Saved ${file}. It holds private data and secrets, so keep it safe.`);
     });
@@ -17,6 +22,7 @@ export function addOperationsCommands(program: Command): void {
     .command('restore <file>')
     .description('load a backup into a new DATA_DIR, and into DATABASE_URL when that is set')
     .action(async (file: string) => {
+      exitWhenStopped();
       const { restoreBackup } = await import('./restore');
       const { createdAt, tables } = await restoreBackup(file, loadSettings(process.env, false));
       console.log(

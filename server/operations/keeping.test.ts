@@ -1,22 +1,35 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { installGateway } from '../concierge/testing/gatewayFolder';
 import { createApiClient, succeeded } from '../platform/apiClient';
 import { httpTransport } from '../platform/httpTransport';
-import { loadSettings } from '../platform/settings';
-import { startPostgres } from '../testing/postgres';
+import { scratchPath } from '../platform/scratch';
+import { storedSecret } from '../platform/secrets';
+import { loadSettings, type Environment } from '../platform/settings';
+import { startPostgres, type LocalPostgres } from '../testing/postgres';
 import { runCommand, spawnServer, tempFolder, type ServerProcess } from '../testing/process';
 import { startTestServer } from '../testing/server';
+import { openSocket } from '../testing/socket';
+import { saveBackup } from './backupCommand';
+import { tableNames } from './catalogue';
+import { currentFormat, knownFormat, withDatabaseAt } from './format';
 import { restoreBackup } from './restore';
 
+const gateway = installGateway();
 const folder = tempFolder();
-const env = { DATA_DIR: join(folder, 'first') };
+const env = { DATA_DIR: join(folder, 'first'), PAYMENTS: gateway.path };
 const backup = join(folder, 'backup.tar.gz');
+let postgres: LocalPostgres;
+/** Where the first backup is restored. */
+let moved: { DATA_DIR: string; DATABASE_URL: string };
 let server: ServerProcess;
 let saved: { token: string; searchId: string; shortlist: unknown; photoUrl: string; photo: Buffer };
 
 beforeAll(async () => {
-  server = await spawnServer(env);
+  [server, postgres] = await Promise.all([spawnServer(env), startPostgres()]);
+  moved = await onPostgres('second');
   const owner = await server.signUp();
   const search = await server.createSearch(owner);
   const item = await server.shortlist(
@@ -44,8 +57,16 @@ beforeAll(async () => {
 });
 afterAll(async () => {
   await server.stop('SIGKILL');
+  await postgres.stop();
+  gateway.remove();
   rmSync(folder, { recursive: true });
 });
+
+async function onPostgres(name: string) {
+  return { DATA_DIR: join(folder, name), DATABASE_URL: await postgres.createDatabase() };
+}
+const query = (at: Environment, text: string) =>
+  withDatabaseAt(0, loadSettings(at, false), async (db) => (await db.execute(sql.raw(text))).rows);
 
 async function expectEverythingAt(url: string) {
   const owner = createApiClient(httpTransport(url), saved.token);
@@ -64,21 +85,73 @@ test('a second server on the same folder exits, and after a kill the next starts
   await expectEverythingAt(server.url);
 });
 
-test('a backup of the running embedded database restores into PostgreSQL, and never over accounts', async () => {
+test('a backup of the running embedded database restores over a trial start on PostgreSQL, and never over accounts', async () => {
   const made = await runCommand(['backup', backup], { ...env, PORT: new URL(server.url).port });
   expect(made).toEqual({ code: 0, output: expect.stringContaining('Saved') });
-  const postgres = await startPostgres();
-  try {
-    const target = { DATA_DIR: join(folder, 'second'), DATABASE_URL: await postgres.createDatabase() };
-    expect((await runCommand(['restore', backup], target)).output).toContain(
-      'Restored 2 accounts and 1 home',
-    );
-    await expect(restoreBackup(backup, loadSettings(target, false))).rejects.toThrow('nothing was restored');
-    const restored = await startTestServer({ env: target });
-    await expectEverythingAt(restored.url).finally(restored.close);
-  } finally {
-    await postgres.stop();
-  }
+  await (await startTestServer({ env: moved })).close();
+  await query(moved, 'create table not_ours (id serial); insert into not_ours default values');
+
+  expect((await runCommand(['restore', backup], moved)).output).toContain('Restored 2 accounts and 1 home');
+  await expect(restoreBackup(backup, loadSettings(moved, false))).rejects.toThrow('nothing was restored');
+  const restored = await startTestServer({ env: moved });
+  await expectEverythingAt(restored.url).finally(restored.close);
+  expect(await query(moved, 'select id from not_ours')).toEqual([{ id: 1 }]);
+});
+
+test('a backup of PostgreSQL restores into the embedded database, with its counters', async () => {
+  const file = join(folder, 'back.tar.gz');
+  const home = { DATA_DIR: join(folder, 'back') };
+  await query(moved, "select setval('concierge_messages_position_seq', 41)");
+  await saveBackup(file, moved);
+  const { sequences } = await restoreBackup(file, loadSettings(home, false));
+  expect(sequences).toEqual({ concierge_messages_position_seq: '41' });
+  expect(await query(home, "select nextval('concierge_messages_position_seq')::int")).toEqual([
+    { nextval: 42 },
+  ]);
+  const restored = await spawnServer(home);
+  await expectEverythingAt(restored.url).finally(restored.stop);
+});
+
+test('a backup covers every table that the migrations make', async () => {
+  const fresh = await onPostgres('fresh');
+  const saved = await withDatabaseAt(currentFormat(), loadSettings(fresh, false), tableNames);
+  const all = await query(fresh, "select tablename from pg_tables where schemaname = 'public' order by 1");
+  expect(saved).toEqual(all.map(({ tablename }) => tablename));
+});
+
+test("neither a backup nor a refused restore migrates an older release's database", async () => {
+  const older = await onPostgres('older');
+  const settings = loadSettings(older, false);
+  storedSecret(older.DATA_DIR, 'session-key');
+  await withDatabaseAt(1, settings, (db) =>
+    db.execute(sql`insert into users (display_name, role) values ('Ana', 'seeker')`),
+  );
+  await saveBackup(join(folder, 'older.tar.gz'), older);
+  await expect(restoreBackup(backup, settings)).rejects.toThrow('nothing was restored');
+  expect(await withDatabaseAt(0, settings, knownFormat)).toBe(1);
+});
+
+test('a backup with the wrong settings is refused, and never saved empty', async () => {
+  const file = join(folder, 'wrong.tar.gz');
+  await expect(saveBackup(file, { DATA_DIR: moved.DATA_DIR })).rejects.toThrow('holds no database');
+  await expect(saveBackup(file, { ...moved, DATABASE_URL: await postgres.createDatabase() })).rejects.toThrow(
+    'No server has used this database',
+  );
+  await expect(saveBackup(join(folder, 'nowhere', 'a.tar.gz'), moved)).rejects.toThrow(
+    'must be a folder that this user can write to',
+  );
+  expect(readdirSync(folder).filter((name) => name.startsWith('wrong'))).toEqual([]);
+});
+
+test("a backup clears away what a killed one left, and leaves a running one's files", async () => {
+  const [killed, running] = ['killed', 'running'].map((name) => join(scratchPath(moved.DATA_DIR), name));
+  for (const path of [killed, running]) mkdirSync(join(path, 'tables'), { recursive: true });
+  const draft = join(folder, 'monday.tar.gz.1.rental-search-partial');
+  writeFileSync(draft, 'half');
+  for (const path of [killed, draft, backup]) utimesSync(path, 1, 1);
+  await saveBackup(join(folder, 'tuesday.tar.gz'), moved);
+  await expect.poll(() => readdirSync(scratchPath(moved.DATA_DIR)), { timeout: 30_000 }).toEqual(['running']);
+  expect([draft, backup].map(existsSync)).toEqual([false, true]);
 });
 
 test('a cut-off backup is refused', async () => {
@@ -96,7 +169,21 @@ test('a restore under a running server, or into a file, is refused in plain word
   );
 });
 
-test('SIGTERM stops the server cleanly', async () => {
-  expect(await server.stop()).toBe(0);
-  expect(server.output()).not.toContain('"level":50');
+test('stopping finishes a payment under way, despite a second signal and a socket that never answers', async () => {
+  const client = await server.signUp();
+  const [polite, silent] = await Promise.all([0, 1].map(() => openSocket(server.url, client.token)));
+  silent.socket.pause();
+  const { id } = succeeded(
+    await client.send('POST', '/concierge/requests', { city: 'London', package: 'full' }),
+  );
+  const paying = client.send('POST', `/concierge/requests/${id}/payment`, { paymentMethod: 'held' });
+  const { key } = await vi.waitUntil(() => gateway.calls(id, 'charge')[0], 30_000);
+  const stopped = server.stop();
+  await polite.closed;
+  process.kill(server.pid, 'SIGINT');
+  gateway.set(`${key}.released`, 'yes');
+  expect((await paying).body.status).toBe('paid');
+  expect(await stopped).toBe(0);
+  expect(server.output()).not.toMatch(/"level":50|without waiting/);
+  silent.socket.terminate();
 });

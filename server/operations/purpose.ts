@@ -1,18 +1,14 @@
 import { getTableName } from 'drizzle-orm';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { listingsRevision } from '../listings/tables';
-import { MIGRATIONS, type Db } from '../platform/database/types';
+import type { Db } from '../platform/database/types';
 import { OperatorError } from '../platform/refusal';
-import { emptyTables, formatVersion, tableNames } from './catalogue';
+import { emptyTables, tableNames } from './catalogue';
+import { knownFormat } from './format';
 import { installation } from './tables';
 
 /** Keeps sample accounts and test cards away from real data, and an older release away from a newer one's. */
 export async function claimDatabase(db: Db, demo: boolean): Promise<void> {
-  if ((await formatVersion(db)) > readMigrationFiles(MIGRATIONS).length) {
-    throw new OperatorError(
-      'This data was written by a newer release. Run that release, or restore a backup.',
-    );
-  }
+  await knownFormat(db);
   const [found] = await db.select().from(installation);
   if (!found) return void (await db.insert(installation).values({ demo }));
   if (found.demo !== demo) {

@@ -1,16 +1,17 @@
-import { cp, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
 import { extract } from 'tar';
 import { users } from '../accounts/tables';
-import { openDatabase } from '../platform/database/open';
-import { MIGRATIONS, type Db } from '../platform/database/types';
+import type { Db } from '../platform/database/types';
+import { outageOf } from '../platform/outages';
 import { FolderInUse, OperatorError } from '../platform/refusal';
+import { scratchPath, sweepAbandoned, withScratch } from '../platform/scratch';
 import type { Settings } from '../platform/settings';
-import { linkKeptFiles, MANIFEST, manifestSchema, scratchFolder, tableFile, type Manifest } from './archive';
-import { emptyTables, formatVersion, tableNames } from './catalogue';
+import { MANIFEST, manifestSchema, placeKeptFiles, tableFile, type Manifest } from './archive';
+import { emptyTables, tableNames } from './catalogue';
 import { prepareDataFolder } from './dataFolder';
+import { currentFormat, knownFormat, withDatabaseAt } from './format';
 
 const ROWS_A_STATEMENT = 1000;
 const IN_USE =
@@ -21,20 +22,14 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
     extract({ file, sync: true, cwd: folder, strict: true, preserveOwner: false });
     return manifestSchema.parse(JSON.parse(await readFile(join(folder, MANIFEST), 'utf8')));
   } catch (error) {
+    if (outageOf(error)) throw error;
     throw new OperatorError(`${file} can't be read as a whole backup: ${(error as Error).message}`);
   }
 }
 
-/** The migrations that the backup's own release had. The next start applies the rest to the restored rows. */
-async function migrationsUpTo(format: number, folder: string): Promise<MigrationConfig> {
-  if (format > readMigrationFiles(MIGRATIONS).length)
-    throw new OperatorError('This backup was made by a newer release. Restore it with that one.');
-  const migrationsFolder = join(folder, 'migrations');
-  await cp(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true });
-  const path = join(migrationsFolder, 'meta', '_journal.json');
-  const journal = JSON.parse(await readFile(path, 'utf8')) as { entries: unknown[] };
-  await writeFile(path, JSON.stringify({ ...journal, entries: journal.entries.slice(0, format) }));
-  return { migrationsFolder };
+async function requireUnused(db: Db, { format }: Manifest): Promise<void> {
+  const found = await knownFormat(db);
+  if (found > format || (found > 0 && (await db.$count(users)) > 0)) throw new OperatorError(IN_USE);
 }
 
 async function loadTable(tx: Db, name: string, file: string, expected: number): Promise<void> {
@@ -57,16 +52,16 @@ async function loadTable(tx: Db, name: string, file: string, expected: number): 
 
 /** Foreign keys are dropped while loading and added back after, which checks every one of them. */
 async function loadDatabase(tx: Db, folder: string, { tables, sequences }: Manifest): Promise<void> {
+  const names = await tableNames(tx);
   const { rows: keys } = await tx.execute<{ remove: string; add: string }>(sql`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
+    from pg_constraint where contype = 'f' and conrelid::regclass::text = any(${sql.param(names)}::text[])`);
   for (const { remove } of keys) await tx.execute(sql.raw(remove));
-  await emptyTables(tx, await tableNames(tx));
-  for (const [name, count] of Object.entries(tables))
-    await loadTable(tx, name, tableFile(folder, name), count);
+  await emptyTables(tx, names);
+  for (const name of names) await loadTable(tx, name, tableFile(folder, name), tables[name]);
   for (const [name, value] of Object.entries(sequences))
-    await tx.execute(sql`select setval(quote_ident(${name}), ${value}::bigint)`);
+    await tx.execute(sql`select setval(to_regclass(quote_ident(${name})), ${value}::bigint)`);
   for (const { add } of keys) await tx.execute(sql.raw(add));
   await tx.execute(sql`analyze`);
 }
@@ -74,23 +69,24 @@ async function loadDatabase(tx: Db, folder: string, { tables, sequences }: Manif
 /** Loads a backup into a database that has no accounts, and its files into `DATA_DIR`. */
 export async function restoreBackup(file: string, settings: Settings): Promise<Manifest> {
   await prepareDataFolder(settings.DATA_DIR);
-  const folder = await scratchFolder(settings.DATA_DIR);
-  try {
+  await sweepAbandoned(scratchPath(settings.DATA_DIR));
+  return withScratch(settings.DATA_DIR, async (folder) => {
     const manifest = await unpack(file, folder);
-    const { db, close } = await openDatabase(settings, await migrationsUpTo(manifest.format, folder));
-    try {
-      if ((await db.$count(users)) > 0 || (await formatVersion(db)) !== manifest.format) {
-        throw new OperatorError(IN_USE);
-      }
-      await linkKeptFiles(folder, settings.DATA_DIR);
-      await db.transaction((tx) => loadDatabase(tx, folder, manifest));
-    } finally {
-      await close();
-    }
+    if (manifest.format > currentFormat())
+      throw new OperatorError('This backup was made by a newer release. Restore it with that one.');
+    // Asked first with no migrations, so that a database in use is left exactly as it was.
+    await withDatabaseAt(0, settings, (db) => requireUnused(db, manifest));
+    // The rows go into the tables of their own release, and the next start migrates them.
+    await withDatabaseAt(manifest.format, settings, (db) =>
+      db.transaction(async (tx) => {
+        await tx.execute(sql`lock table ${users}`);
+        await requireUnused(tx, manifest);
+        await loadDatabase(tx, folder, manifest);
+        await placeKeptFiles(folder, settings.DATA_DIR);
+      }),
+    );
     return manifest;
-  } catch (error) {
+  }).catch((error: unknown) => {
     throw error instanceof FolderInUse ? new OperatorError(IN_USE) : error;
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  });
 }

@@ -1,14 +1,36 @@
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import { buildService } from '../app';
 import { localOrigin } from '../platform/operator';
 import { OperatorError } from '../platform/refusal';
 import { loadSettings } from '../platform/settings';
 import { prepareDataFolder } from './dataFolder';
+import { onStopSignal } from './signals';
 
-const SHUTDOWN_GRACE_MS = 10_000;
+const REQUESTS_GRACE_MS = 10_000;
+const SOCKETS_GRACE_MS = 1000;
+const CLOSING_GRACE_MS = 2000;
+const IDLE_CHECK_MS = 100;
+
+/** Whatever is cut short is as safe as after a crash: a transaction is undone, and a payment is looked up later. */
+async function shutDown(app: FastifyInstance): Promise<never> {
+  // A kept-alive connection stays open after its last answer, and a phone out of signal never answers a close.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  setInterval(() => app.websocketServer.clients.forEach((socket) => socket.terminate()), SOCKETS_GRACE_MS);
+  setTimeout(() => app.server.closeAllConnections(), REQUESTS_GRACE_MS);
+  setTimeout(() => {
+    console.error('Stopped without waiting longer for work under way.');
+    process.exit(0);
+  }, REQUESTS_GRACE_MS + CLOSING_GRACE_MS);
+  await app.close();
+  process.exit(0);
+}
 
 /** Runs the server until it is told to stop, then finishes the requests under way. */
 export async function serve(demo: boolean): Promise<void> {
+  // Every step of the start can be cut short and done again.
+  let stop = (): unknown => process.exit(0);
+  onStopSignal(() => stop());
   await prepareDataFolder(loadSettings(process.env, demo).DATA_DIR);
   const { app, context } = await buildService({ env: process.env, demo, announce: console.log });
   const { HOST, PORT, DATA_DIR } = context.settings;
@@ -20,12 +42,7 @@ export async function serve(demo: boolean): Promise<void> {
       `Can't listen on ${HOST}:${PORT} (${(error as NodeJS.ErrnoException).code}). Set HOST or PORT.`,
     );
   }
-  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-    process.on(signal, () => {
-      setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-      void app.close().then(() => process.exit(0));
-    });
-  }
+  stop = () => shutDown(app);
   console.log(`Data is kept in ${DATA_DIR}`);
   console.log(
     `${demo ? 'The demo' : 'The service'} is ready at ${localOrigin(HOST, (app.server.address() as AddressInfo).port)}`,
