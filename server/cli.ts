@@ -4,9 +4,8 @@ import { addAccountsCommands } from './accounts/commands';
 import { addConciergeCommands } from './concierge/commands';
 import { addListingsCommands } from './listings/commands';
 import { addOperationsCommands } from './operations/commands';
+import { explainToOperator } from './operations/explain';
 import { addPlacesCommands } from './places/commands';
-import { CallFailed } from './platform/apiClient';
-import { OperatorError } from './platform/refusal';
 import { VERSION } from './platform/version';
 
 const program = new Command('rental-search')
@@ -20,9 +19,11 @@ addAccountsCommands(program);
 addListingsCommands(program);
 addConciergeCommands(program);
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  console.error(error instanceof OperatorError || error instanceof CallFailed ? error.message : error);
+function fail(error: unknown): never {
+  console.error(explainToOperator(error));
   process.exit(1);
 }
+
+// Node's own report would print a failed query's values.
+process.on('uncaughtException', fail);
+await program.parseAsync().catch(fail);

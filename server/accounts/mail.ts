@@ -5,7 +5,11 @@ import { readSettings, type Environment } from '../platform/settings';
 export type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
 
 const mailSettings = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@mail.example.com' }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must look like smtps://user:password@mail.example.com',
+  }),
   MAIL_FROM: z.string('must be set when SMTP_URL is').includes('@', 'must hold an email address'),
 });
 

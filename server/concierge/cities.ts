@@ -2,9 +2,10 @@ import { and, count, desc, eq, max, sql } from 'drizzle-orm';
 import { hiringApi } from '#domain/concierge/api';
 import { conciergeOperatorApi } from '#domain/concierge/operator';
 import type { Topic } from '../context';
+import type { Places } from '../places/places';
 import { NOW } from '../platform/database/columns';
 import { offsetPage } from '../platform/paging';
-import { conflict, invalid } from '../platform/refusal';
+import { conflict, invalid, OperatorError, Refusal } from '../platform/refusal';
 import type { Cashier } from './payments/cashier';
 import type { ConciergeSettings } from './settings';
 import { cityRequests } from './tables';
@@ -24,6 +25,26 @@ export function requireServed(settings: ConciergeSettings, metro: string, field:
       `The concierge isn't in ${metro} yet. You can ask for it to come`,
       'city_not_served',
     );
+}
+
+/** A name that several places share is taken as it stands. */
+function cityNamed(places: Places, name: string): { name: string; metro: string } {
+  try {
+    return places.resolveCity(name, undefined, 'city');
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'ambiguous_place') return { name, metro: name };
+    throw new OperatorError(`CONCIERGE_CITIES names ${name}, which is not a town or city that we know`);
+  }
+}
+
+/** Spells the served cities as places do, so that Hull serves Kingston upon Hull. It refuses one that nobody could hire in. */
+export function withKnownCities(given: ConciergeSettings, places: Places): ConciergeSettings {
+  const cities = given.servedCities.map((name) => cityNamed(places, name));
+  const settings = { ...given, servedCities: [...new Set(cities.map(({ name }) => name))] };
+  for (const { name, metro } of cities)
+    if (!serves(settings, metro))
+      throw new OperatorError(`CONCIERGE_CITIES names ${name}, which counts as ${metro}. Write that instead`);
+  return settings;
 }
 
 export const cityRoutes =

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Topic } from '../context';
 import { releaseClients } from './assignment';
-import { cityRoutes, requireServed } from './cities';
+import { cityRoutes, requireServed, withKnownCities } from './cities';
 import { deskRoutes } from './desk';
 import { forgetPerson } from './ending';
 import { guestRoutes } from './guests';
@@ -15,7 +15,7 @@ import { conciergeRequests } from './tables';
 import { threadRoutes } from './thread';
 
 export const conciergeTopic: Topic = async (context, route, app) => {
-  const settings = conciergeSettings(context.env, context.demo);
+  const settings = withKnownCities(conciergeSettings(context.env, context.demo), context.places);
   const cashier = await openCashier(context, settings);
   const parts = [
     cityRoutes(settings, cashier),

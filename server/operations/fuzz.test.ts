@@ -2,13 +2,16 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../testing/server';
 import { routeOf, tourOf, visit, type Stop } from '../testing/tour';
-import { buildWorld, hoursAhead } from '../testing/world';
+import { buildWorld, hoursAhead, MARKERS } from '../testing/world';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 8);
 const SEED = Number(process.env.FUZZ_SEED ?? 2027);
+const ON_POSTGRES = process.env.FUZZ_DATABASE === 'postgres';
 
 let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(
+  async () => void (server = await startTestServer({ postgres: ON_POSTGRES, env: { LOG_LEVEL: 'debug' } })),
+);
 afterAll(() => server.close());
 
 const AWKWARD_TEXT = [
@@ -138,7 +141,7 @@ function requestsLike(stop: Stop, operation: any, ids: string[]): fc.Arbitrary<S
 }
 
 test(
-  'requests made from the OpenAPI document, valid and invalid, never give a 500',
+  'requests made from the OpenAPI document, valid and invalid, never give a 500 or reach the log',
   { timeout: 60_000 * RUNS },
   async () => {
     const world = await buildWorld(server);
@@ -163,6 +166,14 @@ test(
       }
     }
     expect(faults).toEqual([]);
+    const people = Object.values(world.cast).flatMap(({ email, password, token }) => [
+      email,
+      password,
+      token,
+    ]);
+    const log = server.logs.join();
+    const unsaid = [...Object.values(MARKERS), ...people, server.adminToken, 'Tŷ'];
+    expect(unsaid.filter((text) => log.includes(text))).toEqual([]);
     expect(Math.min(answers.succeeded, answers.refused)).toBeGreaterThan(20 * RUNS);
   },
 );

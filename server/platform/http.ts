@@ -37,7 +37,13 @@ function acceptBodies(app: FastifyInstance): void {
 
 export async function createHttp(settings: Settings, logSink?: LogSink): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, serializers: { req: logRequest }, stream: logSink },
+    logger: {
+      level: settings.LOG_LEVEL,
+      serializers: { req: logRequest },
+      // The WebSocket plugin logs the address of an upgrade that it turns away.
+      redact: ['path'],
+      stream: logSink,
+    },
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 300_000,
     trustProxy: (_address: string, hop: number) => hop < settings.TRUST_PROXY,

@@ -17,6 +17,7 @@ interface OperatorAccess {
   origin: string;
   token: string;
   unreachable(): never;
+  refused(): never;
 }
 
 /** Where the running server is, by the same settings that started it. */
@@ -35,17 +36,19 @@ export function operatorAccess(env: Environment): OperatorAccess {
       `No server answers at ${origin}. Start it, or set HOST and PORT to where it listens.`,
     );
   };
-  return { origin, token, unreachable };
+  const refused = (): never => {
+    throw new OperatorError(
+      `The server at ${origin} refused the admin token. Set ADMIN_TOKEN, or DATA_DIR to its folder.`,
+    );
+  };
+  return { origin, token, unreachable, refused };
 }
 
 /** The running server, as the operator. Commands go through it because the embedded database takes one process. */
 export function operatorClient(env: Environment = process.env): ApiClient {
-  const { origin, token, unreachable } = operatorAccess(env);
+  const { origin, token, unreachable, refused } = operatorAccess(env);
   return createApiClient(async (request) => {
     const answer = await httpTransport(origin)(request).catch(unreachable);
-    if (answer.status !== 401) return answer;
-    throw new OperatorError(
-      `The server at ${origin} refused the admin token. Set ADMIN_TOKEN, or DATA_DIR to its folder.`,
-    );
+    return answer.status === 401 ? refused() : answer;
   }, token);
 }

@@ -31,10 +31,21 @@ const schema = z.object({
   DATA_DIR: folder,
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .regex(/^postgres(ql)?:\/\//, {
+      error: 'must look like postgres://user:password@host/database',
+      abort: true,
+    })
+    // The driver allows a user with no host, for a Unix socket.
+    .refine(
+      (url) => !url.includes('#') && URL.canParse(url.replace('@/', '@host/')),
+      'is not a valid address. In a password, write # as %23, / as %2F and ? as %3F',
+    )
     .optional(),
   PLACES_DIR: folder.optional(),
-  ADMIN_TOKEN: z.string().optional(),
+  ADMIN_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII with no spaces, to go in a header')
+    .optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must look like https://homes.example.com' })
     .transform((url) => new URL(url).origin)

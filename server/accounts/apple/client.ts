@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createHash, createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
@@ -8,13 +9,13 @@ import { readSettings, type Environment } from '../../platform/settings';
 const APPLE = 'https://appleid.apple.com';
 const TIMEOUT_MS = 10_000;
 
-const needed = z.string('must be set when APPLE_CLIENT_ID is');
+const needed = z.string('must be set for Sign in with Apple');
 const appleSettings = z.object({
-  APPLE_CLIENT_ID: z.string(),
+  APPLE_CLIENT_ID: needed,
   APPLE_TEAM_ID: needed,
   APPLE_KEY_ID: needed,
   APPLE_KEY_FILE: needed,
-  APPLE_URL: z.url('must be an address').default(APPLE),
+  APPLE_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).default(APPLE),
 });
 
 const claimsSchema = z.object({
@@ -55,7 +56,9 @@ const TOKEN_FAULTS = [
 
 function readKey(path: string): KeyObject {
   try {
-    return createPrivateKey(readFileSync(path));
+    const key = createPrivateKey(readFileSync(path));
+    assert.equal(key.asymmetricKeyDetails?.namedCurve, 'prime256v1');
+    return key;
   } catch {
     throw new OperatorError('APPLE_KEY_FILE must be the path of the .p8 key from Apple');
   }
@@ -63,7 +66,7 @@ function readKey(path: string): KeyObject {
 
 /** Null when the operator has not set it up. */
 export function openApple(env: Environment, warn: (problem: string) => void): AppleClient | null {
-  if (!env.APPLE_CLIENT_ID?.trim()) return null;
+  if (!env.APPLE_CLIENT_ID?.trim() && !env.APPLE_KEY_FILE?.trim()) return null;
   const settings = readSettings(appleSettings, env);
   const { APPLE_CLIENT_ID: clientId, APPLE_URL: origin } = settings;
   const privateKey = readKey(settings.APPLE_KEY_FILE);
