@@ -1,19 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { hiringApi, sharingApi } from '#domain/concierge/api';
-import { threadApi } from '#domain/concierge/thread';
 import { notificationsApi } from '#domain/notifications/api';
-import { addDays, ukDay, ukInstants } from '#domain/time';
+import { addDays, ukDay } from '#domain/time';
 import { shortlistApi } from '#domain/tribes/api';
 import { slotsApi, viewingsApi } from '#domain/viewings/api';
-import { diaryApi } from '#domain/viewings/deskApi';
 import type { Viewing } from '#domain/viewings/viewing';
-import { assignConcierge } from '../concierge/assignment';
 import type { TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
 import { openSocket } from '../testing/socket';
 import { catchUpWithClock } from './endings';
 import { viewings } from './tables';
+import { at, movePast, on, tribeAndHome } from './testing/scene';
 
 let server: TestServer;
 let ana: TestPerson,
@@ -33,36 +30,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const at = (days: number, clock = '10:00'): string => ukInstants(addDays(ukDay(), days), clock)[0];
-const on = ({ id }: { id: string }) => ({ params: { id } });
-
-async function scene(owner = ana) {
-  const [home, search] = await Promise.all([server.publishHome(agent), server.createSearch(owner)]);
-  await server.joinTribe(owner, ben, search.id);
-  const ids = { propertyId: home.id, searchId: search.id };
-  const ask = (slots = [at(1)], who = owner, rest = {}) =>
-    who.call(viewingsApi.request, { body: { ...ids, slots, ...rest } });
-  return { home, search, ids, ask };
-}
-
-async function hiredScene() {
-  const client = await server.signUp('seeker', 'Dev');
-  const made = await scene(client);
-  return { ...made, client, request: await server.hireConcierge(client, concierge, made.search.id) };
-}
-
+const scene = () => tribeAndHome(server, { owner: ana, member: ben, agent });
 const confirm = (viewing: Viewing, slot = viewing.slot, who = agent) =>
   who.attempt(viewingsApi.confirm, { ...on(viewing), body: { slot } });
 const read = (viewing: Viewing, who = ben) => who.call(viewingsApi.read, on(viewing));
 const news = async (who: TestPerson) => (await who.call(notificationsApi.activity)).items;
-
-function movePast(viewing: Viewing, minutesAgo: number) {
-  const slot = new Date(Date.now() - minutesAgo * 60_000).toISOString();
-  return server.context.db
-    .update(viewings)
-    .set({ slot, slots: [slot] })
-    .where(eq(viewings.id, viewing.id));
-}
 
 describe('booking', () => {
   test('the agent confirms one of three times, which gives the tribe the address', async () => {
@@ -211,7 +183,7 @@ describe('afterwards', () => {
     await confirm(viewing);
     expect((await ana.attempt(viewingsApi.finish, on(viewing))).status).toBe(409);
     const unanswered = await ask([at(2)]);
-    await Promise.all([movePast(viewing, 31), movePast(unanswered, 1)]);
+    await Promise.all([movePast(server, viewing, 31), movePast(server, unanswered, 1)]);
     await Promise.all([1, 2].map(() => server.context.write(catchUpWithClock)));
     expect([(await read(viewing)).status, (await read(unanswered)).status]).toEqual(['done', 'cancelled']);
     const prompts = (await news(ben)).filter(({ link }) => link.endsWith(item.id));
@@ -247,127 +219,5 @@ describe('afterwards', () => {
     );
     expect(lines.join()).not.toContain('Test Street');
     expect(await file(addDays(ukDay(), 3))).not.toContain('BEGIN:VEVENT');
-  });
-});
-
-describe('with a concierge', () => {
-  test('a viewing day is requested whole or not at all, and shows in the diary while the search is shared', async () => {
-    const { home, search, client, request, ask } = await hiredScene();
-    const other = await server.publishHome(agent);
-    const stops = [
-      { propertyId: other.id, slot: at(5) },
-      { propertyId: home.id, slot: at(5, '11:00') },
-    ];
-    const requestDay = () =>
-      concierge.attempt(diaryApi.requestDay, { body: { searchId: search.id, travelMode: 'walk', stops } });
-    const diary = async () =>
-      (await concierge.call(diaryApi.read)).viewings.filter(({ requestId }) => requestId === request.id);
-    const earlier = await ask();
-    expect((await requestDay()).status).toBe(409);
-    expect(await diary()).toHaveLength(1);
-
-    await client.call(viewingsApi.cancel, on(earlier));
-    expect((await requestDay()).status).toBe(200);
-    expect(await diary()).toMatchObject(
-      stops.map((stop) => ({ ...stop, clientName: 'Dev', travelMode: 'walk' })),
-    );
-    expect((await client.call(threadApi.list, on(request))).items[0].text).toBe(
-      'Viewing day requested: 2 homes',
-    );
-    expect((await client.call(hiringApi.read, on(request))).status).toBe('active');
-
-    await client.send('DELETE', `/concierge/requests/${request.id}/shares/${search.id}`);
-    expect(await diary()).toEqual([]);
-  });
-
-  test("a concierge's viewings pass to their successor, and are cancelled when the share ends", async () => {
-    const { ask, client, request, search } = await hiredScene();
-    const viewing = await ask([at(1)], concierge);
-    const successor = await server.signUp('concierge', 'Noor');
-    await server.context.write((work) => assignConcierge(work, request.id, successor.user, 'assigned'));
-    expect(await read(viewing)).toMatchObject({ status: 'pending', attendees: [{ displayName: 'Noor' }] });
-    await client.call(sharingApi.withdraw, { params: { id: request.id, searchId: search.id } });
-    expect(await read(viewing)).toMatchObject({ status: 'cancelled', reason: 'Nobody was left to go' });
-  });
-
-  test('a report reaches the tribe, outside the average, and never the agent', async () => {
-    const { home, search, client, ask } = await hiredScene();
-    await server.shortlist(client, search.id, home.id);
-    const viewing = await ask([at(1)], concierge);
-    await confirm(viewing);
-    const photo = await server.uploadPhoto(concierge);
-    const report = { ...on(viewing), body: { text: 'Mould behind the sofa', photoIds: [photo.id] } };
-    expect((await concierge.attempt(viewingsApi.report, report)).body.error.code).toBe('too_early');
-    await movePast(viewing, 48 * 60);
-    await concierge.call(viewingsApi.finish, on(viewing));
-    const inDiary = async () =>
-      (await concierge.call(diaryApi.read)).viewings.some(({ id }) => id === viewing.id);
-    expect(await inDiary()).toBe(true);
-    await concierge.call(viewingsApi.report, report);
-    expect(await inDiary()).toBe(false);
-
-    expect(await read(viewing)).toMatchObject({
-      status: 'done',
-      report: { text: 'Mould behind the sofa', photos: [photo] },
-    });
-    expect((await ben.call(shortlistApi.list, on(search))).items[0]).toMatchObject({
-      averageStars: null,
-      commentCount: 0,
-    });
-    expect(
-      JSON.stringify([
-        await read(viewing, agent),
-        await agent.call(viewingsApi.inbox),
-        await news(agent),
-        await news(ben),
-      ]),
-    ).not.toContain('Mould');
-    const opened = await Promise.all([ben, agent, outsider].map((who) => who.send('GET', photo.url)));
-    expect(opened.map(({ status }) => status)).toEqual([200, 403, 403]);
-  });
-
-  test('the concierge answers only for a home found elsewhere, and their own viewings end with the request', async () => {
-    const { search, client, request, ask } = await hiredScene();
-    const listed = await ask([at(1)], concierge);
-    expect((await confirm(listed, listed.slot, concierge)).status).toBe(403);
-    const { body: found } = await concierge.send('POST', `/searches/${search.id}/found-homes`, {
-      ...{
-        address: '3 Quiet Mews',
-        postcode: 'NW1 8QP',
-        lat: 51.54,
-        lon: -0.14,
-        rentPcm: 1900,
-        deposit: 1900,
-        bedrooms: 1,
-      },
-      ...{
-        bathrooms: 1,
-        type: 'flat',
-        furnished: true,
-        availableFrom: '2027-01-01',
-        description: 'Found on foot.',
-        features: [],
-        photoIds: [],
-      },
-    });
-    const elsewhere = {
-      propertyId: found.id,
-      searchId: (await server.createSearch(client)).id,
-      slots: [at(2)],
-    };
-    expect((await client.attempt(viewingsApi.request, { body: elsewhere })).status).toBe(404);
-    expect((await outsider.attempt(slotsApi.list, on(found))).status).toBe(404);
-    const viewing = await ask([at(2)], client, { propertyId: found.id });
-    expect((await confirm(viewing, viewing.slot, concierge)).body).toMatchObject({
-      status: 'confirmed',
-      foundElsewhere: true,
-    });
-    const unanswerable = await ask([at(3)], client, { propertyId: found.id });
-
-    await server.admin.send('POST', `/admin/concierge-requests/${request.id}/refund`);
-    const statuses = await Promise.all(
-      [listed, viewing, unanswerable].map(async (each) => (await read(each)).status),
-    );
-    expect(statuses).toEqual(['cancelled', 'confirmed', 'cancelled']);
   });
 });

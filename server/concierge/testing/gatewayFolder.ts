@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileS
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-interface GatewayCall {
+export interface GatewayCall {
   call: 'charge' | 'refund';
   key: string;
   amountPence?: number;

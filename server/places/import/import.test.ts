@@ -1,28 +1,15 @@
-import { existsSync, readdirSync, rmSync, symlinkSync, utimesSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { UNKNOWN_CITY } from '#domain/places/api';
-import { FACILITY_CATEGORIES } from '#domain/places/facilities';
 import { distanceKm, type Point } from '#domain/places/geo';
-import { packagePath } from '../../platform/paths';
 import type { Places } from '../places';
-import {
-  codePointZip,
-  geonamesZip,
-  osmBlock,
-  osmFile,
-  osmHeader,
-  zipOf,
-  type OsmBlock,
-} from '../testing/files';
+import { codePointZip, geonamesZip, osmBlock, osmFile, osmHeader, zipOf } from '../testing/files';
 import { placeFolders } from '../testing/folders';
+import { nearest, TRURO } from '../testing/nearby';
 
-const CAMDEN = { lat: 51.53974, lon: -0.14304 };
-const TRURO = { lat: 50.263, lon: -5.051 };
 const HEADER = 'category,name,lat,lon,radiusM\n';
 
-const nearest = (places: Places, point: Point, kind: string) =>
-  places.surroundingsOf(point).facilities.find(({ category }) => category === kind);
 const names = (places: Places, q: string) =>
   places.suggest({ q, kind: 'destination', limit: 8 }).items.map(({ name }) => name);
 
@@ -128,85 +115,6 @@ describe('a facilities CSV', () => {
   });
 });
 
-describe('OpenStreetMap', () => {
-  const BIG_ID = 11_000_000_000;
-  const square = (firstId: number, lat: number, lon: number, side: number) =>
-    [
-      [0, 0],
-      [0, 1],
-      [1, 1],
-      [1, 0],
-    ].map(([up, across], i) => ({ id: firstId + i, lat: lat + up * side, lon: lon + across * side }));
-  const nodes: OsmBlock = {
-    nodes: [
-      ...square(1, 50.2, -5.1, 0.02),
-      ...square(11, 50.205, -5.095, 0.01),
-      ...square(BIG_ID, 50.26, -5.05, 0.002),
-    ],
-  };
-  const points: OsmBlock = {
-    sparse: true,
-    nodes: [
-      { id: 31, lat: 50.261, lon: -5.049, tags: { amenity: 'school', name: 'Hill School' } },
-      {
-        id: 32,
-        lat: 50.263,
-        lon: -5.051,
-        tags: { railway: 'station', station: 'miniature', name: 'Toy Halt' },
-      },
-      { id: 33, lat: 50.263, lon: -5.051, tags: { shop: 'supermarket', brand: 'Testco' } },
-    ],
-  };
-  const ways: OsmBlock = {
-    ways: [
-      { id: 1, nodes: [1, 2, 3] },
-      { id: 2, nodes: [1, 4, 3] },
-      { id: 3, nodes: [11, 12, 13, 14, 11] },
-      { id: 4, nodes: [0, 1, 2, 3, 0].map((i) => BIG_ID + i), tags: { amenity: 'school' } },
-    ],
-  };
-  const park = (members: [number, string][]): OsmBlock => ({
-    relations: [{ id: 1, ways: members, tags: { leisure: 'park', name: 'Wide Park' } }],
-  });
-
-  it('reads nodes, ways and relations, and measures a park to its edge', async () => {
-    const file = osmFile(
-      nodes,
-      points,
-      ways,
-      park([
-        [1, 'outer'],
-        [2, 'outer'],
-        [3, 'inner'],
-      ]),
-    );
-    const { places, said } = await placeFolders({ 'a.osm.pbf': file, 'copy.osm.pbf': file }).start();
-    expect(nearest(places, { lat: 50.221, lon: -5.09 }, 'park')).toMatchObject({
-      name: 'Wide Park',
-      distanceM: 111,
-    });
-    expect(nearest(places, { lat: 50.21, lon: -5.09 }, 'park')?.distanceM).toBe(0);
-    expect(nearest(places, TRURO, 'school')?.name).toBe('Hill School');
-    expect(nearest(places, TRURO, 'supermarket')?.name).toBe('Testco');
-    expect(nearest(places, TRURO, 'station')?.name).toBe('Truro');
-    expect(said).toMatch(/schools +1, too few/);
-  });
-
-  it('has no inside to a park that the extract cuts through', async () => {
-    const { places } = await placeFolders({
-      'a.osm.pbf': osmFile(
-        nodes,
-        ways,
-        park([
-          [1, 'outer'],
-          [99, 'outer'],
-        ]),
-      ),
-    }).start();
-    expect(nearest(places, { lat: 50.21, lon: -5.2 }, 'park')?.distanceM).toBeGreaterThan(7000);
-  });
-});
-
 describe('the imported data', () => {
   const GYM = `${HEADER}gym,First Gym,50.263,-5.051,\n`;
   const SHOP = osmFile({ nodes: [{ id: 1, ...TRURO, tags: { shop: 'supermarket' } }] });
@@ -269,53 +177,4 @@ describe('the imported data', () => {
     writeFileSync(join(folders.DATA_DIR, 'places', kept[0]), 'damaged');
     expect((await folders.start()).places.version).toBe(one.places.version);
   });
-});
-
-const REAL = process.env.REAL_DATA_DIR ?? packagePath('..', 'shared');
-
-describe('real open data (skipped unless REAL_DATA_DIR holds it)', () => {
-  const startWith = (...paths: string[]) => {
-    const folders = placeFolders();
-    for (const path of paths) symlinkSync(join(REAL, path), join(folders.PLACES_DIR, path.split('/')[1]));
-    return folders.start();
-  };
-
-  it.skipIf(!existsSync(join(REAL, 'opendata')))(
-    'places NW1 8QP, with a real facility of each kind',
-    async () => {
-      const { places } = await startWith(
-        'opendata/codepo_gb.zip',
-        'opendata/GB.zip',
-        'opendata/facilities.csv',
-      );
-      const london = places.resolveCity('London', undefined, 'city');
-      expect(distanceKm(places.resolveDestination('nw18qp', london, 'to'), CAMDEN)).toBeLessThan(0.01);
-      expect(places.surroundingsOf(CAMDEN)).toMatchObject({
-        facilities: FACILITY_CATEGORIES.map((category) => ({ category })),
-        uncovered: [],
-      });
-      expect(places.areaAt(CAMDEN)).toBe('Camden Town');
-      expect(places.surroundingsOf({ lat: 51.48, lon: -3.18 }).uncovered).toEqual([
-        'park',
-        'hospital',
-        'gym',
-      ]);
-      expect(places.surroundingsOf({ lat: 53.48, lon: -2.24 }).uncovered).toEqual(['park']);
-      expect(() => places.resolveCity('Paris', undefined, 'city')).toThrow(UNKNOWN_CITY);
-      expect(places.resolveDestination('clapham', london, 'to').lat).toBeCloseTo(51.46, 1);
-    },
-  );
-
-  it.skipIf(!existsSync(join(REAL, 'osm-samples')))(
-    "finds all six kinds in Camden, and the edge of Regent's Park",
-    async () => {
-      const { places, said } = await startWith('osm-samples/camden.osm.pbf');
-      const { facilities, uncovered } = places.surroundingsOf({ lat: 51.5273, lon: -0.1452 });
-      expect(facilities.map(({ category }) => category)).toEqual(FACILITY_CATEGORIES);
-      expect(uncovered).toEqual([]);
-      expect(facilities[1].name).toContain("Regent's Park");
-      expect(facilities[1].distanceM).toBeLessThan(100);
-      expect(said).toMatch(/gyms .*covering Camden\n/);
-    },
-  );
 });

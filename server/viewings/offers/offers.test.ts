@@ -13,6 +13,7 @@ import { uploadsPath } from '../../platform/files';
 import type { TestPerson } from '../../testing/scenes';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { openSocket } from '../../testing/socket';
+import { on } from '../testing/scene';
 
 let server: TestServer;
 let concierge: TestPerson, unassigned: TestPerson, member: TestPerson, agent: TestPerson, rival: TestPerson;
@@ -27,7 +28,6 @@ afterAll(() => server.close());
 
 const startDate = addDays(ukDay(), 30);
 const terms = (rentPcm: number, requests = '') => ({ rentPcm, startDate, requests });
-const on = ({ id }: { id: string }) => ({ params: { id } });
 const move = (who: TestPerson, offer: { id: string }, body: OfferMoveInput) =>
   who.attempt(offersApi.move, { ...on(offer), body });
 const EDINBURGH = { postcode: 'EH6 6QQ', lat: 55.975, lon: -3.17 };

@@ -1,20 +1,15 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { hiringApi } from '#domain/concierge/api';
 import { deskApi } from '#domain/concierge/desk';
 import { conciergeOperatorApi } from '#domain/concierge/operator';
 import { users } from '../../accounts/tables';
-import { createApiClient, type ApiClient } from '../../platform/apiClient';
-import { httpTransport } from '../../platform/httpTransport';
-import { packagePath } from '../../platform/paths';
+import { spawnServer } from '../../testing/process';
 import { startTestServer, type TestServer } from '../../testing/server';
 import { conciergeSettings } from '../settings';
-import { conciergeRequests } from '../tables';
 import { installGateway } from '../testing/gatewayFolder';
+import { many, placeOrder, through } from '../testing/orders';
 import { openGateway } from './gateway';
-import { settleOverdue } from './settling';
 import { transfers } from './tables';
 
 const gateway = installGateway();
@@ -31,43 +26,14 @@ beforeAll(async () => {
   shared = { PAYMENTS: gateway.path, DATABASE_URL: server.databaseUrl, DATA_DIR: server.dataDir };
   hasty = await startTestServer({ env: { ...shared, PAYMENT_TIMEOUT_MS: '100' } });
 });
-afterEach(() => ['down', 'refunds'].forEach((name) => gateway.set(name, null)));
+afterEach(() => gateway.set('down', null));
 afterAll(async () => {
   await hasty.close();
   await server.close();
   gateway.remove();
 });
 
-const through = (url: string, person: ApiClient) => createApiClient(httpTransport(url), person.token);
-const many = <T>(count: number, make: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
-
-async function order() {
-  const client = await server.signUp();
-  const { id } = await client.call(hiringApi.create, { body: { city: 'London', package: 'full' } });
-  const params = { id };
-  return {
-    ...{ client, id, params },
-    pay: (paymentMethod?: string, url = server.url) =>
-      through(url, client).attempt(hiringApi.pay, { params, body: { paymentMethod } }),
-    read: () => client.call(hiringApi.read, { params }),
-    charges: () => gateway.calls(id, 'charge'),
-    refunds: () => gateway.calls(id, 'refund'),
-    /** Straight from the database, since reading it over HTTP would settle it. */
-    stored: async () =>
-      (await server.context.db.select().from(conciergeRequests).where(eq(conciergeRequests.id, id)))[0],
-  };
-}
-
-async function runChore(requestId: string) {
-  const { context } = server;
-  await context.db
-    .update(transfers)
-    .set({ checkAt: sql`now() - interval '1 second'` })
-    .where(eq(transfers.requestId, requestId));
-  const opened = await openGateway(context, conciergeSettings(context.env, false));
-  await settleOverdue({ context, gateway: opened! }, new AbortController().signal);
-}
+const order = () => placeOrder(server, gateway);
 
 describe('charging', () => {
   test('20 payments at once, over two servers, make one charge at the price that the server set', async () => {
@@ -116,32 +82,21 @@ describe('charging', () => {
   });
 
   test('while the gateway is down no second key is made, and the chore settles it afterwards', async () => {
-    const { pay, charges, stored, id } = await order();
+    const { pay, charges, stored, runChore } = await order();
     expect((await pay('blackout', hasty.url)).status).toBe(503);
     expect((await pay('succeed')).status).toBe(503);
     gateway.set('down', null);
-    await runChore(id);
+    await runChore();
     expect((await stored()).status).toBe('paid');
     expect(new Set(charges().map(({ key }) => key)).size).toBe(1);
   });
 
   test('a server killed between the charge and its record leaves one charge and a paid request', async () => {
     const { pay, charges, stored } = await order();
-    const doomed = spawn(process.execPath, ['--import', 'tsx', packagePath('server', 'cli.ts'), 'serve'], {
-      cwd: packagePath(),
-      env: { ...shared, PORT: '0' },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    const exit = once(doomed, 'exit');
-    try {
-      let printed = '';
-      doomed.stdout.on('data', (text) => (printed += text));
-      const url = await vi.waitUntil(() => /ready at (\S+)\n/.exec(printed)?.[1], { timeout: 80_000 });
-      await expect(pay('crash', url)).rejects.toThrow();
-      expect((await exit)[1]).toBe('SIGKILL');
-    } finally {
-      doomed.kill('SIGKILL');
-    }
+    const doomed = await spawnServer(shared);
+    onTestFinished(async () => void (await doomed.stop('SIGKILL')));
+    await expect(pay('crash', doomed.url)).rejects.toThrow();
+    expect(await doomed.stop()).toBeNull();
     expect((await pay('succeed')).body.status).toBe('paid');
     expect(charges()).toHaveLength(1);
     expect((await stored()).paymentRef).toBe(`ref-${charges()[0].key}`);
@@ -180,75 +135,6 @@ describe('charging', () => {
     expect(status).toBe(503);
     expect(server.logs.join()).toContain('no usable answer');
     expect(`${bytes}${server.logs.join()}`).not.toContain('4111111111111111');
-  });
-});
-
-describe('refunding', () => {
-  test('many cancellations and refunds at once send one refund', async () => {
-    const { pay, client, params, refunds, stored } = await order();
-    await pay('succeed');
-    gateway.set('refunds', 'slow');
-    const answers = await many(10, (index) =>
-      index % 2
-        ? client.attempt(hiringApi.cancel, { params })
-        : server.admin.attempt(conciergeOperatorApi.refund, { params }),
-    );
-    expect(answers.map(({ status }) => status)).toEqual(Array(10).fill(200));
-    expect(refunds()).toHaveLength(1);
-    expect((await stored()).status).toBe('refunded');
-    expect((await pay('succeed')).status).toBe(409);
-  });
-
-  test('a declined refund is not called refunded, and the operator can send it again', async () => {
-    const { pay, params, read, refunds } = await order();
-    await pay('succeed');
-    gateway.set('refunds', 'decline');
-    expect((await server.admin.attempt(conciergeOperatorApi.refund, { params })).status).toBe(402);
-    expect(await read()).toMatchObject({ status: 'cancelled', payment: { state: 'refund_declined' } });
-    gateway.set('refunds', null);
-    expect((await server.admin.call(conciergeOperatorApi.refund, { params })).status).toBe('refunded');
-    expect(new Set(refunds().map(({ key }) => key)).size).toBe(2);
-  });
-
-  test('a refund that was lost on the way is sent again by the chore, under the same key', async () => {
-    const { pay, client, params, id, refunds, stored } = await order();
-    await pay('succeed');
-    gateway.set('refunds', 'throw');
-    expect((await client.call(hiringApi.cancel, { params })).payment?.state).toBe('refunding');
-    gateway.set('refunds', null);
-    await runChore(id);
-    expect((await stored()).status).toBe('refunded');
-    expect(new Set(refunds().map(({ key }) => key)).size).toBe(1);
-  });
-
-  test.each(['cancels', 'deletes their account'])(
-    'money that arrives after the client %s goes back',
-    async (deed) => {
-      const { pay, client, params, charges, refunds, stored } = await order();
-      const paying = pay('held');
-      await vi.waitUntil(() => charges().length > 0, SOON);
-      const ended = await (deed === 'cancels'
-        ? client.attempt(hiringApi.cancel, { params })
-        : client.send('DELETE', '/me'));
-      expect([ended.status < 300, (await stored()).status]).toEqual([true, 'cancelled']);
-      gateway.set(`${charges()[0].key}.released`, 'yes');
-      await paying;
-      expect(await stored()).toMatchObject({
-        status: 'refunded',
-        amountPence: 89_900,
-        paymentRef: `ref-${charges()[0].key}`,
-      });
-      expect(refunds()).toHaveLength(1);
-    },
-  );
-
-  test('a page that is paid after cancelling is refunded with nobody looking', async () => {
-    const { pay, client, params, id, charges, stored } = await order();
-    await pay();
-    expect((await client.call(hiringApi.cancel, { params })).payment?.url).toBeNull();
-    gateway.decide(charges()[0].key, 'succeeded');
-    await runChore(id);
-    await vi.waitFor(async () => expect((await stored()).status).toBe('refunded'), SOON);
   });
 });
 
