@@ -1,6 +1,8 @@
-import { appendFile, mkdir, readdir, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { sql } from 'drizzle-orm';
 import { create } from 'tar';
 import type { Db } from '../platform/database/types';
@@ -12,17 +14,20 @@ import { sequenceValues, tableNames } from './catalogue';
 import { knownFormat } from './format';
 
 async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
-  await writeFile(file, '');
   await tx.execute(
-    sql`declare dump no scroll cursor for select to_jsonb(t.*)::text as line from ${sql.identifier(name)} t`,
+    sql`declare dump no scroll cursor for select row_to_json(t.*)::text as line from ${sql.identifier(name)} t`,
   );
   let count = 0;
-  for (;;) {
-    const { rows } = await tx.execute<{ line: string }>(sql`fetch 2000 from dump`);
-    if (rows.length === 0) break;
-    count += rows.length;
-    await appendFile(file, rows.map(({ line }) => `${line}\n`).join(''));
+  async function* batches(): AsyncGenerator<string> {
+    for (;;) {
+      const { rows } = await tx.execute<{ line: string }>(sql`fetch 2000 from dump`);
+      if (rows.length === 0) return;
+      count += rows.length;
+      yield rows.map(({ line }) => `${line}\n`).join('');
+    }
   }
+  // A stream reads ahead, so the database makes one batch while the last is written.
+  await pipeline(Readable.from(batches()), createWriteStream(file));
   await tx.execute(sql`close dump`);
   return count;
 }

@@ -112,11 +112,15 @@ test('a backup of PostgreSQL restores into the embedded database, with its count
   await expectEverythingAt(restored.url).finally(restored.stop);
 });
 
-test('a backup covers every table that the migrations make', async () => {
+test('a backup covers every table that the migrations make, and each row fits on a line', async () => {
   const fresh = await onPostgres('fresh');
   const saved = await withDatabaseAt(currentFormat(), loadSettings(fresh, false), tableNames);
   const all = await query(fresh, "select tablename from pg_tables where schemaname = 'public' order by 1");
   expect(saved).toEqual(all.map(({ tablename }) => tablename));
+  // Unlike jsonb, json keeps the line breaks that it was written with.
+  expect(
+    await query(fresh, "select column_name from information_schema.columns where udt_name = 'json'"),
+  ).toEqual([]);
 });
 
 test("neither a backup nor a refused restore migrates an older release's database", async () => {
