@@ -6,6 +6,7 @@ import { NOW } from './columns';
 import { openPostgres } from './postgres';
 import { statement, type Given } from './statement';
 import { MIGRATIONS, type Database } from './types';
+import { analyseOutgrown } from './upkeep';
 
 let postgres: LocalPostgres;
 let database: Database;
@@ -49,4 +50,18 @@ test('a statement runs in the transaction that it is given, and in no other', as
     expect([status, (await find(db, { key: `${n}` })).length]).toEqual(
       n % 2 ? ['rejected', 0] : ['fulfilled', 1],
     );
+});
+
+test('a plan made for a small table is dropped once the table has outgrown it', async () => {
+  await database.db.transaction(async (tx) => {
+    const run = (text: string) => tx.execute(sql.raw(text));
+    const plan = async () => JSON.stringify((await run('explain execute find')).rows);
+    await run('create table growing (id int primary key); insert into growing values (0); analyze growing');
+    await run('prepare find as select * from growing where id = 7');
+    expect(await plan()).toContain('Seq Scan');
+    await run('insert into growing select generate_series(1, 30000)');
+    expect(await plan()).toContain('Seq Scan');
+    await analyseOutgrown(tx);
+    expect(await plan()).toContain('Index');
+  });
 });

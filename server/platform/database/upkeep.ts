@@ -15,3 +15,15 @@ export async function vacuumWhereDue(db: Db): Promise<void> {
     await nextTurn();
   }
 }
+
+/**
+ * A prepared statement keeps its plan until a table is next analysed. Autovacuum can take a minute to notice an
+ * import, and until then a plan made for sixty homes would read all fifty thousand at each request.
+ */
+export async function analyseOutgrown(db: Db): Promise<void> {
+  const { rows } = await db.execute<{ name: string }>(sql`
+    select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r'
+      and pg_relation_size(oid) / current_setting('block_size')::int > 100 + 4 * relpages::bigint`);
+  for (const { name } of rows) await db.execute(sql`analyze (skip_locked) ${sql.identifier(name)}`);
+}
