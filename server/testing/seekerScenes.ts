@@ -3,7 +3,7 @@ import type { Home } from '#domain/listings/home';
 import { EARTH_RADIUS_KM, type Point, RADIANS } from '#domain/places/geo';
 import type { Scenes } from './scenes';
 
-export const BANK: Point = { lat: 51.5133, lon: -0.0886 };
+const BANK: Point = { lat: 51.5133, lon: -0.0886 };
 
 /** A point that is so many minutes from Bank by transit. */
 export const minutesFromBank = (minutes: number): Point => ({
