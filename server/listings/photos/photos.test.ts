@@ -49,7 +49,7 @@ test('what is not a photo is refused, with the cause', async () => {
 test.each([
   [12_000, 12_000, false, 'A photo can have up to 110 million pixels'],
   [30_001, 16, false, "A photo's side can be up to 30,000 pixels"],
-  [8000, 7000, true, 'A photo in this format can have up to 55 million pixels'],
+  [9000, 9000, true, 'A photo in this format can have up to 73 million pixels'],
 ])(
   'a photo of %i by %i is refused from its header (progressive: %s)',
   async (width, height, progressive, message) => {

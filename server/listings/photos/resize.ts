@@ -6,8 +6,8 @@ import { invalid, Refusal } from '../../platform/refusal';
 const LONGEST_SIDE = { full: 1600, thumb: 720 };
 /** Shrinking holds hundreds of rows at once, so a thin strip can cost gigabytes with few pixels. */
 const MAX_SIDE = 30_000;
-/** What the largest allowed photo takes as a camera's progressive JPEG. */
-const MAX_DECODED_BYTES = 3 * MAX_PHOTO_PIXELS;
+/** What the largest allowed photo takes as an interlaced PNG, or a 73-megapixel one as the costliest usual JPEG. */
+const MAX_DECODED_BYTES = 4 * MAX_PHOTO_PIXELS;
 /** A phone's usual photo is no longer than this. */
 const ORDINARY_SIDE = 4096;
 
