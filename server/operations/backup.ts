@@ -33,13 +33,14 @@ async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
 }
 
 async function dumpDatabase(tx: Db, folder: string): Promise<Manifest> {
+  const createdAt = new Date().toISOString();
   const format = await knownFormat(tx);
   if (format === 0) throw new OperatorError('No server has used this database. Check DATABASE_URL.');
   await mkdir(join(folder, 'tables'));
   const tables: Manifest['tables'] = {};
   for (const name of await tableNames(tx)) tables[name] = await dumpTable(tx, name, tableFile(folder, name));
   const sequences = await sequenceValues(tx, Object.keys(tables));
-  return { release: VERSION, format, createdAt: new Date().toISOString(), tables, sequences };
+  return { release: VERSION, format, createdAt, tables, sequences };
 }
 
 /** The database at one moment, with every file that it refers to, as a stream. */

@@ -1,7 +1,8 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { buildService } from '../app';
 import { installGateway } from '../concierge/testing/gatewayFolder';
 import { createApiClient, succeeded } from '../platform/apiClient';
 import { httpTransport } from '../platform/httpTransport';
@@ -105,11 +106,11 @@ test('a backup of PostgreSQL restores into the embedded database, with its count
   await saveBackup(file, moved);
   const { sequences } = await restoreBackup(file, loadSettings(home, false));
   expect(sequences).toEqual({ concierge_messages_position_seq: '41' });
-  expect(await query(home, "select nextval('concierge_messages_position_seq')::int")).toEqual([
-    { nextval: 42 },
-  ]);
-  const restored = await spawnServer(home);
-  await expectEverythingAt(restored.url).finally(restored.stop);
+  const { app, context } = await buildService({ env: { ...home, PUSH: 'off' } });
+  onTestFinished(() => app.close());
+  const { rows } = await context.db.execute(sql`select nextval('concierge_messages_position_seq')::int`);
+  expect(rows).toEqual([{ nextval: 42 }]);
+  await expectEverythingAt(await app.listen({ host: '127.0.0.1', port: 0 }));
 });
 
 test('a backup covers every table that the migrations make, and each row fits on a line', async () => {
