@@ -23,6 +23,16 @@ export async function knownFormat(db: Db): Promise<number> {
   return rows[0].count;
 }
 
+/** Another encoding would later refuse a Welsh name or an emoji. SQL_ASCII stores any bytes as they come. */
+export async function requireUnicode(db: Db): Promise<void> {
+  const { rows } = await db.execute<{ server_encoding: string }>(sql`show server_encoding`);
+  const encoding = rows[0].server_encoding;
+  if (encoding !== 'UTF8' && encoding !== 'SQL_ASCII')
+    throw new OperatorError(
+      `The database in DATABASE_URL stores ${encoding} text. Create it with the encoding UTF8.`,
+    );
+}
+
 /** Lends `use` the database, migrated no further than `format`. With 0 its tables are left as they are. */
 export function withDatabaseAt<T>(
   format: number,

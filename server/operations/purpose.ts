@@ -3,14 +3,17 @@ import { listingsRevision } from '../listings/tables';
 import type { Db } from '../platform/database/types';
 import { OperatorError } from '../platform/refusal';
 import { emptyTables, tableNames } from './catalogue';
-import { knownFormat } from './format';
+import { knownFormat, requireUnicode } from './format';
 import { installation } from './tables';
 
 /** Keeps sample accounts and test cards away from real data, and an older release away from a newer one's. */
 export async function claimDatabase(db: Db, demo: boolean): Promise<void> {
   await knownFormat(db);
   const [found] = await db.select().from(installation);
-  if (!found) return void (await db.insert(installation).values({ demo }));
+  if (!found) {
+    await requireUnicode(db);
+    return void (await db.insert(installation).values({ demo }));
+  }
   if (found.demo !== demo) {
     const holds = found.demo
       ? "the demo's sample accounts, whose passwords are public"

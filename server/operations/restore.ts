@@ -11,7 +11,7 @@ import type { Settings } from '../platform/settings';
 import { MANIFEST, manifestSchema, placeKeptFiles, tableFile, type Manifest } from './archive';
 import { emptyTables, tableNames } from './catalogue';
 import { prepareDataFolder } from './dataFolder';
-import { currentFormat, knownFormat, withDatabaseAt } from './format';
+import { currentFormat, knownFormat, requireUnicode, withDatabaseAt } from './format';
 
 const ROWS_A_STATEMENT = 1000;
 const IN_USE =
@@ -75,7 +75,7 @@ export async function restoreBackup(file: string, settings: Settings): Promise<M
     if (manifest.format > currentFormat())
       throw new OperatorError('This backup was made by a newer release. Restore it with that one.');
     // Asked first with no migrations, so that a database in use is left exactly as it was.
-    await withDatabaseAt(0, settings, (db) => requireUnused(db, manifest));
+    await withDatabaseAt(0, settings, (db) => requireUnicode(db).then(() => requireUnused(db, manifest)));
     // The rows go into the tables of their own release, and the next start migrates them.
     await withDatabaseAt(manifest.format, settings, (db) =>
       db.transaction(async (tx) => {

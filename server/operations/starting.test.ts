@@ -66,6 +66,12 @@ test('a database user without rights is told so', async () => {
   expect(await saidOnStarting({ DATABASE_URL })).toMatch(/^The database refused: permission denied/);
 });
 
+test('a new database that cannot store every character is refused', async () => {
+  await server.context.db.execute(sql`create database western encoding 'LATIN1' template template0`);
+  const DATABASE_URL = new URL('/western', server.databaseUrl).href;
+  expect(await saidOnStarting({ DATABASE_URL })).toContain('stores LATIN1 text');
+});
+
 test("an unforeseen failure is printed without its query's values", async () => {
   const said = await server.context.db
     .execute(sql`select ${'a private comment'}::int`)
