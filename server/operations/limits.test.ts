@@ -30,9 +30,9 @@ afterAll(async () => {
 });
 
 const MULTIPART = 'multipart/form-data; boundary=x';
+const PART = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
 
-/** Sends the start of a body and never ends it, so an answer shows that the rest was not waited for. */
-async function statusOfUnfinished(path: string, type: string, start: string, length?: number) {
+function sendUnfinished(path: string, type: string, start: string, length?: number) {
   const headers = {
     authorization: `Bearer ${agent.token}`,
     'content-type': type,
@@ -40,6 +40,12 @@ async function statusOfUnfinished(path: string, type: string, start: string, len
   };
   const call = request(server.url + path, { method: 'POST', headers }).on('error', () => undefined);
   call.write(start);
+  return call;
+}
+
+/** The body never ends, so an answer shows that the rest was not waited for. */
+async function statusOfUnfinished(...sent: Parameters<typeof sendUnfinished>) {
+  const call = sendUnfinished(...sent);
   const [{ statusCode }] = await once(call, 'response');
   call.destroy();
   return statusCode;
@@ -52,10 +58,21 @@ test('bodies past their limits are refused before they are read', async () => {
 });
 
 test('a body of unstated length is refused as it passes its limit, and leaves nothing on disk', async () => {
-  const part = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
   expect(await statusOfUnfinished('/properties', 'application/json', 'a'.repeat(MB))).toBe(413);
-  expect(await statusOfUnfinished('/photos', MULTIPART, part + 'a'.repeat(26 * MB))).toBe(413);
+  expect(await statusOfUnfinished('/photos', MULTIPART, PART + 'a'.repeat(26 * MB))).toBe(413);
+  expect(await statusOfUnfinished('/properties/import', 'text/csv', 'a'.repeat(65 * MB))).toBe(413);
   expect(readdirSync(scratchPath(DATA_DIR))).toEqual([]);
+});
+
+test.each([
+  ['/photos', MULTIPART],
+  ['/properties/import', 'text/csv'],
+])('a sender that goes part-way through %s leaves nothing on disk', async (path, type) => {
+  const waiting = () => expect.poll(() => readdirSync(scratchPath(DATA_DIR)), { timeout: 30_000 });
+  const call = sendUnfinished(path, type, PART + 'a'.repeat(MB));
+  await waiting().toHaveLength(1);
+  call.destroy();
+  await waiting().toEqual([]);
 });
 
 test('a file with too many rows is refused whole, within a 256 MB heap', async () => {

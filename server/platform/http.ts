@@ -32,7 +32,8 @@ function acceptBodies(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
-  app.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  // Left unread for `withUpload`, as a multipart body is.
+  app.addContentTypeParser('text/csv', (_request, _body, done) => done(null));
 }
 
 export async function createHttp(settings: Settings, logSink?: LogSink): Promise<FastifyInstance> {

@@ -1,11 +1,5 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
-import type {
-  FastifyInstance,
-  FastifyReply,
-  FastifyRequest,
-  FastifySchema,
-  RouteShorthandOptions,
-} from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Role } from '#domain/accounts/user';
 import {
@@ -37,7 +31,6 @@ type CallerFor<A extends Audience> = A extends 'public' | 'admin'
 export interface Call<E extends Endpoint> {
   params: ParamsOf<E>;
   query: QueryOf<E>;
-  /** A `Buffer` for `text/csv`. */
   body: BodyOf<E>;
   caller: CallerFor<E['audience']>;
   request: FastifyRequest;
@@ -47,7 +40,6 @@ export interface Call<E extends Endpoint> {
 export type Route = <E extends Endpoint>(
   endpoint: E,
   handler: (call: Call<E>) => Promise<AnswerOf<E>> | AnswerOf<E>,
-  options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>,
 ) => void;
 
 export interface Gate {
@@ -96,10 +88,9 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
 /** Serves endpoints on `app`, and lists each in `served`. The caller is checked before the body is read. */
 export function createRoute(app: FastifyInstance, gate: Gate, served: Endpoint[]): Route {
   app.decorateRequest('caller', null);
-  return (endpoint, handler, options) => {
+  return (endpoint, handler) => {
     served.push(endpoint);
     app.route({
-      ...options,
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),

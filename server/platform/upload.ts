@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from './refusal';
@@ -8,21 +9,45 @@ import { withScratch } from './scratch';
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
 
-async function receive(request: FastifyRequest, maxBytes: number, path: string): Promise<void> {
+interface Intake {
+  dataDir: string;
+  maxBytes: number;
+  /** For a file that is sent as the whole body. Otherwise it is the multipart field `file`. */
+  bodyType?: 'text/csv';
+}
+
+async function fileIn(request: FastifyRequest, { maxBytes, bodyType }: Intake): Promise<Readable | null> {
+  // The parser would wait for ever on a request whose sender has already gone.
+  if (request.raw.destroyed) return null;
+  if (bodyType) return request.mediaType === bodyType ? request.raw : null;
+  const part = await request.file({ limits: { fileSize: maxBytes + 1 } });
+  return part?.fieldname === 'file' ? part.file : null;
+}
+
+async function receive(request: FastifyRequest, intake: Intake, path: string): Promise<void> {
+  const { maxBytes, bodyType } = intake;
   const tooLarge = new Refusal(
     413,
     'too_large',
-    `A file can be up to ${Math.round(maxBytes / 1024 / 1024)} MB`,
+    `A file can be up to ${Math.floor(maxBytes / 1024 / 1024)} MB`,
   );
-  const missing = invalid('file', 'Send the file in the multipart field "file"');
+  const missing = invalid(
+    'file',
+    `Send the file ${bodyType ? `as the body, with the type ${bodyType}` : 'in the multipart field "file"'}`,
+  );
+  async function* withinLimit(file: Readable): AsyncGenerator<Buffer> {
+    let bytes = 0;
+    for await (const chunk of file.iterator({ destroyOnReturn: false })) {
+      bytes += chunk.length;
+      if (bytes > maxBytes) throw tooLarge;
+      yield chunk;
+    }
+  }
   if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge;
-  // The parser would wait for ever on a request whose sender has already gone.
-  if (request.raw.destroyed) throw missing;
   try {
-    const part = await request.file({ limits: { fileSize: maxBytes } });
-    if (part?.fieldname !== 'file') throw missing;
-    part.file.on('limit', () => part.file.destroy(tooLarge));
-    await pipeline(part.file, createWriteStream(path));
+    const file = await fileIn(request, intake);
+    if (!file) throw missing;
+    await pipeline(withinLimit(file), createWriteStream(path));
   } catch (error) {
     // Drop the rest, for a client that reads no answer until it has sent everything.
     request.raw.unpipe().resume();
@@ -31,14 +56,14 @@ async function receive(request: FastifyRequest, maxBytes: number, path: string):
   }
 }
 
-/** Lends `use` the path of the multipart field `file`. It waits on disk, so many at once cost no memory. */
+/** Lends `use` the path of the request's file. It waits on disk, so many at once cost no memory. */
 export const withUpload = <T>(
   request: FastifyRequest,
-  { dataDir, maxBytes }: { dataDir: string; maxBytes: number },
+  intake: Intake,
   use: (path: string) => Promise<T>,
 ): Promise<T> =>
-  withScratch(dataDir, async (folder) => {
+  withScratch(intake.dataDir, async (folder) => {
     const path = join(folder, 'upload');
-    await receive(request, maxBytes, path);
+    await receive(request, intake, path);
     return use(path);
   });

@@ -1,16 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { importApi, MAX_IMPORT_BYTES, type ImportReport } from '#domain/listings/importing';
+import { importApi, type ImportReport } from '#domain/listings/importing';
 import type { AppContext, Topic } from '../../context';
-import { invalid } from '../../platform/refusal';
 import { referenceKeyOf } from '../bulk';
 import { properties } from '../tables';
 import { withdrawHomes } from '../withdrawing';
 import { TEMPLATE } from './columns';
+import { withSheet } from './intake';
 import { missingHomes } from './missing';
 import { paceBeside, type Pace } from './pacing';
 import { digestOf, referenceIn } from './rows';
 import { saveRows, withKeys, type KeyedRow, type Run } from './saveRows';
-import { readSheet } from './sheet';
 
 /** Past this many errors, only each row's first is reported. */
 const FULL_ERRORS = 2000;
@@ -84,38 +83,35 @@ export const serveImport: Topic = (context, route, app) => {
     return TEMPLATE;
   });
 
-  route(
-    importApi.importFile,
-    async ({ body, query, caller: { id: agentId } }) => {
-      if (!Buffer.isBuffer(body)) throw invalid('file', 'Send the file as the body, with the type text/csv');
-      await throttle.spend({ key: `import:${agentId}`, max: 120, minutes: 60 });
-      const sheet = await readSheet(body, pace);
-      const report: ImportReport = {
-        ...{ created: 0, updated: 0, unchanged: 0, rejected: 0, unpublished: 0, errors: [] },
-        ignoredColumns: sheet.ignoredColumns,
-        missing: { count: 0, references: [] },
-      };
-      const listedKeys = await importRows(context, pace, { agentId, sheet }, report);
-      // A file that lists nothing is far more likely a failed export than an agent with no homes.
-      if (report.created + report.updated === 0) return report;
+  route(importApi.importFile, async ({ request, query, caller: { id: agentId } }) => {
+    await throttle.spend({ key: `import:${agentId}`, max: 120, minutes: 60 });
+    const report: ImportReport = {
+      ...{ created: 0, updated: 0, unchanged: 0, rejected: 0, unpublished: 0, errors: [] },
+      ignoredColumns: [],
+      missing: { count: 0, references: [] },
+    };
+    const listedKeys = await withSheet(request, { dataDir: context.settings.DATA_DIR, pace }, (sheet) => {
+      report.ignoredColumns = sheet.ignoredColumns;
+      return importRows(context, pace, { agentId, sheet }, report);
+    });
+    // A file that lists nothing is far more likely a failed export than an agent with no homes.
+    if (report.created + report.updated === 0) return report;
 
-      const missing = await missingHomes(db, agentId, listedKeys);
-      report.missing = {
-        count: missing.length,
-        references: missing.slice(0, MISSING_NAMED).map((home) => home.reference),
-      };
-      await pace.inBatches(query.unpublishMissing ? missing : [], async (batch) => {
-        const which = and(
-          inArray(
-            properties.id,
-            batch.map(({ id }) => id),
-          ),
-          eq(properties.status, 'live'),
-        );
-        report.unpublished += await write((work) => withdrawHomes(work, which, 'draft'));
-      });
-      return report;
-    },
-    { bodyLimit: MAX_IMPORT_BYTES },
-  );
+    const missing = await missingHomes(db, agentId, listedKeys);
+    report.missing = {
+      count: missing.length,
+      references: missing.slice(0, MISSING_NAMED).map((home) => home.reference),
+    };
+    await pace.inBatches(query.unpublishMissing ? missing : [], async (batch) => {
+      const which = and(
+        inArray(
+          properties.id,
+          batch.map(({ id }) => id),
+        ),
+        eq(properties.status, 'live'),
+      );
+      report.unpublished += await write((work) => withdrawHomes(work, which, 'draft'));
+    });
+    return report;
+  });
 };
