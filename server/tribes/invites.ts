@@ -20,6 +20,7 @@ import { NOW, subquery } from '../platform/database/columns';
 import type { Db } from '../platform/database/types';
 import { keyset } from '../platform/paging';
 import { conflict, forbidden, notFound, Refusal } from '../platform/refusal';
+import { addressOf } from '../platform/throttle';
 import type { Work } from '../platform/work';
 import { holdSearch, lockSearch, requireAccess } from './access';
 import { invites, memberships } from './tables';
@@ -172,13 +173,13 @@ export const serveInvites: Topic = (context, route) => {
   );
 
   route(invitesApi.preview, async ({ params, caller, request }) => {
-    const { id } = await findInvite(context, params.code, caller.id, request.ip);
+    const { id } = await findInvite(context, params.code, caller.id, addressOf(request));
     const { membership, ...welcome } = await checkInvite(db, id, caller.id);
     return { ...welcome, joinedSearchId: membership?.searchId ?? null };
   });
 
   route(invitesApi.join, async ({ params, caller, request }) => {
-    const invite = await findInvite(context, params.code, caller.id, request.ip);
+    const invite = await findInvite(context, params.code, caller.id, addressOf(request));
     return write((work) => join(work, invite, caller));
   });
 };
