@@ -75,6 +75,7 @@ export async function openPostgres(connectionString: string, migrations: Migrati
   const config = {
     connectionString,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
     options: '-c timezone=UTC -c jit=off',
   };
