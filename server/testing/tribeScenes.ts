@@ -22,10 +22,9 @@ export async function tribeOfTwo(scenes: Scenes, changes?: object): Promise<Trib
     scenes.signUp('seeker', 'Ana'),
     scenes.signUp('seeker', 'Ben'),
   ]);
-  const [home, { id: searchId }] = await Promise.all([
-    scenes.publishHome(agent),
-    scenes.createSearch(ana, changes),
-  ]);
+  // In this order, since a home that is newer than the search is announced to it a second later.
+  const home = await scenes.publishHome(agent);
+  const { id: searchId } = await scenes.createSearch(ana, changes);
   await scenes.joinTribe(ana, ben, searchId);
   const { id: itemId } = await scenes.shortlist(ana, searchId, home.id);
   return { agent, ana, ben, home, searchId, itemId };
