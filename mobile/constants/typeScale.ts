@@ -7,7 +7,7 @@ export const typeScale = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-  overline: {
+  eyebrow: {
     fontSize: 12,
     lineHeight: 16,
     fontWeight: '700',

@@ -23,7 +23,7 @@ import { useSettled } from '@/hooks/useSettled';
 import { useHasDeleted, useStock } from '@/services/listings/stock';
 import { useAccount } from '@/stores/session';
 
-const FILTERS = [
+const STATUS_CHOICES = [
   { value: undefined, label: stockWords.all },
   ...Object.entries(listingStatusWords).map(([value, label]) => ({ value: value as HomeStatus, label })),
 ];
@@ -95,7 +95,7 @@ export function StockScreen(): ReactElement {
               <ChoiceChips
                 hideLabel
                 label={stockWords.show}
-                options={FILTERS}
+                options={STATUS_CHOICES}
                 value={status}
                 onChange={setStatus}
               />

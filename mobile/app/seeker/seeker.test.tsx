@@ -11,13 +11,13 @@ const server = serverForThisFile();
 const see = (text: string | RegExp) => screen.findByText(text);
 const seeNo = (text: string | RegExp) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const cards = () => screen.queryAllByTestId('home-card');
-type Card = ReturnType<typeof cards>[number];
-const rentOf = (card: Card): number =>
+type ShownHome = ReturnType<typeof cards>[number];
+const rentOf = (card: ShownHome): number =>
   Number(
     /£([\d,]+)/.exec(within(card).getByLabelText(/a month$/).props.accessibilityLabel)![1].replace(',', ''),
   );
 /** A recycling list places its rows by `top`, in no particular order. */
-const topOf = (part: Card | null): number =>
+const topOf = (part: ShownHome | null): number =>
   part ? (StyleSheet.flatten(part.props.style)?.top ?? topOf(part.parent)) : 0;
 const rents = () =>
   cards()

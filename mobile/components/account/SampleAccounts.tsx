@@ -21,7 +21,7 @@ export function SampleAccounts(): ReactNode {
 
   return (
     <Column gap="xs">
-      <AppText variant="overline" tone="gold" level={2}>
+      <AppText variant="eyebrow" tone="gold" level={2}>
         {entryWords.samples}
       </AppText>
       {samples.map(({ displayName, role, about, email, password }, index) => (

@@ -28,7 +28,7 @@ export function NextMovePanel({
   return (
     <Panel variant="navy">
       <Row spread wrap>
-        <AppText variant="overline" tone="onNavyGold">
+        <AppText variant="eyebrow" tone="onNavyGold">
           {move ? whoseMove(move.by, request) : requestLine(request)}
         </AppText>
         <Tag {...statusWords[request.status]} />

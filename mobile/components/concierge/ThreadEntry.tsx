@@ -36,7 +36,7 @@ function ThreadCard({
     >
       <Row>
         <Icon name={CARD_ICONS[kind]} size={16} colour={palette.goldInk} />
-        <AppText variant="overline" tone="gold" grow>
+        <AppText variant="eyebrow" tone="gold" grow>
           {threadWords.cards[kind]}
         </AppText>
         <Icon name="chevron-right" size={18} colour={palette.control} />
@@ -61,7 +61,7 @@ export function ThreadEntry({ message: { text, card, sender, sentAt }, mine, dat
   return (
     <Column gap="xs" style={styles.entry}>
       {dated && (
-        <AppText variant="overline" tone="quiet" centred style={styles.day}>
+        <AppText variant="eyebrow" tone="quiet" centred style={styles.day}>
           {day === ukDay() ? threadWords.today : formatDay(day)}
         </AppText>
       )}

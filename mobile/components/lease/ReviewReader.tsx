@@ -71,7 +71,7 @@ export function ReviewReader({ requestId, review, previous }: Props): ReactEleme
     <>
       <Panel variant="navy">
         <Column gap="xs">
-          <AppText variant="overline" tone="onNavyGold">
+          <AppText variant="eyebrow" tone="onNavyGold">
             {leaseWords.versionOf(review.version, review.homeLabel)}
           </AppText>
           <AppText variant="title" tone="onNavy" level={2}>

@@ -82,7 +82,7 @@ export function VersionChanges({ before, after }: { before: LeaseReview; after: 
       <Pair
         versions={versions}
         draw={({ version }, isNew) => (
-          <AppText variant="overline" tone={isNew ? 'gold' : 'quiet'}>
+          <AppText variant="eyebrow" tone={isNew ? 'gold' : 'quiet'}>
             {leaseWords.version(version)}
           </AppText>
         )}

@@ -48,7 +48,7 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
       footer={<ActionButton icon="share" label={inviteWords.share} onPress={share} />}
     >
       <Panel variant="navy">
-        <AppText variant="overline" tone="onNavyQuiet" centred>
+        <AppText variant="eyebrow" tone="onNavyQuiet" centred>
           {inviteWords.code}
         </AppText>
         <AppText

@@ -49,7 +49,7 @@ export function StepHeading({ step, of, title, subtitle }: StepProps): ReactElem
         ))}
       </Row>
       <Column gap="xs">
-        <AppText variant="overline" tone="gold">{`Step ${step} of ${of}`}</AppText>
+        <AppText variant="eyebrow" tone="gold">{`Step ${step} of ${of}`}</AppText>
         <AppText variant="title" level={2} aria-live="polite">
           {title}
         </AppText>

@@ -28,13 +28,13 @@ export function Stars({ value, size = 16 }: { value: number; size?: number }): R
   );
 }
 
-interface InputProps extends FieldProps {
+interface StarsInputProps extends FieldProps {
   value: number | null | undefined;
   onChange: (stars: number) => void;
 }
 
 /** Five radio buttons, named "1 star" to "5 stars". */
-export function StarsInput({ value, onChange, ...field }: InputProps): ReactElement {
+export function StarsInput({ value, onChange, ...field }: StarsInputProps): ReactElement {
   return (
     <FieldFrame {...field}>
       <Row gap="xs" role="radiogroup" aria-label={field.label}>

@@ -19,7 +19,7 @@ function Report({ report }: { report: ViewingReport }): ReactElement {
   return (
     <Column gap="sm">
       <Divider />
-      <AppText variant="overline" tone="gold">
+      <AppText variant="eyebrow" tone="gold">
         {reportWords.by(report.author.displayName)}
       </AppText>
       <AppText>{report.text}</AppText>

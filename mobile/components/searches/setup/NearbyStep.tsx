@@ -48,7 +48,7 @@ const fartherAndLesser = (pref: Pref): Pref => ({
   maxDistanceM: Math.min(2 * distanceOf(pref), SEARCH_LIMITS.distanceM.max),
 });
 
-interface CardProps {
+interface PrefCardProps {
   pref: Pref;
   note: string | undefined;
   onChange: (pref: Pref) => void;
@@ -57,7 +57,7 @@ interface CardProps {
   onRepeat?: () => void;
 }
 
-function PrefCard({ pref, note, onChange, onRemove, onRepeat }: CardProps): ReactElement {
+function PrefCard({ pref, note, onChange, onRemove, onRepeat }: PrefCardProps): ReactElement {
   const { label, icon } = facilityWords[pref.category];
   const metres = distanceOf(pref);
   return (
