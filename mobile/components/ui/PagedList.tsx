@@ -1,13 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { kitWords } from '@/constants/kitWords';
-import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 import { Notice } from './Notice';
-import { Column, readableWidth } from './Stack';
-import { type Loadable, Loaded } from './States';
-import { usePullToRefresh } from './usePullToRefresh';
+import { RowList } from './RowList';
+import type { RowListProps } from './rowListTypes';
+import { readableWidth } from './Stack';
+import { type Loadable, Loaded, LoadingCards } from './States';
 
 /** The result of `useInfiniteQuery` over pages of `{items}`, or of `useQuery` for a single page. */
 interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T[] }> {
@@ -16,11 +15,10 @@ interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T
   fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
 
-interface Props<T> extends Pick<FlashListProps<T>, 'getItemType' | 'extraData' | 'testID' | 'drawDistance'> {
+interface Props<T> extends Pick<RowListProps<T>, 'keyOf' | 'testID' | 'ref'> {
   query: ListQuery<T>;
   /** Rows to draw in place of the query's own, when they are filtered or grouped. */
   items?: T[];
-  keyOf: (item: T) => string;
   renderItem: (item: T, index: number) => ReactElement | null;
   header?: ReactNode;
   /** Shown after the last page. */
@@ -29,16 +27,14 @@ interface Props<T> extends Pick<FlashListProps<T>, 'getItemType' | 'extraData' |
   loading?: ReactNode;
   /** What a pull does, if not `query.refetch`. */
   onRefresh?: () => unknown;
-  ref?: Ref<FlashListRef<T>>;
 }
 
-const KEEP_OFFSET = { disabled: true };
+const inset = (content: ReactNode): ReactElement => <View style={styles.row}>{content}</View>;
 
 /** An endless list with its loading, empty and failed states. It goes in `<Screen body="fill">`. */
 export function PagedList<T>({
   query,
   items,
-  keyOf,
   renderItem,
   header,
   footer,
@@ -53,9 +49,7 @@ export function PagedList<T>({
     [items, data],
   );
   const renderRow = useCallback(
-    ({ item, index }: { item: T; index: number }) => (
-      <View style={styles.row}>{renderItem(item, index)}</View>
-    ),
+    ({ item, index }: { item: T; index: number }) => inset(renderItem(item, index)),
     [renderItem],
   );
   const loadMore = (): unknown => fetchNextPage?.({ cancelRefetch: false });
@@ -70,47 +64,28 @@ export function PagedList<T>({
       />
     );
   } else if (hasNextPage) {
-    end = <ActivityIndicator color={palette.goldInk} aria-label={kitWords.loading} />;
+    // It waits out of sight for most of the time, where a spinner would still cost every frame.
+    end = <LoadingCards count={1} />;
   }
 
   return (
-    <FlashList
+    <RowList
       {...list}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderRow}
-      refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
-      onEndReached={() => hasNextPage && !query.isFetchNextPageError && loadMore()}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={KEEP_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        header ? (
-          <Column gap="lg" style={styles.row}>
-            {header}
-          </Column>
-        ) : null
-      }
-      ListEmptyComponent={
-        <View style={styles.row}>
-          <Loaded query={query} loading={loading}>
-            {() => empty}
-          </Loaded>
-        </View>
-      }
-      ListFooterComponent={
-        end ? (
-          <Column gap="lg" style={styles.row}>
-            {end}
-          </Column>
-        ) : null
-      }
+      rows={rows}
+      renderRow={renderRow}
+      onRefresh={onRefresh ?? query.refetch}
+      onNearEnd={() => hasNextPage && !query.isFetchNextPageError && loadMore()}
+      header={header ? inset(header) : null}
+      footer={end ? inset(end) : null}
+      empty={inset(
+        <Loaded query={query} loading={loading}>
+          {() => empty}
+        </Loaded>,
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.sm },
-  row: { ...readableWidth, paddingHorizontal: space.margin, paddingVertical: space.sm },
+  row: { ...readableWidth, paddingHorizontal: space.margin, paddingVertical: space.sm, gap: space.lg },
 });
