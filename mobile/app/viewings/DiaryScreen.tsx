@@ -50,11 +50,16 @@ export function DiaryScreen(): ReactElement {
   const diary = useDiary(from, SPAN_DAYS);
   const toolbar = (
     <Row>
-      <IconButton icon="chevron-left" label={diaryWords.earlier} onPress={() => setSpans(spans - 1)} />
+      <IconButton
+        repeats
+        icon="chevron-left"
+        label={diaryWords.earlier}
+        onPress={() => setSpans(spans - 1)}
+      />
       <AppText variant="strong" centred grow aria-live="polite">
         {diaryWords.span(from, addDays(from, SPAN_DAYS - 1))}
       </AppText>
-      <IconButton icon="chevron-right" label={diaryWords.later} onPress={() => setSpans(spans + 1)} />
+      <IconButton repeats icon="chevron-right" label={diaryWords.later} onPress={() => setSpans(spans + 1)} />
     </Row>
   );
   return (

@@ -37,8 +37,20 @@ export function PhotoStrip({ photos, label }: Props): ReactNode {
           footer={
             photos.length > 1 && (
               <Row>
-                <ActionButton grow variant="secondary" label={photoWords.previous} onPress={() => step(-1)} />
-                <ActionButton grow variant="secondary" label={photoWords.next} onPress={() => step(1)} />
+                <ActionButton
+                  grow
+                  repeats
+                  variant="secondary"
+                  label={photoWords.previous}
+                  onPress={() => step(-1)}
+                />
+                <ActionButton
+                  grow
+                  repeats
+                  variant="secondary"
+                  label={photoWords.next}
+                  onPress={() => step(1)}
+                />
               </Row>
             )
           }

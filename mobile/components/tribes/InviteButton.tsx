@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { invitesApi } from '#domain/tribes/api';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { inviteWords } from '@/constants/tribeWords';
@@ -14,13 +14,6 @@ export function InviteButton({
   variant?: 'gold' | 'secondary';
 }): ReactElement {
   const create = useInviteWrite(invitesApi.create);
-  // A second tap can land before the button is drawn as busy.
-  const asking = useRef(false);
-  const invite = (): void => {
-    if (asking.current) return;
-    asking.current = true;
-    create.mutate({ body: { searchId } }, { onSettled: () => (asking.current = false) });
-  };
   return (
     <>
       <ActionButton
@@ -28,7 +21,7 @@ export function InviteButton({
         variant={variant}
         label={inviteWords.invite}
         busy={create.isPending}
-        onPress={invite}
+        onPress={() => create.mutate({ body: { searchId } })}
       />
       {create.data && <InviteSheet invite={create.data} onClose={create.reset} />}
     </>

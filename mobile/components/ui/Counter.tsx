@@ -36,6 +36,7 @@ export function Counter({
         <IconButton
           icon="minus"
           variant="soft"
+          repeats
           label={`Decrease ${label}`}
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
@@ -46,6 +47,7 @@ export function Counter({
         <IconButton
           icon="plus"
           variant="soft"
+          repeats
           label={`Increase ${label}`}
           disabled={value >= max}
           onPress={() => onChange(Math.min(max, value + step))}

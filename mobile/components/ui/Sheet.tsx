@@ -5,7 +5,6 @@ import {
   Modal,
   PanResponder,
   Platform,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -21,6 +20,7 @@ import { askToDiscard } from './confirm';
 import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
 import { Column, readableWidth, Row } from './Stack';
+import { Tappable } from './Tappable';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
@@ -88,7 +88,7 @@ export function Sheet({ title, subtitle, onClose, unsaved, footer, children }: P
           behavior="padding"
           style={[styles.veil, { paddingTop: insets.top + space.xxl + space.sm }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+          <Tappable role="none" aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
           <Animated.View
             style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY: drop }] }]}
           >

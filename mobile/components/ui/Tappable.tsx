@@ -8,18 +8,21 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap } from './secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Every tap counts, as on a stepper. Otherwise a double tap is one press. */
+  repeats?: boolean;
 }
 
 /** The base of every control: a button unless `role` says otherwise, dimmed while pressed or disabled. */
-export function Tappable({ style, disabled, ...rest }: TappableProps): ReactElement {
+export function Tappable({ style, disabled, repeats, onPress, ...rest }: TappableProps): ReactElement {
   // Browsers press only buttons with the space bar, but people expect it of tick boxes and radios too.
   const onKeyDown = (event: GestureResponderEvent & { key: string }): void => {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
-    rest.onPress?.(event);
+    onPress?.(event);
   };
   const takesSpace = Platform.OS === 'web' && (rest.role === 'checkbox' || rest.role === 'radio');
 
@@ -29,6 +32,7 @@ export function Tappable({ style, disabled, ...rest }: TappableProps): ReactElem
       {...rest}
       {...(takesSpace && ({ onKeyDown } as object))}
       disabled={disabled}
+      onPress={(event) => (repeats || !isSecondTap(event)) && onPress?.(event)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -6,13 +6,14 @@ import { accountsApi } from '#domain/accounts/api';
 import { endpoint } from '#domain/endpoint';
 import { pageOf, pageQuery } from '#domain/fields';
 import { photosApi } from '#domain/listings/photos';
+import { invitesApi } from '#domain/tribes/api';
 import { startLive } from '@/services/live';
 import { isOnline, reportUnreachable, watchConnection } from '@/services/offline/connection';
 import { closeSession, openSession } from '@/services/session/lifecycle';
 import { useSession } from '@/stores/session';
 import { device, goOffline, goOnline, serverForThisFile } from '@/testing';
 import { TINY_PNG, type TestPerson } from '../../../server/testing/scenes';
-import { call, privatePhotoSource, queryClient, uploadFile, usePagedRead, useRead } from '.';
+import { call, privatePhotoSource, queryClient, uploadFile, usePagedRead, useRead, useWrite } from '.';
 
 const server = serverForThisFile();
 
@@ -68,6 +69,17 @@ test('a write is blocked offline and is not sent later', async () => {
   await expect(call(accountsApi.updateMe, { body: { displayName: 'Queued' } })).rejects.toThrow(/offline/);
   goOnline();
   expect((await call(accountsApi.me)).displayName).toBe(ana.user.displayName);
+});
+
+test('a write asked for twice at once is sent once, and can be sent again afterwards', async () => {
+  const [one, other] = [await server.createSearch(ana), await server.createSearch(ana)];
+  const { result } = renderHook(() => useWrite(invitesApi.create), { wrapper });
+  const invite = async (searchId: string) => (await result.current.mutateAsync({ body: { searchId } })).code;
+
+  const [first, repeat, elsewhere] = await Promise.all([one.id, one.id, other.id].map(invite));
+  expect(repeat).toBe(first);
+  expect(elsewhere).not.toBe(first);
+  expect(await invite(other.id)).not.toBe(elsewhere);
 });
 
 test('a server that answers again ends the offline state by itself', async () => {

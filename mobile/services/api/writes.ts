@@ -1,4 +1,5 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { hashKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 import type { AnswerOf, CallInput, Endpoint } from '#domain/endpoint';
 import { announceFailure } from '@/components/ui/toasts';
 import { shellWording } from '@/constants/shellWording';
@@ -17,12 +18,15 @@ export interface WriteOptions<E extends Endpoint> {
 
 export type Write<E extends Endpoint> = UseMutationResult<AnswerOf<E>, CallError, CallInput<E>>;
 
-/** A write to an endpoint. `mutate` takes `{ params, query, body }`. */
+/**
+ * A write to an endpoint. `mutate` takes `{ params, query, body }`. A second press can land before its button
+ * is drawn as busy, so asking again for the write that is under way shares its answer and sends nothing.
+ */
 export function useWrite<E extends Endpoint>(
   endpoint: E,
   { refreshes = [], onSuccess, inlineErrors }: WriteOptions<E> = {},
 ): Write<E> {
-  return useMutation({
+  const write: Write<E> = useMutation({
     mutationFn: (input: CallInput<E>) => exchange(endpoint, input as AnyInput),
     onSuccess: async (answer, input) => {
       for (const read of refreshes) void refresh(read);
@@ -32,6 +36,26 @@ export function useWrite<E extends Endpoint>(
       if (!inlineErrors && error.status !== 401) announceFailure(error);
     },
   });
+
+  const send = write.mutateAsync;
+  const underWay = useRef<{ key: string; answer: Promise<AnswerOf<E>> }>(undefined);
+  const mutateAsync = useCallback<Write<E>['mutateAsync']>(
+    (...asked) => {
+      const key = hashKey([asked[0]]);
+      if (underWay.current?.key === key) return underWay.current.answer;
+      const answer = send(...asked).finally(() => {
+        if (underWay.current?.answer === answer) underWay.current = undefined;
+      });
+      underWay.current = { key, answer };
+      return answer;
+    },
+    [send],
+  );
+  const mutate = useCallback<Write<E>['mutate']>(
+    (...asked) => void mutateAsync(...asked).catch(() => undefined),
+    [mutateAsync],
+  );
+  return { ...write, mutate, mutateAsync };
 }
 
 /** Makes the `useWrite` for a family of writes that put the same reads out of date. */

@@ -49,6 +49,7 @@ export function Gallery({ photos, index, onIndexChange, tags }: Props): ReactEle
         <IconButton
           icon="chevron-left"
           variant="onPhoto"
+          repeats
           label={detailWords.previousPhoto}
           onPress={() => onIndexChange(index - 1)}
           style={[arrow, styles.left]}
@@ -58,6 +59,7 @@ export function Gallery({ photos, index, onIndexChange, tags }: Props): ReactEle
         <IconButton
           icon="chevron-right"
           variant="onPhoto"
+          repeats
           label={detailWords.nextPhoto}
           onPress={() => onIndexChange(index + 1)}
           style={[arrow, styles.right]}

@@ -126,8 +126,8 @@ export function OutlineMap({
       {map && pins.map((pin) => <OutlinePin key={pin.id} map={map} pin={pin} />)}
       {map && !still && (
         <View style={styles.zoom}>
-          <IconButton icon="plus" label={mapWords.zoomIn} onPress={() => map.zoomIn()} />
-          <IconButton icon="minus" label={mapWords.zoomOut} onPress={() => map.zoomOut()} />
+          <IconButton repeats icon="plus" label={mapWords.zoomIn} onPress={() => map.zoomIn()} />
+          <IconButton repeats icon="minus" label={mapWords.zoomOut} onPress={() => map.zoomOut()} />
         </View>
       )}
     </View>
