@@ -2,10 +2,16 @@ import type { ExpoConfig } from 'expo/config';
 
 const setting = (name: string): string | undefined => process.env[name] || undefined;
 
+// Without these an app would reach no server, or be turned down by the stores.
+const forStore = !!setting('APP_BUILD') || setting('EAS_BUILD_PROFILE') === 'production';
+for (const name of ['SERVER_URL', 'PRIVACY_URL'])
+  if (forStore && !setting(name)?.startsWith('https://'))
+    throw new Error(`A store build needs ${name} set to an https address.`);
+
 const [NAVY, GOLD] = ['#0E2538', '#D4AF37'];
 const appId = setting('APP_ID') ?? 'uk.rentalsearch.app';
 const buildNumber = Number(setting('APP_BUILD') ?? 1);
-const serverUrl = setting('SERVER_URL');
+const mapKey = setting('ANDROID_MAPS_KEY');
 const projectId = setting('EAS_PROJECT_ID');
 
 const CALENDAR_USE = 'Rental Search adds the viewings that you choose to your calendar.';
@@ -55,10 +61,15 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification.png', color: GOLD }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/launcher.png', imageWidth: 240, backgroundColor: NAVY }],
-    ['react-native-maps', { androidGoogleMapsApiKey: setting('ANDROID_MAPS_KEY') }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey }],
   ],
   experiments: { baseUrl: setting('WEB_BASE_URL') },
-  extra: { serverUrl, ...(projectId && { eas: { projectId } }) },
+  extra: {
+    serverUrl: setting('SERVER_URL'),
+    privacyUrl: setting('PRIVACY_URL'),
+    hasAndroidMapKey: !!mapKey,
+    ...(projectId && { eas: { projectId } }),
+  },
 };
 
 export default config;

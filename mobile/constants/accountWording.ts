@@ -76,6 +76,7 @@ export const profileWords = {
   tasteDetail: 'What your results have learned',
   credits: 'Data credits',
   creditsDetail: 'Where places and maps come from',
+  privacy: 'Privacy policy',
   signOut: 'Sign out',
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',

@@ -5,4 +5,5 @@ export const mapWords = {
   pickerHint: 'Tap the map to place the pin.',
   pinAtCentre: 'Pin the centre',
   pin: 'Your pin',
+  unavailable: 'Maps are not available in this version of the app.',
 } as const;

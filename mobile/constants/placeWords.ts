@@ -41,5 +41,4 @@ export const creditWords = {
     'Places, distances and outlines are worked out on our own server from the sources below. What you type is sent to none of them.',
   source: 'Visit the source',
   sourceOf: (title: string): string => `Visit the source: ${title}`,
-  noBrowser: "We couldn't open that link.",
 } as const;

@@ -6,6 +6,7 @@ export const shellWording = {
   badAnswer: "The app can't read the server's answer. Update the app, or reload the page.",
   unexpected: 'Something went wrong. Try again.',
   accessLost: 'You no longer have access to this search.',
+  cannotOpenLink: "We couldn't open that link.",
   wrongRole: "That link doesn't open anything for this account.",
   crashTitle: 'This screen stopped working',
   crashBody: 'Everything you saved is safe. Try again, or go back.',

@@ -15,6 +15,8 @@ import { SwitchRow } from '@/components/ui/Toggles';
 import { profileWords as words, roleNames } from '@/constants/accountWording';
 import { signOut, useAccountDeletion, useProfileChange } from '@/services/accounts';
 import { requireOnline } from '@/services/api';
+import { buildSettings } from '@/services/buildSettings';
+import { openOutside } from '@/services/openOutside';
 import { useAccount } from '@/stores/session';
 
 export function AccountTab(): ReactElement {
@@ -22,6 +24,7 @@ export function AccountTab(): ReactElement {
   const stack = useStack();
   const [editing, setEditing] = useState<'name' | 'password'>();
   const close = (): void => setEditing(undefined);
+  const { privacyUrl } = buildSettings();
 
   return (
     <Screen title={words.title}>
@@ -62,6 +65,9 @@ export function AccountTab(): ReactElement {
           subtitle={words.creditsDetail}
           onPress={() => stack.navigate('Credits')}
         />
+        {!!privacyUrl && (
+          <ListRow divided icon="shield" title={words.privacy} onPress={() => openOutside(privacyUrl)} />
+        )}
       </Panel>
       <NotificationsToggle on={account.notificationsOn} />
       <ActionButton variant="secondary" icon="log-out" label={words.signOut} onPress={signOut} />

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { accountsAdminApi, accountsApi } from '#domain/accounts/api';
 import { navigationRef } from '@/app/navigation/actions';
 import { pathOfLink } from '@/app/navigation/incomingLinks';
@@ -182,6 +182,14 @@ test.each([
   await waitFor(async () => expect((await ana.attempt(accountsApi.me)).status).toBe(401));
 });
 
+test("Profile opens the operator's privacy policy", async () => {
+  device.build = { privacyUrl: 'https://homes.example/privacy' };
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(undefined);
+  await openApp(await server.signUp(), 'profile');
+  await tap('Privacy policy');
+  expect(open).toHaveBeenCalledWith('https://homes.example/privacy');
+});
+
 test('Sign in with Apple is offered on iOS alone, and asks a newcomer their role', async () => {
   const ana = await server.signUp('agent');
   const sent: any[] = [];
@@ -204,7 +212,9 @@ test('Sign in with Apple is offered on iOS alone, and asks a newcomer their role
   await openApp(null);
   await screen.findByText('Forgot your password?');
   if (Platform.OS === 'ios') {
-    await tap('Apple');
+    const button = await screen.findByLabelText('Apple');
+    await act(async () => [button, button].forEach((each) => fireEvent.press(each)));
+    expect(signInAsync).toHaveBeenCalledTimes(1);
     await tap('Apple');
     await tap("I'm a letting agent", 'radio');
     await tap('Create account');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import type { Credit } from '#domain/places/api';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
@@ -8,8 +7,8 @@ import { Row } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
 import { TextLink } from '@/components/ui/TextLink';
-import { announceFailure } from '@/components/ui/toasts';
 import { creditWords } from '@/constants/placeWords';
+import { openOutside } from '@/services/openOutside';
 import { useCredits } from '@/services/places';
 
 function CreditCard({ title, use, notice, licence, url }: Credit): ReactElement {
@@ -24,7 +23,7 @@ function CreditCard({ title, use, notice, licence, url }: Credit): ReactElement 
             icon="external-link"
             label={creditWords.source}
             aria-label={creditWords.sourceOf(title)}
-            onPress={() => Linking.openURL(url).catch(() => announceFailure(creditWords.noBrowser))}
+            onPress={() => openOutside(url)}
           />
         )}
       </Row>

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { UNKNOWN_CITY } from '#domain/places/api';
-import { fill, goOffline, openApp, serverForThisFile, tap } from '@/testing';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { device, fill, goOffline, openApp, serverForThisFile, tap } from '@/testing';
 
 const server = serverForThisFile();
 
@@ -43,6 +45,14 @@ test('a city is chosen among namesakes, and a destination by suggestion or by pi
   await goOffline();
   await fill('Destination', 'Bank');
   await see('Suggestions need a connection.');
+});
+
+test('an Android build with no map key says so, and never starts the map', () => {
+  device.build = {};
+  render(<MapCanvas label="Homes" frame={[-0.2, 51.4, 0, 51.6]} pins={[]} />);
+  const onAndroid = Platform.OS === 'android';
+  expect(screen.queryAllByLabelText('Homes')).toHaveLength(onAndroid ? 0 : 1);
+  expect(screen.queryAllByText(/Maps are not available/)).toHaveLength(onAndroid ? 1 : 0);
 });
 
 test('the credits name each source and say which list is model-compiled', async () => {

@@ -1,8 +1,13 @@
+import { isRunningInExpoGo } from 'expo';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, Polygon, type Region } from 'react-native-maps';
 import { type Bbox, centreOf, type Point } from '#domain/places/geo';
+import { AppText } from '@/components/ui/AppText';
+import { mapWords } from '@/constants/mapWords';
 import { mapColours } from '@/constants/palette';
+import { space } from '@/constants/space';
+import { buildSettings } from '@/services/buildSettings';
 import type { MapCanvasProps } from './mapTypes';
 import { PinFace, pinLayer } from './PinFace';
 
@@ -18,7 +23,18 @@ const toBbox = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region):
 ];
 
 /** The phone's own map. It fills its parent. */
-export function MapCanvas({
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  // Google's map ends the app when the build has no key for it. Expo Go brings its own.
+  if (Platform.OS !== 'android' || buildSettings().hasAndroidMapKey || isRunningInExpoGo())
+    return <PhoneMap {...props} />;
+  return (
+    <AppText tone="quiet" centred style={styles.unavailable}>
+      {mapWords.unavailable}
+    </AppText>
+  );
+}
+
+function PhoneMap({
   label,
   frame,
   pins,
@@ -86,3 +102,5 @@ export function MapCanvas({
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({ unavailable: { margin: 'auto', padding: space.margin } });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { signUpSchema } from '#domain/accounts/api';
@@ -28,7 +28,7 @@ export function useAppleEntry(): AppleEntry {
     defaultValues: { role: 'seeker', displayName: '' },
   });
 
-  async function start(): Promise<void> {
+  async function signInWithApple(): Promise<void> {
     if (!isOnline()) return setFailure(entryWords.offline);
     setFailure(undefined);
     const answer = await askApple().catch(() => setFailure(entryWords.appleFailed));
@@ -39,6 +39,11 @@ export function useAppleEntry(): AppleEntry {
       else setFailure(messageOf(worded(error)));
     });
   }
+
+  // The button is Apple's own, so it passes on both halves of a double tap.
+  const attempt = useRef<Promise<void>>(undefined);
+  const start = (): Promise<void> =>
+    (attempt.current ??= signInWithApple().finally(() => (attempt.current = undefined)));
 
   const submitting = useSubmit(form, async (signUp) => {
     if (!newcomer) return;

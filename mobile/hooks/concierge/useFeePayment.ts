@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 import { hiringApi } from '#domain/concierge/api';
 import { isHired, type ConciergePackage, type ConciergeRequest } from '#domain/concierge/request';
 import { goToTab } from '@/app/navigation/actions';
-import { announce, announceFailure } from '@/components/ui/toasts';
+import { announce } from '@/components/ui/toasts';
 import { paymentWords } from '@/constants/conciergeWords';
 import { refresh } from '@/services/api';
 import { keepRequest, useConciergeRequest, useRequestChange } from '@/services/concierge';
+import { openOutside } from '@/services/openOutside';
 
 const WATCH_MS = 3000;
 
@@ -23,8 +23,7 @@ export interface FeePayment {
   changePackage: ((chosen: ConciergePackage) => void) | undefined;
 }
 
-const openGatewayPage = (url: string): void =>
-  void Linking.openURL(url).catch(() => announceFailure(paymentWords.cannotOpen));
+const openGatewayPage = (url: string): void => openOutside(url, paymentWords.cannotOpen);
 
 /** The card number lives only in this state and in the one call that sends it. */
 export function useFeePayment(

@@ -103,3 +103,4 @@ jest.mock('sonner-native', () => {
 });
 
 jest.mock('@/services/api/serverUrl', () => ({ serverUrl: () => mockDevice.serverUrl }));
+jest.mock('@/services/buildSettings', () => ({ buildSettings: () => mockDevice.build }));

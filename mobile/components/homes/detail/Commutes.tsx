@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import type { Match } from '#domain/matching/match';
 import type { Point } from '#domain/places/geo';
 import type { Commuter } from '#domain/searches/search';
@@ -9,11 +8,11 @@ import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Column, Divider, Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
-import { announceFailure } from '@/components/ui/toasts';
 import { detailWords } from '@/constants/detailWords';
 import { tones } from '@/constants/palette';
 import { resultWords } from '@/constants/resultWords';
 import { modeWords, searchWords } from '@/constants/searchWords';
+import { openOutside } from '@/services/openOutside';
 import { journeyLink } from '@/utils/journeyLink';
 
 export function Commutes({
@@ -28,9 +27,7 @@ export function Commutes({
   const known = commuters.filter(({ id }) => id in match.commuteMinutes);
   if (known.length === 0) return null;
 
-  // React Native's own Linking opens a new tab in a browser, where Expo's would leave the app.
-  const check = (commuter: Commuter): Promise<unknown> =>
-    Linking.openURL(journeyLink(home, commuter)).catch(() => announceFailure(detailWords.noMapsApp));
+  const check = (commuter: Commuter): void => openOutside(journeyLink(home, commuter), detailWords.noMapsApp);
 
   return (
     <Panel title={detailWords.commutes} subtitle={detailWords.commutesNote}>
