@@ -113,7 +113,7 @@ export const setupWords = {
   type: 'Type of home',
   roomsHaveOne: 'A room counts as one bedroom, so no room will match.',
   moveIn: 'Move-in date',
-  moveInHint: 'Optional. Homes that are free only after it are left out.',
+  moveInHint: 'Optional. Leaves out homes not available by then.',
   clearMoveIn: "I'm flexible",
   flexible: 'Flexible move-in',
   moveInBy: (day: string): string => `Move in by ${day}`,
@@ -132,7 +132,6 @@ export const setupWords = {
   importanceOf: (label: string): string => `${label} matters`,
   distanceOf: (label: string): string => `${label} within`,
   facilitiesFull: `A search takes up to ${SEARCH_LIMITS.facilityPrefs} facilities.`,
-  nothing: 'None',
   coverage: {
     full: (): undefined => undefined,
     thin: (kind: string): string =>

@@ -1,5 +1,5 @@
 import type { LiveEventType } from '#domain/live';
-import { SEARCH_LIMITS, type Commuter } from '#domain/searches/search';
+import { SEARCH_LIMITS } from '#domain/searches/search';
 import { formatUkTime } from '#domain/time';
 import { formatInviteCode, type Invite, type InvitePreview } from '#domain/tribes/invite';
 import { MAX_MEMBERS, type Tribe } from '#domain/tribes/tribe';
@@ -13,8 +13,6 @@ export const liveWords: Partial<Record<LiveEventType, string>> = {
   'comment.added': 'added a comment',
   'tribe.updated': 'joined your tribe',
 };
-
-const BY_MODE = { transit: 'by public transport', cycle: 'by bike', walk: 'on foot', drive: 'by car' };
 
 export const tribeWords = {
   title: 'Tribe',
@@ -114,8 +112,6 @@ export const commuteWords = {
   title: 'Your commute',
   advice: "Everyone's results are ranked to suit it.",
   none: 'No commute yet',
-  summary: ({ destAddress, mode, maxMinutes }: Commuter): string =>
-    `${destAddress}, up to ${maxMinutes} min ${BY_MODE[mode]}`,
   claimAdvice: 'Is one of these yours? Claim it, so that you are not counted twice.',
   claim: "That's me",
   claimOf: (label: string): string => `That's me: ${label}`,

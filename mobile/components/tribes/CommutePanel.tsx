@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import { searchWords } from '@/constants/searchWords';
 import { commuteWords } from '@/constants/tribeWords';
 import { requireOnline } from '@/services/api';
 import { useTribeChange } from '@/services/tribes';
@@ -22,14 +23,14 @@ export function CommutePanel({ tribe: { searchId, commuters } }: { tribe: Tribe 
   const unclaimed = own ? [] : commuters.filter(({ userId }) => !userId);
   return (
     <Panel title={commuteWords.title} subtitle={commuteWords.advice}>
-      {own && <ListRow icon="navigation" title={own.label} subtitle={commuteWords.summary(own)} />}
+      {own && <ListRow icon="navigation" title={own.label} subtitle={searchWords.journey(own)} />}
       {unclaimed.length > 0 && <AppText variant="small">{commuteWords.claimAdvice}</AppText>}
       {unclaimed.map((commuter) => (
         <ListRow
           key={commuter.id}
           divided
           title={commuter.label}
-          subtitle={commuteWords.summary(commuter)}
+          subtitle={searchWords.journey(commuter)}
           trailing={
             <ActionButton
               compact

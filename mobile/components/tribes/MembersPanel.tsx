@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Panel, Section } from '@/components/ui/Panel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
+import { searchWords } from '@/constants/searchWords';
 import { commuteWords, tribeWords } from '@/constants/tribeWords';
 import { useTribeChange } from '@/services/tribes';
 import { useAccount } from '@/stores/session';
@@ -28,7 +29,7 @@ export function MembersPanel({ tribe }: { tribe: Tribe }): ReactElement {
               divided={index > 0}
               leading={<Initials name={displayName} />}
               title={id === me ? tribeWords.you(displayName) : displayName}
-              subtitle={commute ? commuteWords.summary(commute) : commuteWords.none}
+              subtitle={commute ? searchWords.journey(commute) : commuteWords.none}
               trailing={
                 role === 'owner' ? (
                   <Tag tone="gold" label={tribeWords.owner} />

@@ -8,10 +8,10 @@ import { countOf } from '#domain/words';
 import { useStack } from '@/app/navigation/actions';
 import { PrivatePhoto } from '@/components/photos/PrivatePhoto';
 import { FormText } from '@/components/ui/FormFields';
-import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { PrivacyNotice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import { type StepAnswers, StepSummary } from '@/components/ui/StepSummary';
 import { corners } from '@/constants/corners';
 import { homeWords } from '@/constants/homeWords';
 import { listingEditorWords as words, stockWords } from '@/constants/listingWords';
@@ -21,7 +21,7 @@ import { MOVES_FROM, StatusMoves } from '../StatusMoves';
 export function CheckStep({ editor, saved }: { editor: ListingEditor; saved?: HomeDetail }): ReactElement {
   const { form, values, goTo, isPrivate } = editor;
   const { photos, features, councilTaxBand, energyRating } = values;
-  const sections: [Exclude<ListingStep, 'review'>, IconName, (string | null | undefined)[]][] = [
+  const sections: StepAnswers<Exclude<ListingStep, 'review'>>[] = [
     ['where', 'map-pin', [`${values.address}, ${tidyPostcode(values.postcode) ?? values.postcode}`]],
     [
       'home',
@@ -47,18 +47,7 @@ export function CheckStep({ editor, saved }: { editor: ListingEditor; saved?: Ho
   return (
     <>
       {photos.length > 0 && <PrivatePhoto url={photos[0].thumbUrl} style={styles.cover} />}
-      <Panel variant="rows">
-        {sections.map(([step, icon, lines], index) => (
-          <ListRow
-            key={step}
-            divided={index > 0}
-            icon={icon}
-            title={words.sections[step]}
-            subtitle={lines.filter(Boolean).join('\n')}
-            onPress={() => goTo(step)}
-          />
-        ))}
-      </Panel>
+      <StepSummary sections={sections} titles={words.sections} onOpen={goTo} />
       {isPrivate && !saved && (
         <Panel>
           <FormText control={form.control} name="reason" label={words.reason} multiline />

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatDistance } from '#domain/places/facilities';
 import { formatDay } from '#domain/time';
-import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Panel } from '@/components/ui/Panel';
+import { type StepAnswers, StepSummary } from '@/components/ui/StepSummary';
 import { homeWords } from '@/constants/homeWords';
 import { facilityWords, searchWords, setupWords } from '@/constants/searchWords';
 import type { SearchSetup, SetupStep } from '@/hooks/useSearchSetup';
@@ -16,7 +14,7 @@ export function ReviewStep({
   setup: SearchSetup;
 }): ReactElement {
   const { widenKm, moveIn, commuters, facilityPrefs } = values;
-  const sections: [Exclude<SetupStep, 'review'>, IconName, string[]][] = [
+  const sections: StepAnswers<Exclude<SetupStep, 'review'>>[] = [
     ['city', 'map-pin', [widenKm ? `${city}, and ${setupWords.widenValue(widenKm)}` : city]],
     [
       'home',
@@ -45,18 +43,7 @@ export function ReviewStep({
 
   return (
     <>
-      <Panel variant="rows">
-        {sections.map(([step, icon, lines], index) => (
-          <ListRow
-            key={step}
-            divided={index > 0}
-            icon={icon}
-            title={setupWords.sections[step]}
-            subtitle={lines.join('\n') || setupWords.nothing}
-            onPress={() => goTo(step)}
-          />
-        ))}
-      </Panel>
+      <StepSummary sections={sections} titles={setupWords.sections} onOpen={goTo} />
       {preview &&
         kinds.map((kind) => (
           <Notice key={kind} tone="warning" message={setupWords.coverage[preview.coverage[kind]](kind)} />
