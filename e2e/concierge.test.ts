@@ -71,12 +71,12 @@ test('the whole journey, from hiring to the keys, with the client, the concierge
   await tap(client, 'Continue to payment');
   await tap(client, 'Succeeds');
   await tap(client, 'Pay £899');
-  await see(client, 'Our move');
+  await see(client, 'Our turn');
   await see(desk, 'Claim Dev');
   await checkScreen(desk, 'concierge-queue');
   await tap(desk, 'Claim Dev');
   await see(desk, 'One cat');
-  await see(client, "Imogen's move");
+  await see(client, "Imogen's turn");
   await fill(desk, 'New note', 'Will stretch for a garden');
   await tap(desk, 'Add note');
   await see(desk, /^Imogen · /);

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { accountsApi } from '#domain/accounts/api';
 import { screenLinks } from '#domain/links';
 import { commentsApi, invitesApi, ratingsApi, tribesApi } from '#domain/tribes/api';
 import { TINY_PNG } from '../server/testing/scenes';
@@ -84,6 +85,8 @@ test('Acceptance check 6: someone outside the tribe opens the same home and sees
   expect(await outsider.content()).not.toMatch(/MARKER|\d stars/);
   await outsider.goto(screenLinks.shortlistItem(searchId, itemId));
   await see(outsider, /aren't in this search's tribe|no longer have access/);
+  await seeNo(outsider, 'Try again');
+  await see(outsider, 'Go back');
   expect(await outsider.content()).not.toMatch(/MARKER|\d stars/);
 
   await tap(member, 'Ratings and comments');
@@ -168,4 +171,16 @@ test('an invite link survives sign-up, and the new member sorts, compares and ad
   await tap(page, 'Tribe');
   await see(page, '3 of 10');
   await checkScreen(page, 'tribe');
+});
+
+test("a long name leaves that member's stars on a small screen", async () => {
+  const { ana, ben, searchId, itemId } = await tribeOfTwo(site);
+  const displayName = 'Wolfeschlegelsteinhausenbergerdorff';
+  await ben.call(accountsApi.updateMe, { body: { displayName } });
+  await rate(ben, itemId, 2);
+  const page = await site.open(ana, screenLinks.shortlistItem(searchId, itemId), {
+    viewport: { width: 320, height: 568 },
+  });
+  const row = shown(page, displayName).first().locator('..');
+  expect(await row.evaluate((part) => part.scrollWidth - part.clientWidth)).toBe(0);
 });

@@ -67,6 +67,15 @@ test('Acceptance check 8: a past time is refused, and tomorrow is pending until 
 
   await see(inbox, 'We have a pram');
   await checkScreen(inbox, 'agent-viewings');
+  const labelSize = () =>
+    inbox
+      .getByRole('radio', { name: 'Requests' })
+      .getByText('Requests')
+      .evaluate((text) => [text.clientWidth, text.clientHeight]);
+  const whole = await labelSize();
+  await inbox.setViewportSize({ width: 240, height: 844 });
+  expect(await labelSize()).toEqual(whole);
+  await inbox.setViewportSize({ width: 390, height: 844 });
   await tap(inbox, /^Confirm .*17:30$/);
   await see(page, /^Confirmed$/);
   await see(page, '12 Test Street, NW1 8QP');

@@ -39,9 +39,9 @@ export const stepWords: Record<JourneyStep, { title: string; detail: string; act
 
 export const journeyWords = {
   timeline: 'Timeline',
-  yourMove: 'Your move',
-  theirMove: (name: string): string => `${name}'s move`,
-  movers: { agent: "The agent's move", team: 'Our move', owner: "The search owner's move" } satisfies Partial<
+  yourMove: 'Your turn',
+  theirMove: (name: string): string => `${name}'s turn`,
+  movers: { agent: "The agent's turn", team: 'Our turn', owner: "The search owner's turn" } satisfies Partial<
     Record<Mover, string>
   >,
   latest: (title: string): string => `Latest: ${title}`,

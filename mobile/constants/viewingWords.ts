@@ -166,7 +166,7 @@ export const reportWords = {
 
 export const dayWords = {
   title: 'Viewing day',
-  chooseTitle: 'Choose homes and a date',
+  chooseTitle: 'Choose a date and homes',
   chooseAdvice: `Up to ${VIEWING_LIMITS.homesInDay} from the shortlist.`,
   search: 'Search',
   searchName: (city: string, index: number): string => `${index + 1}. ${city}`,

@@ -3,7 +3,7 @@ import type { Mover } from '#domain/concierge/timeline';
 import { journeyWords, threadWords } from '@/constants/conciergeJourneyWords';
 import { packageWords } from '@/constants/conciergeWords';
 
-/** "Your move" or "Imogen's move", for whoever is reading the request. */
+/** "Your turn" or "Imogen's turn", for whoever is reading the request. */
 export function whoseMove(
   by: Mover,
   request: Pick<RequestSummary, 'standing' | 'client' | 'concierge'>,

@@ -53,7 +53,7 @@ export function ResultsList({ state }: { state: ResultsScreenState }): ReactElem
           <Notice tone="neutral" icon="eye" message={resultWords.conciergeView} />
         ))}
       {!!counts?.total && (
-        <Row spread>
+        <Row spread wrap gap="none">
           <Column gap="none" aria-live="polite" style={styles.counts}>
             <AppText variant="heading" level={2}>
               {searchWords.homes(counts.total)}

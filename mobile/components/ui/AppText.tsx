@@ -16,7 +16,12 @@ const colours = StyleSheet.create({
   onNavyQuiet: { color: palette.onNavyQuiet },
   onNavyGold: { color: palette.gold },
 });
-const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  // In a browser one long word would otherwise push its neighbours off the screen.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
 
 type TextTone = keyof typeof colours;
 
@@ -44,7 +49,14 @@ export function AppText({
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[variants[variant], colours[tone], centred && styles.centred, grow && styles.grow, style]}
+      style={[
+        styles.text,
+        variants[variant],
+        colours[tone],
+        centred && styles.centred,
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }

@@ -10,7 +10,7 @@ import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-/** Two to four short choices on one track. */
+/** Two to four short choices on one track. Where large text leaves no room, they wrap whole. */
 export function Segments<V>({ options, value, onChange, ...field }: OneChoiceProps<V>): ReactElement {
   return (
     <FieldFrame {...field}>
@@ -41,7 +41,13 @@ export function Segments<V>({ options, value, onChange, ...field }: OneChoicePro
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 2, borderRadius: corners.button, backgroundColor: palette.sunken },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: corners.button,
+    backgroundColor: palette.sunken,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

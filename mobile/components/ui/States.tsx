@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners } from '@/constants/corners';
 import { kitWords } from '@/constants/kitWords';
 import { palette, type Tone } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
-import { messageOf } from '@/services/api/CallError';
+import { CallError, messageOf } from '@/services/api/CallError';
 import { useOnline } from '@/services/offline/connection';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
@@ -55,6 +56,18 @@ function FailedState({ error, onRetry }: { error: unknown; onRetry: () => unknow
   );
 }
 
+/** For what is gone or private, where trying again would not help. */
+function RefusedState({ reason }: { reason: string }): ReactElement {
+  const navigation = useContext(NavigationContext);
+  return (
+    <EmptyState icon="slash" tone="neutral" title={kitWords.unavailable} message={reason}>
+      {navigation?.canGoBack() && (
+        <ActionButton variant="secondary" label={kitWords.goBack} onPress={() => navigation.goBack()} />
+      )}
+    </EmptyState>
+  );
+}
+
 /** Grey cards in the shape of what is loading. */
 export function LoadingCards({ count = 3, photo }: { count?: number; photo?: boolean }): ReactElement {
   return (
@@ -88,6 +101,8 @@ interface LoadedProps<T> {
 /** Draws a query's data, even if stale; failing that its error, or a skeleton. */
 export function Loaded<T>({ query, loading = <LoadingCards />, children }: LoadedProps<T>): ReactNode {
   if (query.data !== undefined) return children(query.data);
+  if (query.error instanceof CallError && query.error.isRefusal)
+    return <RefusedState reason={query.error.message} />;
   return query.error ? <FailedState error={query.error} onRetry={query.refetch} /> : loading;
 }
 

@@ -43,6 +43,14 @@ export function DayChoices({
           onChange={(id) => change({ searchId: id, homeIds: [] })}
         />
       )}
+      <Panel>
+        <DayField
+          label={dayWords.date}
+          min={ukDay()}
+          value={day}
+          onChange={(value) => change({ day: value })}
+        />
+      </Panel>
       <Panel title={dayWords.homes} subtitle={dayWords.chooseAdvice}>
         <Column gap="xs">
           {homes.map(({ property, slots, viewingStatus }) => (
@@ -66,12 +74,6 @@ export function DayChoices({
         </Column>
       </Panel>
       <Panel>
-        <DayField
-          label={dayWords.date}
-          min={ukDay()}
-          value={day}
-          onChange={(value) => change({ day: value })}
-        />
         <ClockField
           label={dayWords.from}
           hint={localHint(day, choices.from)}

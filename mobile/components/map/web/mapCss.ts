@@ -3,7 +3,7 @@ import { browserFont } from '@/constants/typeScale';
 
 /** The few rules that Leaflet needs with no tiles, popups or controls. Its own sheet refers to images that Metro cannot bundle. */
 export const mapCss = `
-.leaflet-container { overflow: hidden; background: ${mapColours.water}; outline-offset: -2px; -webkit-tap-highlight-color: transparent; }
+.leaflet-container { overflow: hidden; background: ${mapColours.land}; outline-offset: -2px; -webkit-tap-highlight-color: transparent; }
 .leaflet-pane, .leaflet-marker-icon, .leaflet-pane > canvas, .leaflet-pane > svg { position: absolute; left: 0; top: 0; }
 .leaflet-backdrop-pane { z-index: 300; }
 .leaflet-overlay-pane { z-index: 400; }

@@ -53,6 +53,8 @@ export function useBackdrop(
 
   useEffect(() => {
     if (!map || !data) return;
+    // The sea comes with the land, so that pins never stand in it while outlines are on their way.
+    map.getContainer().style.setProperty('background', mapColours.water);
     const layer = geoJSON(data, {
       pane: 'backdrop',
       interactive: false,
