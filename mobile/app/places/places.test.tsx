@@ -4,6 +4,8 @@ import { UNKNOWN_CITY } from '#domain/places/api';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { device, fill, goOffline, openApp, serverForThisFile, tap } from '@/testing';
 
+jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), isRunningInExpoGo: () => false }));
+
 const server = serverForThisFile();
 
 const see = (text: string | RegExp) => screen.findByText(text);

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { ActionButton } from './ActionButton';
 import { Counter } from './Counter';
 
@@ -16,7 +17,7 @@ test.each([
   ['at once somewhere else', 150, 160, 1],
 ])('a tap %s, on the button that took the place of another', (_, ms, pageX, presses) => {
   const [first, second] = [jest.fn(), jest.fn()];
-  render(<ActionButton key="first" label="Remove" onPress={first} />);
+  render(<ActionButton key="first" label="Remove" onPress={first} />, { wrapper: View });
   tapAfter(5000, 'Remove');
   screen.rerender(<ActionButton key="second" label="Delete" onPress={second} />);
   tapAfter(ms, 'Delete', pageX);
