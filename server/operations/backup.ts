@@ -6,11 +6,10 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'drizzle-orm';
 import { create } from 'tar';
 import type { Db } from '../platform/database/types';
-import { OperatorError } from '../platform/refusal';
 import { openScratch } from '../platform/scratch';
 import { VERSION } from '../platform/version';
 import { gatherKeptFiles, MANIFEST, tableFile, type Manifest } from './archive';
-import { sequenceValues, tableNames } from './catalogue';
+import { allowPauses, sequenceValues, tableNames } from './catalogue';
 import { knownFormat } from './format';
 
 async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
@@ -35,7 +34,7 @@ async function dumpTable(tx: Db, name: string, file: string): Promise<number> {
 async function dumpDatabase(tx: Db, folder: string): Promise<Manifest> {
   const createdAt = new Date().toISOString();
   const format = await knownFormat(tx);
-  if (format === 0) throw new OperatorError('No server has used this database. Check DATABASE_URL.');
+  await allowPauses(tx);
   await mkdir(join(folder, 'tables'));
   const tables: Manifest['tables'] = {};
   for (const name of await tableNames(tx)) tables[name] = await dumpTable(tx, name, tableFile(folder, name));

@@ -39,3 +39,8 @@ export async function sequenceValues(db: Db, tables: string[]): Promise<Record<s
 export async function emptyTables(db: Db, names: string[]): Promise<void> {
   await db.execute(sql`truncate ${sql.join(names.map(sql.identifier), sql`, `)}`);
 }
+
+/** For a transaction that waits on the disk between its statements, which may take any time. */
+export async function allowPauses(tx: Db): Promise<void> {
+  await tx.execute(sql`set local idle_in_transaction_session_timeout = 0`);
+}

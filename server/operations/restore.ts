@@ -9,7 +9,7 @@ import { FolderInUse, OperatorError } from '../platform/refusal';
 import { scratchPath, sweepAbandoned, withScratch } from '../platform/scratch';
 import type { Settings } from '../platform/settings';
 import { MANIFEST, manifestSchema, placeKeptFiles, tableFile, type Manifest } from './archive';
-import { emptyTables, tableNames } from './catalogue';
+import { allowPauses, emptyTables, tableNames } from './catalogue';
 import { prepareDataFolder } from './dataFolder';
 import { currentFormat, knownFormat, requireUnicode, withDatabaseAt } from './format';
 
@@ -79,6 +79,7 @@ export async function restoreBackup(file: string, settings: Settings): Promise<M
     // The rows go into the tables of their own release, and the next start migrates them.
     await withDatabaseAt(manifest.format, settings, (db) =>
       db.transaction(async (tx) => {
+        await allowPauses(tx);
         await tx.execute(sql`lock table ${users}`);
         await requireUnused(tx, manifest);
         await loadDatabase(tx, folder, manifest);

@@ -39,11 +39,21 @@ function asRefusal(error: FastifyError): Refusal | null {
 /** What may be logged of an error. A failed query's message lists its parameters, which may be someone's comment. */
 export function loggable(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { message: String(error) };
-  const frames = error.stack?.split('\n').filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line));
+  // An outage fails every request, and where each one was says nothing.
+  const brief = outageOf(error) !== null;
+  const frames = brief
+    ? undefined
+    : error.stack?.split('\n').filter((line) => /^ {4}at .*:\d+:\d+\)?$/.test(line));
   if (!('query' in error))
     return { type: error.name, message: error.message, cause: error.cause && loggable(error.cause), frames };
   const { code, constraint } = (error.cause ?? error) as { code?: string; constraint?: string };
-  return { type: 'QueryError', query: String(error.query).slice(0, 400), code, constraint, frames };
+  return {
+    type: 'QueryError',
+    query: brief ? undefined : String(error.query).slice(0, 400),
+    code,
+    constraint,
+    frames,
+  };
 }
 
 export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -3,9 +3,9 @@ export type Outage = 'database' | 'disk';
 
 /** From the operating system, and from PostgreSQL. */
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-/** The network's codes, then PostgreSQL's for a lost connection, stopping or starting, no room, and a standby. */
+/** The network's codes, then PostgreSQL's for a lost connection, stopping or starting, no room, a standby, and time-outs. */
 const OUT_OF_REACH =
-  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|0800\d|57P0\d|53300|25006)$/;
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|0800\d|57P0\d|53300|25006|[25]5P03)$/;
 /** The driver's own errors have no code. */
 const DRIVER_GAVE_UP = /^Connection terminated|is not queryable$|^timeout exceeded|^Query read timeout/;
 

@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startPostgres, type LocalPostgres } from '../../testing/postgres';
+import { outageOf } from '../outages';
 import { attempts } from '../tables';
 import { NOW } from './columns';
+import { BEAT_MS, ignore } from './listening';
 import { openPostgres } from './postgres';
 import { statement, type Given } from './statement';
 import { MIGRATIONS, type Database } from './types';
@@ -64,4 +68,48 @@ test('a plan made for a small table is dropped once the table has outgrown it', 
     await analyseOutgrown(tx);
     expect(await plan()).toContain('Index');
   });
+});
+
+test('a transaction left open is ended by the database, and counts as an outage', async () => {
+  const { db } = database;
+  const limits = sql`select current_setting('idle_in_transaction_session_timeout') as idle, current_setting('lock_timeout') as lock`;
+  expect((await db.execute(limits)).rows).toEqual([{ idle: '15s', lock: '30s' }]);
+  const frozen = db.transaction(async (tx) => {
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(1), set_config('idle_in_transaction_session_timeout', '50', true)`,
+    );
+    await db.execute(sql`select pg_advisory_xact_lock(1)`);
+  });
+  expect(await frozen.catch(outageOf)).toBe('database');
+});
+
+test('connections that go quiet without closing are ended and replaced', async () => {
+  const url = new URL(await postgres.createDatabase());
+  const port = Number(url.port);
+  const inbound: Socket[] = [];
+  const relay = createServer((socket) => {
+    const onward = connect(port, '127.0.0.1').on('error', ignore);
+    socket.on('error', ignore).on('close', () => onward.destroy());
+    inbound.push(socket.pipe(onward).pipe(socket));
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  url.port = String((relay.address() as AddressInfo).port);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const { db, listen, close } = await openPostgres(url.href, MIGRATIONS);
+  onTestFinished(async () => {
+    await close();
+    vi.useRealTimers();
+    inbound.forEach((socket) => socket.destroy());
+    relay.close();
+  });
+  const listeningAgain = once(relay, 'again');
+  await listen!('news', { onNotice: ignore, onReconnect: () => relay.emit('again') });
+  await db.execute(sql`select 1`);
+
+  for (const socket of inbound) socket.unpipe();
+  const waiting = db.execute(sql`select 1`).catch(outageOf);
+  await vi.advanceTimersByTimeAsync(4 * BEAT_MS);
+  expect(await waiting).toBe('database');
+  expect((await db.execute(sql`select 1 as one`)).rows).toEqual([{ one: 1 }]);
+  await listeningAgain;
 });

@@ -1,16 +1,21 @@
+import { Socket } from 'node:net';
 import type { MigrationConfig } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../refusal';
 import { lazyByObject } from '../remember';
-import type { Database, Db, Listener } from './types';
+import { ignore, keepListening } from './listening';
+import type { Database, Db } from './types';
 
 const START_UP_LOCK = 7_301;
-const RECONNECT_MS = 500;
 
-/** A dropped connection fails the query that uses it; without a listener it would also end the process. */
-const ignore = (): void => undefined;
+/**
+ * Sent as statements, since a pooler refuses them as connection options. The time-outs keep a server that freezes in a
+ * transaction from holding up the others.
+ */
+const SESSION_SETTINGS = `set timezone = 'UTC'; set jit = off;
+  set idle_in_transaction_session_timeout = '15s'; set lock_timeout = '30s'`;
 
 /** The lock lasts as long as its connection, so a killed server releases it. */
 async function holdingLock<T>(config: pg.ClientConfig, work: (client: pg.Client) => Promise<T>): Promise<T> {
@@ -26,33 +31,6 @@ async function holdingLock<T>(config: pg.ClientConfig, work: (client: pg.Client)
   } finally {
     await client.end();
   }
-}
-
-/** Listens until the returned function is called, connecting again whenever the connection drops. */
-async function keepListening(
-  config: pg.ClientConfig,
-  channel: string,
-  listener: Listener,
-): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let timer: NodeJS.Timeout | undefined;
-  let stopped = false;
-  const retry = (): void => {
-    clearTimeout(timer);
-    if (!stopped) timer = setTimeout(() => connect().then(listener.onReconnect, retry), RECONNECT_MS);
-  };
-  const connect = async (): Promise<void> => {
-    client = new pg.Client(config).on('error', ignore).on('end', retry);
-    client.on('notification', ({ payload }) => payload && listener.onNotice(payload));
-    await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-  };
-  await connect();
-  return () => {
-    stopped = true;
-    clearTimeout(timer);
-    return client.end();
-  };
 }
 
 const dbOn = lazyByObject(
@@ -72,20 +50,30 @@ const transactionsOn =
   };
 
 export async function openPostgres(connectionString: string, migrations: MigrationConfig): Promise<Database> {
-  const config = {
+  const sockets = new Set<Socket>();
+  const config: pg.ClientConfig = {
     connectionString,
     keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
-    options: '-c timezone=UTC -c jit=off',
+    stream() {
+      const socket: Socket = new Socket().on('close', () => sockets.delete(socket));
+      sockets.add(socket);
+      return socket;
+    },
   };
+  const onSilence = (): void => sockets.forEach((socket) => socket.destroy());
   await holdingLock(config, (client) => migrate(drizzle(client), migrations));
-  const pool = new pg.Pool({ ...config, max: 12 });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({
+    ...config,
+    max: 12,
+    onConnect: (client) => client.on('error', ignore).query(SESSION_SETTINGS),
+  });
+  pool.on('error', ignore);
   const stops: (() => Promise<void>)[] = [() => pool.end()];
   return {
     db: Object.assign(dbOn(pool), { transaction: transactionsOn(pool) }),
-    listen: async (channel, listener) => void stops.push(await keepListening(config, channel, listener)),
+    listen: async (channel, listener) =>
+      void stops.push(await keepListening(config, channel, { ...listener, onSilence })),
     alone: (work) => holdingLock(config, work),
     close: async () => void (await Promise.all(stops.map((stop) => stop()))),
   };
