@@ -2,19 +2,21 @@ import { once } from 'node:events';
 import { createWriteStream, existsSync, rmSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 import type { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { failureSchema } from '#domain/fields';
 import { serviceApi } from '#domain/service';
+import type { Db } from '../platform/database/types';
 import { syncFolder } from '../platform/files';
 import { operatorAccess } from '../platform/operator';
 import { FolderInUse, OperatorError } from '../platform/refusal';
 import { scratchPath, sweepAbandoned } from '../platform/scratch';
 import { loadSettings, type Environment, type Settings } from '../platform/settings';
 import { makeBackup } from './backup';
-import { withDatabaseAt } from './format';
+import { knownFormat, withDatabaseAt } from './format';
+import { hasBeenServed, requireItsDatabase, strayFolderNotice } from './pairing';
 
 const DRAFT_SUFFIX = '.rental-search-partial';
 
@@ -35,21 +37,23 @@ async function fromRunningServer(env: Environment): Promise<Readable> {
   );
 }
 
-/** Opening a folder that has no embedded database would make one, and then save its empty tables. */
-function requireData({ DATA_DIR, DATABASE_URL }: Settings): void {
-  if (!existsSync(join(DATA_DIR, 'secrets')))
-    throw new OperatorError(`No server has used ${DATA_DIR}. Set DATA_DIR to the folder to back up.`);
-  if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'database')))
-    throw new OperatorError(
-      `${DATA_DIR} holds no database. Set DATABASE_URL to the one that its server uses.`,
-    );
+async function fromDatabase(db: Db, settings: Settings): Promise<Readable> {
+  if ((await knownFormat(db)) === 0)
+    throw new OperatorError('No server has used this database. Check DATABASE_URL.');
+  const stray = await strayFolderNotice(db, settings);
+  if (stray) throw new OperatorError(stray);
+  return makeBackup(db, settings.DATA_DIR);
 }
 
 /** Saves a backup, through the running server when that holds the embedded database. The file appears only when whole. */
 export async function saveBackup(file: string, env: Environment): Promise<void> {
   const settings = loadSettings(env, false);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Choose another name.`);
-  requireData(settings);
+  if (!hasBeenServed(settings.DATA_DIR))
+    throw new OperatorError(
+      `No server has used ${settings.DATA_DIR}. Set DATA_DIR to the folder to back up.`,
+    );
+  requireItsDatabase(settings);
   await sweepAbandoned(scratchPath(settings.DATA_DIR));
   await sweepAbandoned(dirname(file), DRAFT_SUFFIX);
   const draft = `${file}.${process.pid}${DRAFT_SUFFIX}`;
@@ -60,7 +64,7 @@ export async function saveBackup(file: string, env: Environment): Promise<void> 
   const discard = (): void => rmSync(draft, { force: true });
   process.on('exit', discard);
   try {
-    const backup = await withDatabaseAt(0, settings, (db) => makeBackup(db, settings.DATA_DIR)).catch(
+    const backup = await withDatabaseAt(0, settings, (db) => fromDatabase(db, settings)).catch(
       (error: unknown) => {
         if (error instanceof FolderInUse) return fromRunningServer(env);
         throw error;

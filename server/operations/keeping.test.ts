@@ -145,7 +145,16 @@ test('a backup with the wrong settings is refused, and never saved empty', async
   await expect(saveBackup(join(folder, 'nowhere', 'a.tar.gz'), moved)).rejects.toThrow(
     'must be a folder that this user can write to',
   );
+  const DATA_DIR = join(folder, 'stray');
+  storedSecret(DATA_DIR, 'session-key');
+  await expect(saveBackup(file, { ...moved, DATA_DIR })).rejects.toThrow("lacks this database's photos");
   expect(readdirSync(folder).filter((name) => name.startsWith('wrong'))).toEqual([]);
+});
+
+test('a server that has lost its DATABASE_URL refuses to start on an empty database', async () => {
+  const { code, output } = await runCommand(['serve'], { DATA_DIR: moved.DATA_DIR });
+  expect([code, output]).toEqual([1, expect.stringContaining('holds no database. Set DATABASE_URL')]);
+  expect(existsSync(join(moved.DATA_DIR, 'database'))).toBe(false);
 });
 
 test("a backup clears away what a killed one left, and leaves a running one's files", async () => {

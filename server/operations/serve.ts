@@ -5,12 +5,14 @@ import { localOrigin } from '../platform/operator';
 import { OperatorError } from '../platform/refusal';
 import { loadSettings } from '../platform/settings';
 import { prepareDataFolder } from './dataFolder';
+import { requireItsDatabase, strayFolderNotice } from './pairing';
 import { onStopSignal } from './signals';
 
 const REQUESTS_GRACE_MS = 10_000;
 const SOCKETS_GRACE_MS = 1000;
 const CLOSING_GRACE_MS = 2000;
 const IDLE_CHECK_MS = 100;
+const SOUND_TOKEN_LENGTH = 16;
 
 /** Whatever is cut short is as safe as after a crash: a transaction is undone, and a payment is looked up later. */
 async function shutDown(app: FastifyInstance): Promise<never> {
@@ -31,9 +33,16 @@ export async function serve(demo: boolean): Promise<void> {
   // Every step of the start can be cut short and done again.
   let stop = (): unknown => process.exit(0);
   onStopSignal(() => stop());
-  await prepareDataFolder(loadSettings(process.env, demo).DATA_DIR);
+  const settings = loadSettings(process.env, demo);
+  const { HOST, PORT, DATA_DIR, ADMIN_TOKEN } = settings;
+  await prepareDataFolder(DATA_DIR);
+  requireItsDatabase(settings);
   const { app, context } = await buildService({ env: process.env, demo, announce: console.log });
-  const { HOST, PORT, DATA_DIR } = context.settings;
+  // Not refused, since a service that has lost its uploads must still be able to run.
+  const stray = await strayFolderNotice(context.db, settings);
+  if (stray) console.warn(stray);
+  if (ADMIN_TOKEN && ADMIN_TOKEN.length < SOUND_TOKEN_LENGTH)
+    console.warn('ADMIN_TOKEN is short enough to guess. Make it longer, or unset it to have one made.');
   try {
     await app.listen({ host: HOST, port: PORT });
   } catch (error) {
