@@ -25,15 +25,16 @@ const NEAR_END_ROWS = 8;
 interface RowProps<T> extends Pick<RowListProps<T>, 'renderRow'> {
   item: T;
   index: number;
-  inView: boolean;
+  /** On the screen, or the next to come on. */
+  urgent: boolean;
   /** As last measured, or guessed. */
   height: number;
   ref: Ref<HTMLDivElement>;
 }
 
-function MeasuredRow<T>({ item, index, inView, height, renderRow, ref }: RowProps<T>): ReactElement {
-  // A row that is still out of sight is drawn between frames.
-  const ready = useDeferredValue(true, inView) || inView;
+function MeasuredRow<T>({ item, index, urgent, height, renderRow, ref }: RowProps<T>): ReactElement {
+  // The other rows are drawn between frames.
+  const ready = useDeferredValue(true, urgent) || urgent;
   if (!ready) return <div style={{ height }} />;
   return (
     <div ref={ref} data-index={index} style={styles.row}>
@@ -87,7 +88,7 @@ export function RowList<T>({ ref, rows, keyOf, renderRow, ...props }: RowListPro
             ref={list.measureElement}
             item={rows[index]}
             index={index}
-            inView={index >= startIndex && index <= endIndex}
+            urgent={index >= startIndex - 1 && index <= endIndex + 1}
             height={size}
             renderRow={renderRow}
           />
