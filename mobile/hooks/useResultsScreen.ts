@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { searchesApi } from '#domain/searches/api';
 import type { Search, SearchPatch } from '#domain/searches/search';
 import { useStack } from '@/app/navigation/actions';
-import type { ListHandle } from '@/components/ui/rowListTypes';
 import { call } from '@/services/api';
+import type { ListedResult } from '@/services/resultMarks';
 import type { ResultsAsk } from '@/services/results';
 import { canDecideIn } from '@/services/searches';
 import { type HomeChoices, useHomeChoices } from './useHomeChoices';
@@ -24,7 +25,7 @@ export interface ResultsScreenState extends SteadyResults {
   sheet: ResultsSheet | undefined;
   showSheet: (sheet?: ResultsSheet) => void;
   choices: HomeChoices;
-  list: RefObject<ListHandle | null>;
+  list: RefObject<FlashListRef<ListedResult> | null>;
   openHome: (propertyId: string) => void;
   openAreas: () => void;
 }
@@ -43,14 +44,14 @@ export function useResultsScreen(saved: Search, first?: Partial<ResultsAsk>): Re
   const searchId = saved.id;
   const [ask, setAsk] = useState<ResultsAsk>({ filters: {}, sort: 'score', ...first });
   const [sheet, showSheet] = useState<ResultsSheet>();
-  const list = useRef<ListHandle>(null);
+  const list = useRef<FlashListRef<ListedResult>>(null);
   const leftForHome = useRef(false);
   const openingHome = useRef(false);
 
   const results = useSteadyResults(
     saved,
     ask,
-    () => !leftForHome.current && (list.current?.offset() ?? 0) < NEAR_TOP,
+    () => !leftForHome.current && (list.current?.getAbsoluteLastScrollOffset() ?? 0) < NEAR_TOP,
   );
   useEffect(
     () =>

@@ -24,7 +24,7 @@ export function QueueTab(): ReactElement {
       <PagedList
         query={queue}
         keyOf={({ id }) => id}
-
+        extraData={claiming}
         renderItem={(request) => (
           <QueueCard
             request={request}

@@ -1,5 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Area } from '#domain/matching/insights';
 import type { Bbox } from '#domain/places/geo';
 import type { Search } from '#domain/searches/search';
 import { useStack } from '@/app/navigation/actions';
@@ -13,7 +15,6 @@ import { WithSearch } from '@/components/searches/WithSearch';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
-import type { ListHandle } from '@/components/ui/rowListTypes';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { EmptyState } from '@/components/ui/States';
@@ -35,7 +36,7 @@ export const AreasScreen = ({ route }: ScreenProps<'Areas'>): ReactElement => (
 function Areas({ search }: { search: Search }): ReactElement {
   const stack = useStack();
   const areas = useAreas(search.id);
-  const list = useRef<ListHandle>(null);
+  const list = useRef<FlashListRef<Area>>(null);
   const [selected, setSelected] = useState<number>();
   const [closeUp, setCloseUp] = useState<Bbox>();
   const shading = areas.data?.pages[0].shading ?? [];
@@ -50,7 +51,7 @@ function Areas({ search }: { search: Search }): ReactElement {
     selected: index === selected,
     onPress() {
       setSelected(index);
-      list.current?.showRow(index);
+      void list.current?.scrollToIndex({ index, animated: true });
     },
   }));
   const pins = all.filter((_, index) => index < PINNED || index === selected);
@@ -80,7 +81,7 @@ function Areas({ search }: { search: Search }): ReactElement {
         ref={list}
         query={areas}
         keyOf={({ name, lat }) => `${name} ${lat}`}
-
+        extraData={selected}
         header={
           areas.items.length > 0 &&
           (search.commuters.length > 0 && shading.length === 0 ? (

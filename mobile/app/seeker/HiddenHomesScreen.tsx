@@ -27,7 +27,7 @@ export function HiddenHomesScreen({ route, navigation }: ScreenProps<'HiddenHome
       <PagedList
         query={hidden}
         keyOf={({ property }) => property.id}
-
+        extraData={search}
         empty={<EmptyState icon="eye-off" title={hiddenWords.empty} message={hiddenWords.emptyAdvice} />}
         renderItem={({ property: home, hiddenBy }) => (
           <Panel>

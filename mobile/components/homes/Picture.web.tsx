@@ -13,7 +13,7 @@ const hide = ({ currentTarget }: SyntheticEvent<HTMLImageElement>): void => {
   currentTarget.hidden = true;
 };
 
-/** A bare `img` costs a scrolling list far less than expo-image. The key lets a new link show after a dead one. */
+/** A bare `img` costs a scrolling list far less than expo-image. The key stops a recycled row showing its last photo. */
 export function Picture({ uri }: { uri: string }): ReactElement {
   return <img key={uri} src={uri} alt="" decoding="async" draggable={false} onError={hide} style={cover} />;
 }

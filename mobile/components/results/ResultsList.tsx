@@ -123,7 +123,7 @@ export function ResultsList({ state }: { state: ResultsScreenState }): ReactElem
   return (
     <>
       <PagedList
-        // Mounted afresh, so that it starts at the top.
+        // Mounted afresh, so that it starts at the top and screen readers meet its rows in order.
         key={state.loadedKey}
         ref={state.list}
         testID="results"

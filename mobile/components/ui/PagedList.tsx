@@ -1,12 +1,13 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { kitWords } from '@/constants/kitWords';
+import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 import { Notice } from './Notice';
-import { RowList } from './RowList';
-import type { RowListProps } from './rowListTypes';
-import { readableWidth } from './Stack';
-import { type Loadable, Loaded, LoadingCards } from './States';
+import { Column, readableWidth } from './Stack';
+import { type Loadable, Loaded } from './States';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** The result of `useInfiniteQuery` over pages of `{items}`, or of `useQuery` for a single page. */
 interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T[] }> {
@@ -15,10 +16,11 @@ interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T
   fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
 
-interface Props<T> extends Pick<RowListProps<T>, 'keyOf' | 'testID' | 'ref'> {
+interface Props<T> extends Pick<FlashListProps<T>, 'getItemType' | 'extraData' | 'testID' | 'drawDistance'> {
   query: ListQuery<T>;
   /** Rows to draw in place of the query's own, when they are filtered or grouped. */
   items?: T[];
+  keyOf: (item: T) => string;
   renderItem: (item: T, index: number) => ReactElement | null;
   header?: ReactNode;
   /** Shown after the last page. */
@@ -27,14 +29,16 @@ interface Props<T> extends Pick<RowListProps<T>, 'keyOf' | 'testID' | 'ref'> {
   loading?: ReactNode;
   /** What a pull does, if not `query.refetch`. */
   onRefresh?: () => unknown;
+  ref?: Ref<FlashListRef<T>>;
 }
 
-const inset = (content: ReactNode): ReactElement => <View style={styles.row}>{content}</View>;
+const KEEP_OFFSET = { disabled: true };
 
 /** An endless list with its loading, empty and failed states. It goes in `<Screen body="fill">`. */
 export function PagedList<T>({
   query,
   items,
+  keyOf,
   renderItem,
   header,
   footer,
@@ -49,7 +53,9 @@ export function PagedList<T>({
     [items, data],
   );
   const renderRow = useCallback(
-    ({ item, index }: { item: T; index: number }) => inset(renderItem(item, index)),
+    ({ item, index }: { item: T; index: number }) => (
+      <View style={styles.row}>{renderItem(item, index)}</View>
+    ),
     [renderItem],
   );
   const loadMore = (): unknown => fetchNextPage?.({ cancelRefetch: false });
@@ -64,28 +70,47 @@ export function PagedList<T>({
       />
     );
   } else if (hasNextPage) {
-    // It waits out of sight for most of the time, where a spinner would still cost every frame.
-    end = <LoadingCards count={1} />;
+    end = <ActivityIndicator color={palette.goldInk} aria-label={kitWords.loading} />;
   }
 
   return (
-    <RowList
+    <FlashList
       {...list}
-      rows={rows}
-      renderRow={renderRow}
-      onRefresh={onRefresh ?? query.refetch}
-      onNearEnd={() => hasNextPage && !query.isFetchNextPageError && loadMore()}
-      header={header ? inset(header) : null}
-      footer={end ? inset(end) : null}
-      empty={inset(
-        <Loaded query={query} loading={loading}>
-          {() => empty}
-        </Loaded>,
-      )}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
+      onEndReached={() => hasNextPage && !query.isFetchNextPageError && loadMore()}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="lg" style={styles.row}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        <View style={styles.row}>
+          <Loaded query={query} loading={loading}>
+            {() => empty}
+          </Loaded>
+        </View>
+      }
+      ListFooterComponent={
+        end ? (
+          <Column gap="lg" style={styles.row}>
+            {end}
+          </Column>
+        ) : null
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...readableWidth, paddingHorizontal: space.margin, paddingVertical: space.sm, gap: space.lg },
+  content: { paddingVertical: space.sm },
+  row: { ...readableWidth, paddingHorizontal: space.margin, paddingVertical: space.sm },
 });
