@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { TasteSummary } from '#domain/matching/insights';
 import { learnTaste, type Lesson, type OnOffer } from '#domain/matching/learning';
@@ -14,6 +15,7 @@ import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import { subquery } from '../platform/database/columns';
 import { statement, type Given } from '../platform/database/statement';
+import { lazyByKey, lazyByObject } from '../platform/remember';
 import { catalogueOf, factColumns, revisionColumn } from './catalogue';
 import { interactions, tastes } from './choiceTables';
 import { criteriaOf } from './drafts';
@@ -24,6 +26,9 @@ import { searches } from './tables';
 
 /** Only this many of the latest likes, and as many hides, are folded: tastes move, and a swipe must stay quick. */
 const REMEMBERED = 150;
+
+/** A tribe's likes and hides come in runs, between which its offer seldom changes. */
+const offersIn = lazyByObject(() => lazyByKey<OnOffer>(5000));
 
 interface Whose {
   userId: string;
@@ -103,12 +108,12 @@ export async function currentTaste({ db, places }: AppContext, userId: string): 
   const saved = rows.at(0)?.saved;
   if (!saved || saved.folded === saved.changes) return saved?.weights ?? null;
   // A lesson is the home's traits, and what else its search had on offer.
-  const offers = new Map<string, OnOffer>();
   for (const { id, home, search, revision } of rows) {
     if (!id || !home || !search) continue;
     const store = await catalogueOf(db).at(revision);
-    const offer = offers.get(search.id) ?? surveyOffer(sift(store, criteriaOf(places, search)));
-    offers.set(search.id, offer);
+    const criteria = criteriaOf(places, search);
+    const key = hash('sha1', JSON.stringify([revision, criteria]));
+    const offer = offersIn(store)(key, () => surveyOffer(sift(store, criteria)));
     await saveLesson(db, { id, json: JSON.stringify(lessonFrom(traitsOf(home), offer)) });
   }
   const [history] = await readHistory(db, { userId, lessons: REMEMBERED });
