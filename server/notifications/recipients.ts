@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { sessionIsCurrent } from '../accounts/sessions';
 import { sessions } from '../accounts/tables';
-import { statement, type Given } from '../platform/database/statement';
+import { statement, unseen, type Given } from '../platform/database/statement';
 import { searchReaders } from '../tribes/access';
 
 export interface Recipient {
@@ -18,11 +18,13 @@ export const findRecipients = statement((db, given: Given<{ searchIds: string[];
     .select({ ...session, searchId: sql<string | null>`${searchReaders.searchId}` })
     .from(searchReaders)
     .innerJoin(sessions, eq(sessions.userId, searchReaders.userId))
-    .where(and(sql`${searchReaders.searchId} = any(${given('searchIds')}::uuid[])`, sessionIsCurrent))
+    .where(
+      and(sql`${searchReaders.searchId} = any(${unseen(given('searchIds'), 'uuid[]')})`, sessionIsCurrent),
+    )
     .unionAll(
       db
         .select({ ...session, searchId: sql<string | null>`null::uuid` })
         .from(sessions)
-        .where(and(sql`${sessions.userId} = any(${given('userIds')}::uuid[])`, sessionIsCurrent)),
+        .where(and(sql`${sessions.userId} = any(${unseen(given('userIds'), 'uuid[]')})`, sessionIsCurrent)),
     );
 });

@@ -2,7 +2,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { ActivityKind } from '#domain/notifications/activity';
 import { sessions } from '../accounts/tables';
 import { NOW } from '../platform/database/columns';
-import { statement, type Given } from '../platform/database/statement';
+import { statement, unseen, type Given } from '../platform/database/statement';
 import type { Work } from '../platform/work';
 import { readersOf } from '../tribes/access';
 import { activity, pushTokens } from './tables';
@@ -59,7 +59,9 @@ const addEntries = statement((db, given: Given<Entries>) => {
   const count = sql`${activity.count} + excluded.count`;
   return db
     .insert(activity)
-    .select(sql`select ${sql.join(values, sql`, `)} from unnest(${given('userIds')}::uuid[]) ${person}`)
+    .select(
+      sql`select ${sql.join(values, sql`, `)} from unnest(${unseen(given('userIds'), 'uuid[]')}) ${person}`,
+    )
     .onConflictDoUpdate({
       target: [activity.userId, activity.mergeKey],
       targetWhere: sql`not ${activity.read}`,

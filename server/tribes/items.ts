@@ -8,7 +8,7 @@ import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import { explainHomes } from '../matching/explain';
 import { BEFORE_EVERY_ID, type Id } from '../platform/database/columns';
-import { statement, type Given } from '../platform/database/statement';
+import { statement, unseen, type Given } from '../platform/database/statement';
 import type { Db } from '../platform/database/types';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { notFound } from '../platform/refusal';
@@ -99,11 +99,11 @@ interface PageAsked {
 const RULED_OUT = { shortlisted: [false], ruled_out: [true], all: [false, true] };
 
 const findPage = statement((db, given: Given<PageAsked>) => {
-  const rank = sql`case when ${given('byRating')} then coalesce(${averageStars}, 0) else 0 end`;
+  const rank = sql`case when ${unseen(given('byRating'), 'boolean')} then coalesce(${averageStars}, 0) else 0 end`;
   const wanted = and(
     eq(searchId, given('search')),
-    sql`(${isNotNull(ruledOutAt)}) = any(${given('ruledOut')}::boolean[])`,
-    sql`${propertyId} = coalesce(${given('onlyHome')}, ${propertyId})`,
+    sql`(${isNotNull(ruledOutAt)}) = any(${unseen(given('ruledOut'), 'boolean[]')})`,
+    sql`${propertyId} = coalesce(${unseen(given('onlyHome'), 'uuid')}, ${propertyId})`,
     sql`(${rank}, ${addedAt}, ${id})
       < (${given('afterRank')}::float8, ${given('afterTime')}::timestamptz, ${given('afterId')}::uuid)`,
   );

@@ -11,10 +11,10 @@ import type { Database, Db } from './types';
 const START_UP_LOCK = 7_301;
 
 /**
- * Sent as statements, since a pooler refuses them as connection options. The time-outs keep a server that freezes in a
- * transaction from holding up the others.
+ * Sent as statements, since a pooler refuses them as connection options. The default page cost, meant for spinning disks,
+ * reads every session to find five. The time-outs keep a server that freezes in a transaction from holding up the others.
  */
-const SESSION_SETTINGS = `set timezone = 'UTC'; set jit = off;
+const SESSION_SETTINGS = `set timezone = 'UTC'; set jit = off; set random_page_cost = 1.1;
   set idle_in_transaction_session_timeout = '15s'; set lock_timeout = '30s'`;
 
 /** The lock lasts as long as its connection, so a killed server releases it. */

@@ -5,6 +5,10 @@ import type { Db } from './types';
 /** Stands for one of the values that a statement is given each time it runs. */
 export type Given<Values> = (name: keyof Values & string) => SQL;
 
+/** Hides a value from the planner, which would plan afresh at every run if knowing it made the query look cheaper. */
+export const unseen = (value: SQL, type: string): SQL =>
+  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
+
 interface Preparable<Result> {
   prepare(name: string): { execute(values?: Record<string, unknown>): Promise<Result> };
 }
