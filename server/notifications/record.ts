@@ -4,7 +4,7 @@ import { sessions } from '../accounts/tables';
 import { NOW } from '../platform/database/columns';
 import { statement, unseen, type Given } from '../platform/database/statement';
 import type { Work } from '../platform/work';
-import { readersOf } from '../tribes/access';
+import { searchReaders } from '../tribes/access';
 import { activity, pushTokens } from './tables';
 
 export interface News {
@@ -56,11 +56,15 @@ const addEntries = statement((db, given: Given<Entries>) => {
   const values = (Object.keys(getTableColumns(activity)) as (keyof typeof entry)[]).map(
     (name) => entry[name],
   );
+  const named = unseen(given('userIds'), 'uuid[]');
+  const audience = sql`select unnest(${named}) union select ${searchReaders.userId} from ${searchReaders}
+    where ${named} is null and ${searchReaders.searchId} = ${unseen(given('searchId'), 'uuid')}`;
   const count = sql`${activity.count} + excluded.count`;
   return db
     .insert(activity)
     .select(
-      sql`select ${sql.join(values, sql`, `)} from unnest(${unseen(given('userIds'), 'uuid[]')}) ${person}`,
+      sql`select ${sql.join(values, sql`, `)} from (${audience}) told (${person})
+      where ${person} is distinct from ${given('actorId')}::uuid order by ${person}`,
     )
     .onConflictDoUpdate({
       target: [activity.userId, activity.mergeKey],
@@ -75,17 +79,26 @@ const addEntries = statement((db, given: Given<Entries>) => {
         pushDueAt: sql`case when ${activity.createdAt} < excluded.created_at - ${QUIET}
           then excluded.push_due_at else ${activity.pushDueAt} end`,
       },
-    });
+    })
+    .returning({ userId: activity.userId });
 });
 
 /** Adds an entry to people's activity lists, from which it is also pushed. */
 export async function recordActivity(work: Work, news: News): Promise<void> {
   const { kind, link, count = 1, actorId = null, searchId = null, mergeKey = null, mergedText = null } = news;
-  const audience = news.userIds ?? (searchId ? await readersOf(work.tx, searchId) : []);
-  const userIds = [...new Set(audience)].filter((userId) => userId !== actorId).sort();
-  if (userIds.length === 0) return;
   const text =
     mergedText && count > 1 ? mergedText.replace('{count}', count.toLocaleString('en-GB')) : news.text;
-  await addEntries(work.tx, { userIds, kind, text, link, count, actorId, searchId, mergeKey, mergedText });
-  work.tell({ userIds }, { type: 'activity.new' });
+  const userIds = news.userIds ?? null;
+  const told = await addEntries(work.tx, {
+    userIds,
+    kind,
+    text,
+    link,
+    count,
+    actorId,
+    searchId,
+    mergeKey,
+    mergedText,
+  });
+  if (told.length > 0) work.tell({ userIds: told.map(({ userId }) => userId) }, { type: 'activity.new' });
 }

@@ -7,12 +7,13 @@ import type { ComparedHome, ShortlistItem, ShortlistPage, ShortlistQuery } from 
 import type { AppContext } from '../context';
 import { properties } from '../listings/tables';
 import { explainHomes } from '../matching/explain';
+import { searches } from '../matching/tables';
 import { BEFORE_EVERY_ID, type Id } from '../platform/database/columns';
 import { statement, unseen, type Given } from '../platform/database/statement';
 import type { Db } from '../platform/database/types';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { notFound } from '../platform/refusal';
-import { accessColumn, lockSearch, requireAccess, type Need } from './access';
+import { accessColumn, requireAccess, type Need } from './access';
 import { averageStars, itemColumns } from './itemShape';
 import { shortlistItems } from './tables';
 
@@ -48,17 +49,23 @@ export interface ItemPlace {
   access: SearchAccess;
 }
 
-const findPlace = statement((db, given: Given<{ itemId: string }>) => {
+function selectPlace(db: Db, given: Given<{ itemId: string }>) {
   const { type, bedrooms, area } = properties;
   return db
     .select({ shortlistItemId: id, searchId, propertyId, home: { type, bedrooms, area } })
     .from(shortlistItems)
     .innerJoin(properties, eq(properties.id, propertyId))
+    .innerJoin(searches, eq(searches.id, searchId))
     .where(eq(id, given('itemId')));
-});
+}
 
-async function locate(db: Db, itemId: string): Promise<Omit<ItemPlace, 'access'>> {
-  const [found] = await findPlace(db, { itemId });
+const findPlace = statement(selectPlace);
+const findPlaceAndHoldSearch = statement((db, given: Given<{ itemId: string }>) =>
+  selectPlace(db, given).for('no key update', { of: searches }),
+);
+
+async function locate(db: Db, itemId: string, find = findPlace): Promise<Omit<ItemPlace, 'access'>> {
+  const [found] = await find(db, { itemId });
   if (!found) throw notFound(NO_SUCH_ITEM);
   const { home, ...place } = found;
   return { ...place, label: homeLabel(home) };
@@ -72,8 +79,9 @@ export async function requireItem(db: Db, search: string, itemId: string, userId
 
 /** For a write: holds the lock of the item's search until the commit. */
 export async function lockItem(tx: Db, itemId: string, userId: string, need?: Need): Promise<ItemPlace> {
-  const place = await locate(tx, itemId);
-  return { ...place, access: (await lockSearch(tx, place.searchId, userId, need)).access };
+  const place = await locate(tx, itemId, findPlaceAndHoldSearch);
+  const { access } = await requireAccess(tx, place.searchId, userId, { active: true, ...need });
+  return { ...place, access };
 }
 
 const position = z.tuple([z.number(), instantSchema, idSchema]);
