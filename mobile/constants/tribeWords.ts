@@ -18,11 +18,12 @@ export const tribeWords = {
   title: 'Tribe',
   subtitle: ({ city, members }: Tribe): string =>
     `${city} · ${listOf(members.map(({ displayName }) => displayName))}`,
+  /** Stays true when a concierge is yet to be assigned, or was let in after this device last heard. */
   whoSees({ access, concierges }: Tribe): string {
     if (access === 'concierge')
       return 'Only this tribe and its concierge can see these ratings and comments.';
     const names = listOf(concierges.map(({ displayName }) => displayName));
-    return `Only your tribe${names && ` and your concierge, ${names},`} can see ratings and comments.`;
+    return `Only your tribe and any concierge it lets in${names && `, such as ${names},`} can see ratings and comments.`;
   },
   archived: 'This search is archived, so it can only be read.',
   members: 'Members',

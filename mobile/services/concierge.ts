@@ -27,7 +27,7 @@ export const useConciergeRequest = (
 export const useSearchConcierges = (
   searchId: string | null,
 ): UseQueryResult<AnswerOf<typeof sharingApi.onSearch>> =>
-  useRead(sharingApi.onSearch, searchId ? { params: { id: searchId } } : null);
+  useRead(sharingApi.onSearch, searchId ? { params: { id: searchId } } : null, { offline: true });
 
 export const usePossibleGuests = (id: string): UseQueryResult<AnswerOf<typeof sharingApi.guests>> =>
   useRead(sharingApi.guests, { params: { id } });

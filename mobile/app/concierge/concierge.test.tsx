@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { hiringApi, TEST_CARDS } from '#domain/concierge/api';
 import { conciergeOperatorApi } from '#domain/concierge/operator';
 import { threadApi } from '#domain/concierge/thread';
-import { fill, goOffline, goOnline, openApp, openTab, serverForThisFile, tap } from '@/testing';
+import { fill, goOffline, goOnline, openApp, openTab, restartApp, serverForThisFile, tap } from '@/testing';
 
 const server = serverForThisFile();
 
@@ -82,6 +82,12 @@ test("a search's owner is asked before a member's concierge reads it, and can st
   await tap('Share search');
   await screen.findByText("Imogen, Ben's concierge, can read this search");
   expect(await reading()).toBe(200);
+
+  goOffline();
+  await restartApp(`searches/${id}/tribe`);
+  await screen.findByText("Imogen, Ben's concierge, can read this search");
+  await screen.findByText(/^Only your tribe and any concierge it lets in/);
+  goOnline();
   await tap('Stop sharing');
   await tap('Yes, stop');
   await waitFor(async () => expect(await reading()).toBe(403));
