@@ -1,6 +1,7 @@
 export const kitWords = {
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss message',
   cancel: 'Cancel',
   retry: 'Try again',
   loading: 'Loading',

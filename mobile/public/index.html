@@ -17,6 +17,9 @@
         display: flex;
         height: 100%;
       }
+      [data-sonner-toast] [data-content] {
+        flex: 1;
+      }
       noscript {
         color: #fff;
       }

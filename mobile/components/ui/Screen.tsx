@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Column, readableWidth, Row } from './Stack';
+import { useToastsBelow } from './toastPlace';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
@@ -45,41 +46,46 @@ export function Screen({
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const keepToastsBelow = useToastsBelow();
   const inTabs = navigation?.getState()?.type === 'tab';
   const goBack = onBack ?? (!inTabs && navigation?.canGoBack() ? () => navigation.goBack() : undefined);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top }]}>
-        <Row gap="xs" style={[styles.headerRow, goBack && styles.withBack]}>
-          {goBack && <IconButton icon="arrow-left" variant="onNavy" label={kitWords.back} onPress={goBack} />}
-          <Column gap="none" grow>
-            <AppText
-              variant={inTabs ? 'title' : 'heading'}
-              tone="onNavy"
-              level={1}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </AppText>
-            {!!subtitle && (
-              <AppText variant="small" tone="onNavyGold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                {subtitle}
-              </AppText>
+      <View onLayout={keepToastsBelow}>
+        <View style={[styles.header, { paddingTop: insets.top }]}>
+          <Row gap="xs" style={[styles.headerRow, goBack && styles.withBack]}>
+            {goBack && (
+              <IconButton icon="arrow-left" variant="onNavy" label={kitWords.back} onPress={goBack} />
             )}
-          </Column>
-          {actions}
-        </Row>
-      </View>
-      <OfflineBanner />
-      {!!toolbar && (
-        <View style={styles.toolbar}>
-          <Column gap="sm" style={styles.toolbarContent}>
-            {toolbar}
-          </Column>
+            <Column gap="none" grow>
+              <AppText
+                variant={inTabs ? 'title' : 'heading'}
+                tone="onNavy"
+                level={1}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+              >
+                {title}
+              </AppText>
+              {!!subtitle && (
+                <AppText variant="small" tone="onNavyGold" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
+            {actions}
+          </Row>
         </View>
-      )}
+        <OfflineBanner />
+        {!!toolbar && (
+          <View style={styles.toolbar}>
+            <Column gap="sm" style={styles.toolbarContent}>
+              {toolbar}
+            </Column>
+          </View>
+        )}
+      </View>
       {body === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (

@@ -3,19 +3,20 @@ import { toast, Toaster } from 'sonner';
 import { corners } from '@/constants/corners';
 import { depth } from '@/constants/depth';
 import { palette } from '@/constants/palette';
-import { sizes, space } from '@/constants/space';
+import { space } from '@/constants/space';
 import { browserFont } from '@/constants/typeScale';
+import { useToastOffset } from './toastPlace';
 
 export { toast };
 
 export function ToastHost(): ReactElement {
+  const top = useToastOffset();
   return (
     <Toaster
       position="top-center"
       visibleToasts={2}
-      // Under the header, so that a toast never covers the back button.
-      offset={sizes.header + space.lg}
-      mobileOffset={{ top: sizes.header + space.lg }}
+      offset={{ top }}
+      mobileOffset={{ top }}
       toastOptions={{
         style: {
           color: palette.ink,
@@ -25,16 +26,6 @@ export function ToastHost(): ReactElement {
           padding: `${space.sm}px ${space.lg}px`,
           minHeight: 52,
           ...depth.floating,
-        },
-        actionButtonStyle: {
-          height: sizes.touch,
-          paddingInline: space.lg,
-          borderRadius: corners.field,
-          background: palette.gold,
-          color: palette.navy,
-          fontSize: 14,
-          fontWeight: 600,
-          fontFamily: browserFont,
         },
       }}
     />

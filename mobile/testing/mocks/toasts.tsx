@@ -1,9 +1,10 @@
-import { Pressable, Text, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
 import { create } from 'zustand';
 
 interface Options {
   description?: string;
-  action?: { label: string; onClick: () => void };
+  action?: ReactNode;
 }
 
 /** Toasts as plain text that stays until the test ends, so that a slow machine cannot miss one. */
@@ -25,11 +26,7 @@ export function ShownToasts() {
     <View key={message}>
       <Text>{message}</Text>
       {description && <Text>{description}</Text>}
-      {action && (
-        <Pressable role="button" onPress={action.onClick}>
-          <Text>{action.label}</Text>
-        </Pressable>
-      )}
+      {action}
     </View>
   ));
 }
