@@ -2,8 +2,8 @@ import type { Locator } from 'playwright-core';
 import { afterAll, expect, test } from 'vitest';
 import { hiringApi } from '#domain/concierge/api';
 import { installGateway } from '../server/concierge/testing/gatewayFolder';
-import { publishHomes } from '../server/testing/seekerScenes';
-import { see, siteForThisFile, tap } from './support';
+import { publishHomes, toBank } from '../server/testing/seekerScenes';
+import { openTab, see, seeNo, siteForThisFile, tap } from './support';
 
 const gateway = installGateway();
 const site = siteForThisFile({ env: { PAYMENTS: gateway.path } });
@@ -11,7 +11,7 @@ afterAll(() => gateway.remove());
 
 /** A double tap whose first half has had its effect before the second lands, however slow the machine is. */
 async function doubleTap(control: Locator, firstTookEffect: () => Promise<unknown>) {
-  await control.scrollIntoViewIfNeeded();
+  await control.click({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
   const browser = await control.page().context().newCDPSession(control.page());
   const where = { x: x + width / 2, y: y + height / 2, button: 'left' } as const;
@@ -45,7 +45,30 @@ test('the second tap spares the home that moves up, and the sheet that has opene
   const page = await site.open(seeker, 'results');
 
   await doubleTap(page.getByRole('button', { name: /^Hide/ }).first(), () => see(page, 'Undo'));
+  await doubleTap(page.getByRole('button', { name: 'Dismiss message' }), () => seeNo(page, 'Undo'));
+  expect(await page.getByRole('dialog').count()).toBe(0);
   await doubleTap(page.getByRole('button', { name: /^Sort/ }), () => page.getByRole('dialog').waitFor());
   await tap(page, 'Close');
   expect((await seeker.send('GET', `/searches/${search.id}/hidden`)).body.items).toHaveLength(1);
+});
+
+test('the second tap spares a switch, and the tab bar that a closing sheet uncovers', async () => {
+  await publishHomes(site, [{ rentPcm: 1701 }, { rentPcm: 1702 }]);
+  const seeker = await site.signUp();
+  await site.createSearch(seeker, { rentMin: 1700, rentMax: 1799, commuters: [toBank('Ana', 90)] });
+  const page = await site.open(seeker, 'results');
+  const openedTab = () => page.getByRole('tab', { selected: true }).getAttribute('aria-label');
+
+  await tap(page, 'Filters');
+  const toggle = page.getByRole('switch', { name: 'Everyone within their limit' });
+  await toggle.dblclick();
+  expect(await toggle.isChecked()).toBe(true);
+  await toggle.press('Space');
+  expect(await toggle.isChecked()).toBe(false);
+  await doubleTap(page.getByRole('button', { name: 'Show 2 homes' }), () =>
+    page.getByRole('dialog').waitFor({ state: 'detached' }),
+  );
+  expect(await openedTab()).toBe('Results');
+  await openTab(page, 'Home');
+  expect(await openedTab()).toBe('Home');
 });

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { RENTS_OUT_OF_ORDER } from '#domain/searches/search';
 import { flatsThenHouses, minutesFromBank, publishHomes, toBank } from '../server/testing/seekerScenes';
-import { checkScreen, fill, see, seeNo, siteForThisFile, tap } from './support';
+import { checkScreen, fill, openTab, see, seeNo, siteForThisFile, tap } from './support';
 
 const site = siteForThisFile();
 
@@ -135,4 +135,46 @@ test('the map reaches every home at one point, and an area leads to its homes', 
   await checkScreen(page, 'areas');
   await tap(page, /^See 2 homes in/);
   await expectRents(page, [3001, 3002]);
+});
+
+test('a toast leaves the toolbar free, and a keyboard reaches nothing that is out of view', async () => {
+  await publishHomes(
+    site,
+    [4001, 4002, 4003, 4004].map((rentPcm) => ({ rentPcm })),
+  );
+  const seeker = await site.signUp();
+  await site.createSearch(seeker, { rentMin: 4000, rentMax: 4099 });
+  const page = await site.open(seeker, 'results');
+  const filters = page.locator('button[aria-label="Filters"]');
+  const takesFocus = () =>
+    filters.evaluate((button) => {
+      button.focus();
+      return document.activeElement === button;
+    });
+
+  await cards(page).first().getByRole('button', { name: /^Hide/ }).click();
+  await page.getByRole('button', { name: 'Undo' }).hover();
+  const [bar, toast] = await Promise.all([
+    filters.boundingBox(),
+    page.locator('[data-sonner-toaster]').boundingBox(),
+  ]);
+  expect(toast!.y).toBeGreaterThan(bar!.y + bar!.height);
+  await tap(page, 'Dismiss message');
+  await seeNo(page, 'Undo');
+
+  await cardAt(page, 4003).getByRole('button', { name: /^Hide/ }).scrollIntoViewIfNeeded();
+  const scrolledTo = await cardAt(page, 4003).boundingBox();
+  await openTab(page, 'Concierge');
+  expect(await takesFocus()).toBe(false);
+  await openTab(page, 'Results');
+  expect(await takesFocus()).toBe(true);
+  expect(await cardAt(page, 4003).boundingBox()).toEqual(scrolledTo);
+
+  await tap(page, 'Filters');
+  await page.getByRole('dialog').waitFor();
+  expect(await takesFocus()).toBe(false);
+  await tap(page, 'Close');
+  await tap(page, /£4,003 a month$/);
+  await filters.waitFor({ state: 'hidden' });
+  expect(await takesFocus()).toBe(false);
 });

@@ -149,7 +149,7 @@ test('Profile changes the name, notifications and password', async () => {
   await tap('Save name');
   await screen.findByText('Ana Silva');
 
-  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
+  await tap('Notifications', 'switch');
   await waitFor(async () => expect((await ana.call(accountsApi.me)).notificationsOn).toBe(false));
 
   await tap('Change password');

@@ -1,8 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type BottomTabBarButtonProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { withdrawQuestion } from '@/components/ui/confirm';
 import { Icon } from '@/components/ui/Icon';
+import { Inert } from '@/components/ui/Inert';
+import { isSecondTap } from '@/components/ui/secondTap';
 import { palette } from '@/constants/palette';
 import { shellWording } from '@/constants/shellWording';
 import { useAccount } from '@/stores/session';
@@ -13,6 +18,19 @@ import type { TabRoutes } from './routes';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;
 
+/** In a browser the other tabs lie under the one in view, where a keyboard would still reach them. */
+function TabScene({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Inert when={!useIsFocused()} style={styles.scene}>
+      {children}
+    </Inert>
+  );
+}
+
+function TabButton({ onPress, ...rest }: BottomTabBarButtonProps): ReactElement {
+  return <PlatformPressable {...rest} onPress={(event) => !isSecondTap(event) && onPress?.(event)} />;
+}
+
 export function RoleTabs(): ReactElement {
   const tabs = tabsFor(useAccount().role);
   const { bottom } = useSafeAreaInsets();
@@ -22,8 +40,11 @@ export function RoleTabs(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenListeners={{ blur: withdrawQuestion }}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: palette.goldInk,
         tabBarInactiveTintColor: palette.quiet,
         tabBarLabelPosition: 'below-icon',
@@ -56,6 +77,7 @@ export function RoleTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
   bar: { borderTopColor: palette.hairline },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '600' },
   badge: { backgroundColor: palette.gold, color: palette.navy, fontWeight: '700', fontSize: 11 },

@@ -18,13 +18,13 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button unless `role` says otherwise, dimmed while pressed or disabled. */
 export function Tappable({ style, disabled, repeats, onPress, ...rest }: TappableProps): ReactElement {
-  // Browsers press only buttons with the space bar, but people expect it of tick boxes and radios too.
+  // Browsers press only buttons with the space bar, but people expect it of tick boxes, radios and switches too.
   const onKeyDown = (event: GestureResponderEvent & { key: string }): void => {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
     onPress?.(event);
   };
-  const takesSpace = Platform.OS === 'web' && (rest.role === 'checkbox' || rest.role === 'radio');
+  const takesSpace = Platform.OS === 'web' && ['checkbox', 'radio', 'switch'].includes(rest.role ?? '');
 
   return (
     <Pressable

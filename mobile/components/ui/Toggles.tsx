@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { palette } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
 import { AppText } from './AppText';
 import { FieldError } from './FieldFrame';
 import { Icon } from './Icon';
+import { Inert } from './Inert';
 import { Column } from './Stack';
 import { Tappable } from './Tappable';
 
@@ -58,24 +59,21 @@ const SWITCH_COLOURS = {
 
 export function SwitchRow({ value, onChange, disabled, ...caption }: ToggleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      {/* The words toggle it too, since a browser's switch is too small for a thumb. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => !disabled && onChange(!value)}
-        style={[styles.row, styles.words]}
-      >
-        <Caption {...caption} />
-      </Pressable>
-      <Switch
-        {...SWITCH_COLOURS}
-        aria-label={caption.label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-      />
-    </View>
+    <Tappable
+      role="switch"
+      aria-label={caption.label}
+      aria-checked={value}
+      accessibilityHint={caption.error ?? caption.hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Caption {...caption} />
+      {/* The row is the control: a switch alone is too small for a thumb, and counts both halves of a double tap. */}
+      <Inert>
+        <Switch {...SWITCH_COLOURS} value={value} />
+      </Inert>
+    </Tappable>
   );
 }
 
@@ -87,7 +85,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingVertical: space.xs,
   },
-  words: { flex: 1, paddingVertical: 0 },
   box: {
     width: 24,
     height: 24,

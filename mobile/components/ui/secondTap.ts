@@ -1,5 +1,3 @@
-import type { GestureResponderEvent } from 'react-native';
-
 const WITHIN_MS = 350;
 const WITHIN_POINTS = 24;
 
@@ -19,8 +17,8 @@ let first = { x: 0, y: 0, at: -Infinity };
  * Whether a press is the second half of a double tap. It goes by place and not by control, since the first
  * half often puts something else under the finger: the next step, the next home, or a question's "Delete".
  */
-export function isSecondTap(event: GestureResponderEvent | undefined): boolean {
-  const tap: Tap | undefined = event?.nativeEvent;
+export function isSecondTap(event: { nativeEvent: Tap; timeStamp: number } | undefined): boolean {
+  const tap = event?.nativeEvent;
   // Keyboards and screen readers press at no place.
   if (!event || tap?.pageX === undefined) return false;
   const { pageX: x, pageY: y, timestamp: at = event.timeStamp, pointerType, detail } = tap;

@@ -10,6 +10,7 @@ import { mapColours, palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 import type { MapCanvasProps } from '../mapTypes';
 import { mapCss } from './mapCss';
+import { onFirstTap } from './onFirstTap';
 import { OutlinePin } from './OutlinePin';
 import { useBackdrop } from './useBackdrop';
 
@@ -78,7 +79,10 @@ export function OutlineMap({
     });
     created.createPane('backdrop');
     created.on('moveend', () => moved(viewOf(created)));
-    created.on('click', ({ latlng }) => pressed(latlng.lat, latlng.lng));
+    created.on(
+      'click',
+      onFirstTap(({ latlng }) => pressed(latlng.lat, latlng.lng)),
+    );
 
     // A screen that is out of view has no size, and a map fitted to no size shows nothing.
     let fitted = false;

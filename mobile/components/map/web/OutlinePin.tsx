@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapPin } from '../mapTypes';
 import { PinFace, pinLayer } from '../PinFace';
+import { onFirstTap } from './onFirstTap';
 
 /** Leaflet places the marker, and React draws inside it. */
 export function OutlinePin({ map, pin }: { map: LeafletMap; pin: MapPin }): ReactElement {
@@ -21,7 +22,7 @@ export function OutlinePin({ map, pin }: { map: LeafletMap; pin: MapPin }): Reac
   useEffect(() => {
     const onKey = ({ originalEvent: { key } }: LeafletKeyboardEvent): unknown =>
       (key === 'Enter' || key === ' ') && press();
-    placed.on({ click: () => press(), keypress: onKey }).addTo(map);
+    placed.on({ click: onFirstTap(() => press()), keypress: onKey }).addTo(map);
     return () => void placed.remove().off('click').off('keypress');
   }, [map, placed]);
 
