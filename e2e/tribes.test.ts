@@ -184,3 +184,26 @@ test("a long name leaves that member's stars on a small screen", async () => {
   const row = shown(page, displayName).first().locator('..');
   expect(await row.evaluate((part) => part.scrollWidth - part.clientWidth)).toBe(0);
 });
+
+test("the browser's Back takes a sheet away with its tab, and asks first if something is typed", async () => {
+  const page = await site.open((await tribeOfTwo(site)).ana, 'profile');
+  const noSheet = () => seeNo(page, 'Save rating');
+  await openTab(page, 'Shortlist');
+  await tap(page, /^Rate: /);
+  await fill(page, 'Comment (optional)', 'Good light');
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await page.waitForURL(/shortlist$/);
+  expect(await page.getByLabel('Comment (optional)').inputValue()).toBe('Good light');
+
+  await page.goBack();
+  await tap(page, 'Discard');
+  await noSheet();
+  await page.waitForURL(/profile$/);
+
+  await openTab(page, 'Shortlist');
+  await tap(page, /^Rate: /);
+  await see(page, 'Save rating');
+  await page.goBack();
+  await noSheet();
+});

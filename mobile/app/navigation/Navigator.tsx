@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { withdrawQuestion } from '@/components/ui/confirm';
 import { announceFailure } from '@/components/ui/toasts';
 import { palette } from '@/constants/palette';
 import { shellWording } from '@/constants/shellWording';
@@ -50,7 +51,7 @@ export function Navigator({ visitor }: { visitor: Visitor }): ReactElement {
       documentTitle={documentTitle}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ blur: withdrawQuestion }}>
         {visitor !== 'signedOut' && <Stack.Screen name="Tabs" component={RoleTabs} />}
         {screensFor(visitor).map((entry) => (
           <Stack.Screen

@@ -21,6 +21,7 @@ import { IconButton } from './IconButton';
 import { Overlays } from './Overlays';
 import { Column, readableWidth, Row } from './Stack';
 import { Tappable } from './Tappable';
+import { useCloseWithScreen } from './useCloseWithScreen';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props {
@@ -46,6 +47,7 @@ export function Sheet({ title, subtitle, onClose, unsaved, footer, children }: P
 
   // A browser's Back leaves the screen beneath without closing the sheet first.
   useLeaveGuard(!!unsaved);
+  useCloseWithScreen(!!unsaved, onClose);
   const close = async (): Promise<void> => {
     if (!unsaved || (await askToDiscard())) onClose();
   };
