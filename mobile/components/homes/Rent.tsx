@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatPounds } from '#domain/money';
 import { AppText } from '@/components/ui/AppText';
 import { homeWords } from '@/constants/homeWords';
@@ -8,7 +9,9 @@ export function Rent({ pounds, variant = 'title' }: { pounds: number; variant?: 
   return (
     <AppText variant={variant}>
       {formatPounds(pounds)}
-      <AppText variant="small" tone="quiet" style={{ letterSpacing: 0 }}>{` ${homeWords.perMonth}`}</AppText>
+      <AppText variant="small" tone="quiet" style={styles.period}>{` ${homeWords.perMonth}`}</AppText>
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ period: { letterSpacing: 0 } });

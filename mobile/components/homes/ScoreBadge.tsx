@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { corners } from '@/constants/corners';
@@ -6,7 +6,13 @@ import { homeWords } from '@/constants/homeWords';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
 
-export function ScoreBadge({ score, style }: { score: number; style?: StyleProp<ViewStyle> }): ReactElement {
+export const ScoreBadge = memo(function ScoreBadge({
+  score,
+  style,
+}: {
+  score: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   return (
     <View accessible role="img" aria-label={homeWords.score(score)} style={[styles.badge, style]}>
       <AppText variant="heading" style={styles.ink}>
@@ -17,7 +23,7 @@ export function ScoreBadge({ score, style }: { score: number; style?: StyleProp<
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Reason } from '#domain/matching/match';
 import { AppText } from '@/components/ui/AppText';
@@ -14,22 +14,28 @@ const MARKS: Record<Reason['tone'], { name: IconName; colour: string }> = {
   taste: { name: 'heart', colour: palette.goldInk },
 };
 
+const ReasonLine = memo(function ReasonLine({ text, tone }: Reason): ReactElement {
+  return (
+    <View style={styles.reason}>
+      <Icon {...MARKS[tone]} size={14} />
+      <AppText
+        variant="small"
+        tone={tone === 'missed' || tone === 'unknown' ? 'quiet' : 'ink'}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+});
+
 export function Reasons({ reasons }: { reasons: readonly Reason[] }): ReactElement {
   // The short ones share lines, so the long one about taste goes last.
   const ordered = [...reasons].sort((a, b) => Number(a.tone === 'taste') - Number(b.tone === 'taste'));
   return (
     <View style={styles.list}>
       {ordered.map(({ text, tone }, index) => (
-        <View key={index} style={styles.reason}>
-          <Icon {...MARKS[tone]} size={14} />
-          <AppText
-            variant="small"
-            tone={tone === 'missed' || tone === 'unknown' ? 'quiet' : 'ink'}
-            style={styles.text}
-          >
-            {text}
-          </AppText>
-        </View>
+        <ReasonLine key={index} text={text} tone={tone} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { palette } from '@/constants/palette';
 import { type TextVariant, typeScale } from '@/constants/typeScale';
@@ -35,7 +35,7 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'ink',
   centred,
@@ -59,4 +59,4 @@ export function AppText({
       ]}
     />
   );
-}
+});

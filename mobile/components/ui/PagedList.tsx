@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useCallback, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { kitWords } from '@/constants/kitWords';
 import { palette } from '@/constants/palette';
 import { space } from '@/constants/space';
@@ -12,6 +12,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 /** The result of `useInfiniteQuery` over pages of `{items}`, or of `useQuery` for a single page. */
 interface ListQuery<T> extends Loadable<{ pages: { items: T[] }[] } | { items: T[] }> {
   hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
 }
@@ -33,6 +34,8 @@ interface Props<T> extends Pick<FlashListProps<T>, 'getItemType' | 'extraData' |
 }
 
 const KEEP_OFFSET = { disabled: true };
+/** A browser draws rows far enough ahead to hear of scrolling at every third frame. */
+const SCROLL_NEWS_MS = Platform.select({ web: 45 });
 
 /** An endless list with its loading, empty and failed states. It goes in `<Screen body="fill">`. */
 export function PagedList<T>({
@@ -70,7 +73,14 @@ export function PagedList<T>({
       />
     );
   } else if (hasNextPage) {
-    end = <ActivityIndicator color={palette.goldInk} aria-label={kitWords.loading} />;
+    // Turning out of sight would cost every frame.
+    end = (
+      <ActivityIndicator
+        animating={query.isFetchingNextPage}
+        color={palette.goldInk}
+        aria-label={kitWords.loading}
+      />
+    );
   }
 
   return (
@@ -82,6 +92,7 @@ export function PagedList<T>({
       refreshControl={usePullToRefresh(onRefresh ?? query.refetch)}
       onEndReached={() => hasNextPage && !query.isFetchNextPageError && loadMore()}
       onEndReachedThreshold={2}
+      scrollEventThrottle={SCROLL_NEWS_MS}
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
