@@ -1,10 +1,9 @@
 import { z } from 'zod';
+import { grouped } from './words';
 
 export const idSchema = z.uuid('That is not a valid id');
 export const instantSchema = z.iso.datetime({ offset: true, error: 'Enter a date and time' });
 export const daySchema = z.iso.date('Enter a date such as 2027-03-01');
-
-const grouped = (value: number): string => value.toLocaleString('en-GB');
 
 /** Text that may be empty. `what` completes "Keep … to 80 characters". */
 export const optionalText = (what: string, max: number): z.ZodString =>

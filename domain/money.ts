@@ -1,10 +1,12 @@
+import { grouped } from './words';
+
 /** "£1,800". */
 export const formatPounds = (pounds: number): string => formatPence(Math.round(pounds * 100));
 
 /** "£2,076.92", or "£299" when there are no pence. */
 export function formatPence(pence: number): string {
   const size = Math.abs(pence);
-  const pounds = Math.floor(size / 100).toLocaleString('en-GB');
+  const pounds = grouped(Math.floor(size / 100));
   const fraction = size % 100 === 0 ? '' : `.${String(size % 100).padStart(2, '0')}`;
   return `${pence < 0 ? '−' : ''}£${pounds}${fraction}`;
 }

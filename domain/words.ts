@@ -1,6 +1,11 @@
+const BRITISH_NUMBERS = new Intl.NumberFormat('en-GB');
+
+/** "1,800". */
+export const grouped = (value: number): string => BRITISH_NUMBERS.format(value);
+
 /** "1 home", "1,204 homes". */
 export const countOf = (count: number, singular: string, plural = `${singular}s`): string =>
-  `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  `${grouped(count)} ${count === 1 ? singular : plural}`;
 
 /** "Ana", "Ana and Ben", "Ana, Ben and Cy". */
 export const listOf = (words: readonly string[]): string =>

@@ -2,7 +2,7 @@ import type { HomeStatus } from '#domain/listings/home';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, type RowError } from '#domain/listings/importing';
 import type { ReportReason } from '#domain/listings/reports';
 import { formatPounds } from '#domain/money';
-import { countOf } from '#domain/words';
+import { countOf, grouped } from '#domain/words';
 
 export const listingStatusWords: Record<HomeStatus, string> = {
   live: 'Live',
@@ -146,7 +146,7 @@ export const importWords = {
   errors: 'Rows to fix',
   errorsAdvice: 'The other rows were saved. Fix these and import the file again.',
   where: ({ row, field }: RowError): string => (field === 'row' ? `Row ${row}` : `Row ${row}, ${field}`),
-  moreErrors: (count: number): string => `Show more (${count.toLocaleString('en-GB')} left)`,
+  moreErrors: (count: number): string => `Show more (${grouped(count)} left)`,
 };
 
 export const questionWords = {

@@ -1,6 +1,6 @@
 import type { ResultSort } from '#domain/matching/filters';
 import { formatPounds } from '#domain/money';
-import { countOf } from '#domain/words';
+import { countOf, grouped } from '#domain/words';
 
 export const sortWords: Record<ResultSort, string> = {
   score: 'Best match',
@@ -114,8 +114,7 @@ export const adviceWords = {
   conflict: 'These commutes pull apart',
   funnel: 'Where the homes went',
   inBox: (city: string): string => `To rent in ${city}`,
-  removed: (count: number): string =>
-    count === 0 ? 'removes none' : `removes ${count.toLocaleString('en-GB')}`,
+  removed: (count: number): string => (count === 0 ? 'removes none' : `removes ${grouped(count)}`),
   left: (label: string, count: number): string => `${label}: ${countOf(count, 'home')} left`,
   noListings: (city: string): string =>
     `Nothing is listed in ${city} yet. Areas shows where to look when homes arrive.`,

@@ -1,7 +1,7 @@
 import { formatPounds } from '#domain/money';
 import type { FacilityCategory } from '#domain/places/facilities';
 import { type Commuter, type Search, SEARCH_LIMITS, type TravelMode } from '#domain/searches/search';
-import { countOf } from '#domain/words';
+import { countOf, grouped } from '#domain/words';
 import type { IconName } from '@/components/ui/Icon';
 
 export const modeWords: Record<TravelMode, { label: string; by: string }> = {
@@ -55,7 +55,7 @@ export const searchWords = {
   }: Pick<Commuter, 'destAddress' | 'mode' | 'maxMinutes'>): string =>
     `${destAddress}, up to ${maxMinutes} min ${modeWords[mode].by}`,
   homes: (count: number): string => countOf(count, 'home'),
-  suitEveryone: (count: number): string => `${count.toLocaleString('en-GB')} within every commute limit`,
+  suitEveryone: (count: number): string => `${grouped(count)} within every commute limit`,
 };
 
 export const commuterWords = {

@@ -1,5 +1,6 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { ActivityKind } from '#domain/notifications/activity';
+import { grouped } from '#domain/words';
 import { sessions } from '../accounts/tables';
 import { NOW } from '../platform/database/columns';
 import { statement, unseen, type Given } from '../platform/database/statement';
@@ -86,8 +87,7 @@ const addEntries = statement((db, given: Given<Entries>) => {
 /** Adds an entry to people's activity lists, from which it is also pushed. */
 export async function recordActivity(work: Work, news: News): Promise<void> {
   const { kind, link, count = 1, actorId = null, searchId = null, mergeKey = null, mergedText = null } = news;
-  const text =
-    mergedText && count > 1 ? mergedText.replace('{count}', count.toLocaleString('en-GB')) : news.text;
+  const text = mergedText && count > 1 ? mergedText.replace('{count}', grouped(count)) : news.text;
   const userIds = news.userIds ?? null;
   const told = await addEntries(work.tx, {
     userIds,

@@ -1,5 +1,5 @@
 import { NATIONS } from '#domain/places/geo';
-import { countOf, listOf } from '#domain/words';
+import { countOf, grouped, listOf } from '#domain/words';
 import type { KnownKind } from './facilities/surroundings';
 import type { Council, Layer } from './records';
 import { NATION_NAMES } from './settlements';
@@ -37,11 +37,11 @@ export function summarise(layers: Layer[], kinds: KnownKind[], councils: Council
     row(
       'postcodes',
       postcodes
-        ? postcodes.incodes.length.toLocaleString('en-GB')
+        ? grouped(postcodes.incodes.length)
         : 'only the districts of London and some city centres; `rental-search places download` gets them all',
     ),
     ...kinds.map(({ category, facilities, covered }) => {
-      const count = facilities.length.toLocaleString('en-GB');
+      const count = grouped(facilities.length);
       if (facilities.length === 0) return row(`${category}s`, 'none');
       if (category in sampled) return row(`${category}s`, `${count} samples in the demo's cities`);
       const reach =

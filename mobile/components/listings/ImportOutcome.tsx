@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { ImportReport } from '#domain/listings/importing';
+import { grouped } from '#domain/words';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { FactRow, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -25,7 +26,7 @@ export function ImportOutcome({ name, report, busy, onUnpublish }: Props): React
     <>
       <Panel title={name}>
         {(Object.keys(counts) as (keyof typeof counts)[]).map((kind) => (
-          <FactRow key={kind} label={importWords[kind]} value={counts[kind].toLocaleString('en-GB')} />
+          <FactRow key={kind} label={importWords[kind]} value={grouped(counts[kind])} />
         ))}
         {ignoredColumns.length > 0 && <Notice tone="neutral" message={importWords.ignored(ignoredColumns)} />}
         {unpublished > 0 && <Notice tone="good" message={importWords.unpublished(unpublished)} />}

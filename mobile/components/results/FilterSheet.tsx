@@ -3,6 +3,7 @@ import { HOME_TYPES } from '#domain/listings/home';
 import { COMMON_FEATURES, featureLabel } from '#domain/matching/features';
 import type { ResultFiltersInput } from '#domain/matching/filters';
 import type { Search } from '#domain/searches/search';
+import { grouped } from '#domain/words';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ChoiceChips, MultiChips } from '@/components/ui/Chips';
 import { MoneyField } from '@/components/ui/MoneyField';
@@ -77,7 +78,7 @@ export function FilterSheet({ search, filters, counted, onApply, onClose }: Prop
           <Column key={end} grow>
             <MoneyField
               label={filterWords[end]}
-              placeholder={search[end].toLocaleString('en-GB')}
+              placeholder={grouped(search[end])}
               value={draft[end]}
               error={errors[end]}
               onChange={(pounds) => change({ [end]: pounds ?? undefined })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Advice } from '#domain/matching/insights';
+import { grouped } from '#domain/words';
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/Progress';
@@ -31,7 +32,7 @@ export function Funnel({
                 >{` ${adviceWords.removed(removed)}`}</AppText>
               )}
             </AppText>
-            <AppText variant="label">{left.toLocaleString('en-GB')}</AppText>
+            <AppText variant="label">{grouped(left)}</AppText>
           </Row>
           <ProgressBar
             value={left / homesInBox}

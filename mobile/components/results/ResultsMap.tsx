@@ -4,6 +4,7 @@ import type { HomeCluster } from '#domain/matching/insights';
 import { formatPounds } from '#domain/money';
 import { type Bbox, distanceKm } from '#domain/places/geo';
 import type { Search } from '#domain/searches/search';
+import { grouped } from '#domain/words';
 import { frameAround } from '@/components/map/framing';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapPin } from '@/components/map/mapTypes';
@@ -70,7 +71,7 @@ export function ResultsMap({ search, ask, choices, onOpen }: Props): ReactElemen
           text: formatPounds(home.rentPcm),
           label: resultWords.pin(home.rentPcm, home.score),
         } as const)
-      : ({ kind: 'count', text: count.toLocaleString('en-GB'), label: resultWords.cluster(count) } as const);
+      : ({ kind: 'count', text: grouped(count), label: resultWords.cluster(count) } as const);
     return {
       ...face,
       id: home?.id ?? cluster.bbox.join(),

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { grouped } from '#domain/words';
 import { palette } from '@/constants/palette';
 import { sizes, space } from '@/constants/space';
 import { typeScale } from '@/constants/typeScale';
@@ -31,10 +32,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const count =
-    countTo && input.value
-      ? [input.value.length, countTo].map((n) => n.toLocaleString('en-GB')).join(' / ')
-      : undefined;
+  const count = countTo && input.value ? [input.value.length, countTo].map(grouped).join(' / ') : undefined;
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} aside={count}>
       <View

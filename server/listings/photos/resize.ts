@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { MAX_PHOTO_PIXELS } from '#domain/listings/photos';
+import { grouped } from '#domain/words';
 import { invalid, Refusal } from '../../platform/refusal';
 
 const LONGEST_SIDE = { full: 1600, thumb: 720 };
@@ -49,7 +50,7 @@ function checkSize(photo: Metadata): void {
     throw tooLarge(`${subject} can have up to ${Math.floor(maxPixels / 1e6)} million pixels`);
   }
   if (Math.max(width, height) > MAX_SIDE)
-    throw tooLarge(`A photo's side can be up to ${MAX_SIDE.toLocaleString('en-GB')} pixels`);
+    throw tooLarge(`A photo's side can be up to ${grouped(MAX_SIDE)} pixels`);
 }
 
 const shrink = (source: string | Buffer, side: number): Promise<Buffer> =>
