@@ -1,6 +1,6 @@
 // `npm test [-- NAME…]`: sets up, then runs every check, or those named.
 import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ensurePrograms } from './programs.js';
 import { ensurePackages, ensureServer, ensureWebApp, giveUp } from './setup.js';
@@ -15,6 +15,8 @@ const tool = (script, args, cwd) => node([join(ROOT, 'node_modules', script), ..
 async function exportNativeBundles() {
   const folder = mkdtempSync(join(tmpdir(), 'rental-search-bundles-'));
   const args = ['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', folder];
+  // Metro would leave a core idle, which on a small machine is half of them.
+  args.push('--max-workers', String(Math.min(4, availableParallelism())));
   return tool('expo/bin/cli', args, MOBILE).finally(() => rmSync(folder, { recursive: true, force: true }));
 }
 
