@@ -89,6 +89,7 @@ export async function recordActivity(work: Work, news: News): Promise<void> {
   const { kind, link, count = 1, actorId = null, searchId = null, mergeKey = null, mergedText = null } = news;
   const text = mergedText && count > 1 ? mergedText.replace('{count}', grouped(count)) : news.text;
   const userIds = news.userIds ?? null;
+  if (userIds?.length === 0) return;
   const told = await addEntries(work.tx, {
     userIds,
     kind,
