@@ -9,7 +9,7 @@ import type { Viewing } from '#domain/viewings/viewing';
 import { assignConcierge } from '../concierge/assignment';
 import type { TestPerson } from '../testing/scenes';
 import { startTestServer, type TestServer } from '../testing/server';
-import { at, movePast, on, tribeAndHome } from './testing/scene';
+import { at, FOUND_HOME, movePast, on, tribeAndHome } from './testing/scene';
 
 let server: TestServer;
 let ben: TestPerson, outsider: TestPerson, agent: TestPerson, concierge: TestPerson;
@@ -112,26 +112,7 @@ test('the concierge answers only for a home found elsewhere, and their own viewi
   const { search, client, request, ask } = await hiredScene();
   const listed = await ask([at(1)], concierge);
   expect((await confirm(listed, listed.slot, concierge)).status).toBe(403);
-  const { body: found } = await concierge.send('POST', `/searches/${search.id}/found-homes`, {
-    ...{
-      address: '3 Quiet Mews',
-      postcode: 'NW1 8QP',
-      lat: 51.54,
-      lon: -0.14,
-      rentPcm: 1900,
-      deposit: 1900,
-      bedrooms: 1,
-    },
-    ...{
-      bathrooms: 1,
-      type: 'flat',
-      furnished: true,
-      availableFrom: '2027-01-01',
-      description: 'Found on foot.',
-      features: [],
-      photoIds: [],
-    },
-  });
+  const { body: found } = await concierge.send('POST', `/searches/${search.id}/found-homes`, FOUND_HOME);
   const elsewhere = {
     propertyId: found.id,
     searchId: (await server.createSearch(client)).id,

@@ -12,6 +12,7 @@ import { shortlistApi } from '#domain/tribes/api';
 import { uploadsPath } from '../../platform/files';
 import type { TestPerson } from '../../testing/scenes';
 import { startTestServer, type TestServer } from '../../testing/server';
+import { FOUND_HOME } from '../testing/scene';
 import { openSocket } from '../../testing/socket';
 import { on } from '../testing/scene';
 
@@ -159,26 +160,7 @@ describe('negotiation', () => {
 
   test('for a home found elsewhere, the concierge records the answer but still cannot approve', async () => {
     const { client, search, draft } = await scene();
-    const { body: found } = await concierge.send('POST', `/searches/${search.id}/found-homes`, {
-      ...{
-        address: '3 Quiet Mews',
-        postcode: 'NW1 8QP',
-        lat: 51.54,
-        lon: -0.14,
-        rentPcm: 1900,
-        deposit: 1900,
-        bedrooms: 1,
-      },
-      ...{
-        bathrooms: 1,
-        type: 'flat',
-        furnished: true,
-        availableFrom: '2027-01-01',
-        description: 'Found on foot.',
-        features: [],
-        photoIds: [],
-      },
-    });
+    const { body: found } = await concierge.send('POST', `/searches/${search.id}/found-homes`, FOUND_HOME);
     const { body: offer } = await draft(1800, undefined, found.id);
     expect((await move(concierge, offer, { move: 'accept' })).status).toBe(409);
     await move(client, offer, { move: 'approve' });
