@@ -21,7 +21,7 @@ import { openFileStore } from './platform/files';
 import { createHttp, type LogSink } from './platform/http';
 import { ADMIN_TOKEN_FILE } from './platform/operator';
 import { createRoute } from './platform/route';
-import { storedSecret } from './platform/secrets';
+import { SESSION_KEY_FILE, storedSecret } from './platform/secrets';
 import { loadSettings, type Environment } from './platform/settings';
 import { createThrottle } from './platform/throttle';
 import { serveWebApp } from './platform/webApp';
@@ -88,7 +88,7 @@ export async function buildService(options: AppOptions): Promise<Service> {
       log: app.log,
       files: openFileStore(settings.DATA_DIR),
       throttle: createThrottle(db, settings.RATE_LIMITS === 'on'),
-      sessions: await createSessions(db, storedSecret(settings.DATA_DIR, 'session-key')),
+      sessions: await createSessions(db, storedSecret(settings.DATA_DIR, SESSION_KEY_FILE)),
       places: await openPlaces({ settings, demo, announce }),
       originOf: (request) => settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`,
     };

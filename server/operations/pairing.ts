@@ -6,12 +6,12 @@ import { photos } from '../listings/photos/tables';
 import type { Db } from '../platform/database/types';
 import { uploadsPath } from '../platform/files';
 import { OperatorError } from '../platform/refusal';
-import { secretPath } from '../platform/secrets';
+import { secretPath, SESSION_KEY_FILE } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 
 const PHOTOS_SOUGHT = 20;
 
-export const hasBeenServed = (dataDir: string): boolean => existsSync(secretPath(dataDir, 'session-key'));
+export const hasBeenServed = (dataDir: string): boolean => existsSync(secretPath(dataDir, SESSION_KEY_FILE));
 
 /** With `DATABASE_URL` forgotten, a new embedded database would take the place of everyone's data. */
 export function requireItsDatabase({ DATA_DIR, DATABASE_URL }: Settings): void {

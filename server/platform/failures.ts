@@ -2,7 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { databaseFault } from './database/errors';
 import { outageOf, type Outage } from './outages';
-import { conflict, notFound, Refusal } from './refusal';
+import { conflict, notFound, Refusal, tooLarge } from './refusal';
 
 const MAX_FIELDS = 50;
 const RETRY_SECONDS = 5;
@@ -30,7 +30,7 @@ function asRefusal(error: FastifyError): Refusal | null {
     return new Refusal(400, 'invalid', "That holds a character or a value that can't be stored");
   if (fault === '23503') return conflict('gone', 'Something that this refers to has just been removed');
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Refusal(413, 'too_large', 'That is too large to send');
+  if (status === 413) return tooLarge('That is too large to send');
   if (status === 429)
     return new Refusal(429, 'too_many_requests', 'Too many requests. Wait a minute and try again');
   return status >= 400 && status < 500 ? new Refusal(400, 'invalid', error.message) : null;

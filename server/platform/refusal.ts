@@ -21,6 +21,8 @@ export const notFound = (what: string): Refusal => new Refusal(404, 'not_found',
 
 export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message);
 
+export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
+
 /** A fault that the operator can mend, printed without a stack. */
 export class OperatorError extends Error {}
 

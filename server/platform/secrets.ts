@@ -4,6 +4,8 @@ import { dirname, join } from 'node:path';
 import { syncFolder } from './files';
 import { OperatorError } from './refusal';
 
+export const SESSION_KEY_FILE = 'session-key';
+
 export const secretPath = (dataDir: string, name: string): string => join(dataDir, 'secrets', name);
 
 function makeSecret(path: string): void {

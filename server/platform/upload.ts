@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
-import { invalid, Refusal } from './refusal';
+import { invalid, Refusal, tooLarge } from './refusal';
 import { withScratch } from './scratch';
 
 /** Room for the multipart boundaries and headers around the file. */
@@ -26,11 +26,7 @@ async function fileIn(request: FastifyRequest, { maxBytes, bodyType }: Intake): 
 
 async function receive(request: FastifyRequest, intake: Intake, path: string): Promise<void> {
   const { maxBytes, bodyType } = intake;
-  const tooLarge = new Refusal(
-    413,
-    'too_large',
-    `A file can be up to ${Math.floor(maxBytes / 1024 / 1024)} MB`,
-  );
+  const overLimit = tooLarge(`A file can be up to ${Math.floor(maxBytes / 1024 / 1024)} MB`);
   const missing = invalid(
     'file',
     `Send the file ${bodyType ? `as the body, with the type ${bodyType}` : 'in the multipart field "file"'}`,
@@ -39,11 +35,11 @@ async function receive(request: FastifyRequest, intake: Intake, path: string): P
     let bytes = 0;
     for await (const chunk of file.iterator({ destroyOnReturn: false })) {
       bytes += chunk.length;
-      if (bytes > maxBytes) throw tooLarge;
+      if (bytes > maxBytes) throw overLimit;
       yield chunk;
     }
   }
-  if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw tooLarge;
+  if (Number(request.headers['content-length']) > maxBytes + ENVELOPE_BYTES) throw overLimit;
   try {
     const file = await fileIn(request, intake);
     if (!file) throw missing;

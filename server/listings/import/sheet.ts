@@ -3,7 +3,7 @@ import { CsvError, parse } from 'csv-parse';
 import { MAX_IMPORT_ROWS } from '#domain/listings/importing';
 import { countOf, listOf } from '#domain/words';
 import { asUtf8, delimiterOf, LENIENT_CSV } from '../../platform/csv';
-import { invalid, Refusal } from '../../platform/refusal';
+import { invalid, tooLarge } from '../../platform/refusal';
 import { COLUMN_NAMES, columnOf, COLUMNS, type Column } from './columns';
 import type { Pace } from './pacing';
 
@@ -70,11 +70,7 @@ export async function readSheet(file: Buffer, pace?: Pace): Promise<Sheet> {
     if (!header) header = isHeader(cells) ? readHeader(cells) : undefined;
     else if (cells.some(Boolean) && !(columnOf(cells[0]) && isHeader(cells))) rows.push({ number, cells });
     if (rows.length > MAX_IMPORT_ROWS || number > MAX_LINES)
-      throw new Refusal(
-        413,
-        'too_large',
-        `A file can have up to ${countOf(MAX_IMPORT_ROWS, 'row')}. Split it in two`,
-      );
+      throw tooLarge(`A file can have up to ${countOf(MAX_IMPORT_ROWS, 'row')}. Split it in two`);
     return null;
   };
   const parser = parse({ ...LENIENT_CSV, delimiter: findDelimiter(bytes), on_record: take });

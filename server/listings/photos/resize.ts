@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { MAX_PHOTO_PIXELS } from '#domain/listings/photos';
 import { grouped } from '#domain/words';
-import { invalid, Refusal } from '../../platform/refusal';
+import { invalid, tooLarge } from '../../platform/refusal';
 
 const LONGEST_SIDE = { full: 1600, thumb: 720 };
 /** Shrinking holds hundreds of rows at once, so a thin strip can cost gigabytes with few pixels. */
@@ -22,7 +22,6 @@ sharp.block({ operation: ['VipsForeignLoadSvgFile'] });
 const unreadable = (): never => {
   throw invalid('file', "We can't read that as a photo. Send a JPEG, PNG or WebP");
 };
-const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
 
 /** The memory that a pixel takes where the picture must be decoded whole. The usual kinds shrink as they are read. */
 function heldBytesAPixel({ format, isProgressive, channels, depth, chromaSubsampling }: Metadata): number {
